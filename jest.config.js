@@ -1,0 +1,42 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+};
+
+/** Packages that publish only ES modules or untranspiled source. */
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@maplibre',
+  '@shopify/react-native-skia',
+  'd3-',
+  'flatbush',
+  'flatqueue',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
+  moduleNameMapper,
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
