@@ -1,0 +1,68 @@
+import { CAMERA_RADIUS_M, MAX_HEADING_ERROR_DEG } from './crossing';
+import { CRAWL_MPS, type Reading } from '../fixes/trail';
+import type { LinePosition } from '../geometry/line';
+import { angleBetween } from '../geometry/plane';
+import { isMotorway } from '../zones/limits';
+import type { Course } from '../zones/zoneIndex';
+
+/** The evidence so far that the car is on a zone's road, and not on one beside it. */
+export interface Trial {
+  fromM: number;
+  lastM: number;
+  goodFixes: number;
+  /** How much road was watched, and the area between it and the car's path. */
+  watchedM: number;
+  areaM2: number;
+}
+
+const GOOD_FIXES = 3;
+/** Side roads keep beside a camera for three fixes, but seldom for this far. */
+const PROGRESS_M = 90;
+const MAX_WATCHED_M = 300;
+/** One fix speaks for no more road than a second of driving. */
+const MAX_FIX_WEIGHT_M = 50;
+
+/** On a motorway the line follows one carriageway, and the other lies up to 23 m from it. */
+export const MOTORWAY_BAND_M = 30;
+const ROAD_BAND_M = 20;
+
+const bandOf = ({ facts }: Course): number =>
+  isMotorway(facts.road) ? MOTORWAY_BAND_M : ROAD_BAND_M;
+
+export const openTrial = (fromM: number): Trial => ({
+  fromM,
+  lastM: fromM,
+  goodFixes: 0,
+  watchedM: 0,
+  areaM2: 0,
+});
+
+export function isOnRoad(course: Course, position: LinePosition, reading: Reading): boolean {
+  if (position.distanceM > bandOf(course)) return false;
+  if (reading.headingDeg === null || (reading.speedMps ?? 0) < CRAWL_MPS) return true;
+  const bearingDeg = course.line.bearingAt(position.alongM);
+  return angleBetween(reading.headingDeg, bearingDeg) <= MAX_HEADING_ERROR_DEG;
+}
+
+export function weighEvidence(
+  trial: Trial,
+  course: Course,
+  position: LinePosition,
+  reading: Reading,
+): Trial | 'confirmed' | 'rejected' {
+  const isGood = isOnRoad(course, position, reading);
+  const weightM = Math.min(Math.max(0, position.alongM - trial.lastM), MAX_FIX_WEIGHT_M);
+  const next = {
+    fromM: trial.fromM,
+    lastM: Math.max(trial.lastM, position.alongM),
+    goodFixes: trial.goodFixes + Number(isGood),
+    watchedM: trial.watchedM + weightM,
+    areaM2: trial.areaM2 + weightM * position.distanceM,
+  };
+
+  // The mean offset decides, so that one stray fix neither makes nor breaks an entry.
+  const keptToRoad = isGood && next.areaM2 <= bandOf(course) * next.watchedM;
+  const progressM = position.alongM - trial.fromM;
+  if (keptToRoad && next.goodFixes >= GOOD_FIXES && progressM >= PROGRESS_M) return 'confirmed';
+  return next.watchedM > MAX_WATCHED_M || progressM < -CAMERA_RADIUS_M ? 'rejected' : next;
+}

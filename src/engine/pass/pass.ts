@@ -1,0 +1,83 @@
+import type { Crossing } from '../detection/crossing';
+import type { AlertContent, Figures, TripSample } from '../types';
+import type { Timestamp } from '../units';
+import { figuresOf, judge, measure, type Mark, type Terms } from './figures';
+import { samplesBetween } from './samples';
+import { NO_SPEEDS, widen, type SpeedRange } from './speedRange';
+import { NO_WARNINGS, warn, type Warnings } from './warnings';
+
+/** The measurement of one zone, from its entry camera on. Its size does not grow. */
+export interface Pass {
+  entryAt: Timestamp;
+  /** At the last good fix. */
+  mark: Mark;
+  sampleCount: number;
+  speeds: SpeedRange;
+  figures: Figures;
+  /** The last fix called for a warning. One fix alone does not bring it. */
+  isSuspect: boolean;
+  warnings: Warnings;
+}
+
+export function beginPass({ at, speedMps }: Crossing, terms: Terms): Pass {
+  const mark = { elapsedS: 0, distanceM: 0, speedMps };
+  return {
+    entryAt: at,
+    mark,
+    sampleCount: 0,
+    speeds: NO_SPEEDS,
+    figures: figuresOf('safe', measure(mark, terms), terms),
+    isSuspect: false,
+    warnings: NO_WARNINGS,
+  };
+}
+
+export function advancePass(
+  pass: Pass,
+  mark: Mark,
+  terms: Terms,
+): { pass: Pass; samples: TripSample[] } {
+  const samples = samplesBetween(pass.mark, mark, pass.sampleCount);
+  const measures = measure(mark, terms);
+  const verdict = judge(pass.figures.status, mark, measures, terms);
+  return {
+    pass: {
+      entryAt: pass.entryAt,
+      mark,
+      sampleCount: pass.sampleCount + samples.length,
+      speeds: widen(pass.speeds, mark.speedMps),
+      figures: figuresOf(pass.isSuspect ? verdict : 'safe', measures, terms),
+      isSuspect: verdict !== 'safe',
+      warnings: pass.warnings,
+    },
+    samples,
+  };
+}
+
+/** Moves the figures on by a guess. A guess raises no warning and leaves no trace in the trip. */
+export function estimatePass(pass: Pass, mark: Mark, terms: Terms): Pass {
+  const { status } = pass.figures;
+  const measures = measure(mark, terms);
+  const changesStatus = status !== 'safe' && judge(status, mark, measures, terms) === 'safe';
+  return changesStatus ? pass : { ...pass, figures: figuresOf(status, measures, terms) };
+}
+
+/** Judges the pass afresh, as when the vehicle class and so the limit changes. */
+export function rejudgePass(pass: Pass, terms: Terms): Pass {
+  const measures = measure(pass.mark, terms);
+  const status = judge('safe', pass.mark, measures, terms);
+  const isStanding = status === 'safe' && pass.warnings.isStanding;
+  return {
+    ...pass,
+    figures: figuresOf(status, measures, terms),
+    isSuspect: status !== 'safe',
+    warnings: { ...NO_WARNINGS, isStanding },
+  };
+}
+
+/** What the driver should hear about the pass now, if anything. */
+export function voicePass(pass: Pass, terms: Terms): { pass: Pass; alert: AlertContent | null } {
+  const warning = warn(pass.warnings, pass.figures, pass.mark, terms.limitKmh);
+  if (!warning) return { pass, alert: null };
+  return { pass: { ...pass, warnings: warning.warnings }, alert: warning.alert };
+}

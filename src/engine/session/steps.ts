@@ -1,0 +1,52 @@
+/** What each event does to a running session. Every step is a pure function. */
+
+import { isPoor, normalise } from '../fixes/fix';
+import { trackFix } from '../fixes/track';
+import { rejudgePass } from '../pass/pass';
+import type { Fix, SessionOptions } from '../types';
+import type { SessionContext, Step } from './context';
+import { refresh } from './pacing';
+import { travel } from './travel';
+import { estimateVisit, settingOf } from './visit';
+import type { ZoneIndex } from '../zones/zoneIndex';
+
+export function takeFix(context: SessionContext, zones: ZoneIndex, reported: Fix): Step {
+  const fix = normalise(reported);
+  if (!fix) return { context, effects: [] };
+  if (isPoor(fix)) return { context: takePoorFix(context, zones, fix), effects: [] };
+
+  const { track, move } = trackFix(context.track, fix, context.now);
+  if (!move) return { context: { ...context, track }, effects: [] };
+
+  const step = travel({ ...context, track, fixAt: fix.at }, zones, move);
+  return { context: refresh(step.context, move), effects: step.effects };
+}
+
+/** A poor fix decides nothing. It only keeps the figures moving until a good one comes. */
+function takePoorFix(
+  context: SessionContext,
+  zones: ZoneIndex,
+  fix: Fix & { accuracyM: number },
+): SessionContext {
+  const { visit, fixAt, options } = context;
+  if (fixAt !== null && fix.at <= fixAt) return context;
+
+  const course = visit && zones.get(visit.zone.id);
+  if (!course) return { ...context, fixAt: fix.at };
+  const setting = settingOf(course, options.vehicleClass);
+  return { ...context, fixAt: fix.at, visit: estimateVisit(visit, setting, fix, fix.accuracyM) };
+}
+
+export function configure(
+  context: SessionContext,
+  zones: ZoneIndex,
+  options: SessionOptions,
+): SessionContext {
+  const { visit } = context;
+  const course = visit && zones.get(visit.zone.id);
+  if (!course || !visit.pass || options.vehicleClass === context.options.vehicleClass) {
+    return { ...context, options };
+  }
+  const pass = rejudgePass(visit.pass, settingOf(course, options.vehicleClass).terms);
+  return { ...context, options, visit: { ...visit, pass } };
+}
