@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { App } from '@/ui/App';
+
+import { runtime } from './runtime';
+
+export const Root = (): ReactElement => <App runtime={runtime} />;

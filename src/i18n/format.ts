@@ -1,0 +1,56 @@
+import type { Timestamp } from '@/engine';
+
+import type { Language, Messages } from './language';
+
+export interface Format {
+  kmh: string;
+  km: string;
+  /** "120 km/h". */
+  speed: (kmh: number) => string;
+  /** Kilometres with one decimal and no unit: "4.2", or "4,2" in Bulgarian. */
+  kilometres: (metres: number) => string;
+  /** "4.2 km". */
+  distance: (metres: number) => string;
+  /** "8 min 13 s". */
+  duration: (seconds: number) => string;
+  /** "31 August 2026", in the device's time zone. */
+  date: (at: Timestamp | Date) => string;
+  /** "14:05". */
+  time: (at: Timestamp) => string;
+  name: (named: { nameBg: string; nameEn: string }) => string;
+}
+
+const UNITS = {
+  en: { locale: 'en-GB', point: '.', kmh: 'km/h', km: 'km', h: 'h', min: 'min', s: 's' },
+  bg: { locale: 'bg-BG', point: ',', kmh: 'км/ч', km: 'км', h: 'ч', min: 'мин', s: 'с' },
+};
+
+/** A number and its unit stay on one line. */
+const withUnit = (value: number | string, unit: string): string => `${value}\u00A0${unit}`;
+
+function createFormat(language: Language): Format {
+  const { locale, point, kmh, km, h, min, s } = UNITS[language];
+  const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
+  return {
+    kmh,
+    km,
+    speed: (value) => withUnit(Math.round(value), kmh),
+    kilometres,
+    distance: (metres) => withUnit(kilometres(metres), km),
+    duration: (seconds) => {
+      const whole = Math.round(seconds);
+      const parts = [
+        whole >= 3600 && withUnit(Math.floor(whole / 3600), h),
+        whole >= 60 && withUnit(Math.floor(whole / 60) % 60, min),
+        withUnit(whole % 60, s),
+      ];
+      return parts.filter(Boolean).join(' ');
+    },
+    date: (at) =>
+      new Date(at).toLocaleDateString(locale, { day: 'numeric', month: 'long', year: 'numeric' }),
+    time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
+    name: ({ nameBg, nameEn }) => (language === 'bg' ? nameBg : nameEn),
+  };
+}
+
+export const formats: Messages<Format> = { en: createFormat('en'), bg: createFormat('bg') };

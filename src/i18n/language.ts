@@ -1,0 +1,7 @@
+export const LANGUAGES = ['bg', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export type Messages<T> = Record<Language, T>;
+
+/** Declares a dictionary. English sets its shape, and the compiler holds Bulgarian to it. */
+export const defineMessages = <T>(messages: { en: T; bg: NoInfer<T> }): Messages<T> => messages;

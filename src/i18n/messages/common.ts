@@ -1,0 +1,77 @@
+import { defineMessages } from '../language';
+
+/** Words that more than one screen or display uses. */
+export const commonMessages = defineMessages({
+  en: {
+    appName: 'Average Speed Tracker',
+    screens: {
+      Welcome: 'Welcome',
+      Drive: 'Drive',
+      Practice: 'Practice drive',
+      Zones: 'Zones',
+      MapFocus: 'Map',
+      History: 'History',
+      TripDetail: 'Trip',
+      Settings: 'Settings',
+      Licences: 'Licences',
+    },
+    status: {
+      safe: 'Safe',
+      watch: 'Watch',
+      over: 'Over',
+      notMeasured: 'Not measured',
+      stale: 'No GPS signal',
+    },
+    result: { under: 'Under', over: 'Over' },
+    vehicles: { car: 'Car or motorcycle', bus: 'Bus, minibus or with trailer', truck: 'Truck' },
+    directions: { N: 'Northbound', E: 'Eastbound', S: 'Southbound', W: 'Westbound' },
+    average: 'Average',
+    limit: 'Limit',
+    keepToLimit: 'Keep to the limit',
+    noZoneNearby: 'No zone nearby',
+    outsideCoverage: 'Outside coverage: no zones detected',
+    waitingForGps: 'Waiting for GPS',
+    cancel: 'Cancel',
+    tryAgain: 'Try again',
+    disclaimer:
+      'The figures are GPS estimates. Enforcement and any tolerance belong to the National Toll Administration, and road signs always prevail. The app does not replace safe driving.',
+  },
+  bg: {
+    appName: 'Средна скорост',
+    screens: {
+      Welcome: 'Добре дошли',
+      Drive: 'Шофиране',
+      Practice: 'Пробно каране',
+      Zones: 'Отсечки',
+      MapFocus: 'Карта',
+      History: 'История',
+      TripDetail: 'Преминаване',
+      Settings: 'Настройки',
+      Licences: 'Лицензи',
+    },
+    status: {
+      safe: 'В нормата',
+      watch: 'Внимание',
+      over: 'Превишение',
+      notMeasured: 'Без измерване',
+      stale: 'Няма GPS сигнал',
+    },
+    result: { under: 'В нормата', over: 'Превишена' },
+    vehicles: {
+      car: 'Кола или мотоциклет',
+      bus: 'Автобус, микробус или с ремарке',
+      truck: 'Камион',
+    },
+    directions: { N: 'На север', E: 'На изток', S: 'На юг', W: 'На запад' },
+    average: 'Средна скорост',
+    limit: 'Ограничение',
+    keepToLimit: 'Спазвайте ограничението',
+    noZoneNearby: 'Няма отсечка наблизо',
+    outsideCoverage: 'Извън обхват: не се засичат отсечки',
+    waitingForGps: 'Изчакване на GPS',
+    cancel: 'Отказ',
+    tryAgain: 'Опитай пак',
+    disclaimer:
+      'Стойностите са приблизителни, по GPS. Контролът и допустимото отклонение се определят от Националното тол управление, а пътните знаци винаги са с предимство. Приложението не замества внимателното шофиране.',
+  },
+});

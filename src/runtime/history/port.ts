@@ -1,0 +1,4 @@
+export interface SharingPort {
+  /** Offers a CSV file through the share sheet, or as a download in a browser. */
+  shareCsv: (fileName: string, text: string) => Promise<void>;
+}

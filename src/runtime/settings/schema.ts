@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+import { VEHICLE_CLASSES } from '@/engine';
+import { LANGUAGES } from '@/i18n/language';
+
+export const RETENTION_MONTHS = [0, 1, 3, 6] as const;
+export const AUTO_STOP_HOURS = [3, 6, null] as const;
+
+/** A value that is missing or makes no sense gives way to its default, and spoils no other. */
+export const settingsSchema = z.object({
+  hasFinishedWelcome: z.boolean().catch(false),
+  vehicleClass: z.enum(VEHICLE_CLASSES).catch('car'),
+  voiceOn: z.boolean().catch(true),
+  /** Null until chosen, which follows the interface. */
+  voiceLang: z.enum(LANGUAGES).nullable().catch(null),
+  uiLang: z.enum(['system', ...LANGUAGES]).catch('system'),
+  retentionMonths: z.literal(RETENTION_MONTHS).catch(3),
+  autoStopHours: z.literal(AUTO_STOP_HOURS).catch(3),
+  lastUpdateCheck: z.iso.datetime().nullable().catch(null),
+});
+
+export type SettingsValues = z.infer<typeof settingsSchema>;

@@ -1,0 +1,15 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's asynchronous API that the app uses. */
+export interface Database {
+  execAsync: (sql: string) => Promise<void>;
+  runAsync: (sql: string, params: SqlValue[]) => Promise<{ changes: number }>;
+  getAllAsync: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
+  closeAsync: () => Promise<void>;
+}
+
+export interface DatabasePort {
+  open: () => Promise<Database>;
+  /** Keeps the present file under another name, so that the next `open` starts a new one. */
+  setAside: () => Promise<void>;
+}

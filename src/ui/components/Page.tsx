@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useGutters } from '../hooks/useGutters';
+import { space } from '../theme';
+import { Text } from './Text';
+
+/** A scrolling screen below the navigation bar. */
+export function Page({ children }: PropsWithChildren): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return <ScrollView contentContainerStyle={{ paddingBottom }}>{children}</ScrollView>;
+}
+
+/** A part of a page, within its gutters. */
+export function Section({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
+  return (
+    <View style={[styles.section, useGutters()]}>
+      {title !== undefined && (
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.m, paddingVertical: space.l } });

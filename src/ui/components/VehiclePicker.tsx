@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { STATUTORY_LIMITS, VEHICLE_CLASSES } from '@/engine';
+import { commonMessages } from '@/i18n/messages/common';
+import { vehicleMessages } from '@/i18n/messages/vehicles';
+
+import { useMessages } from '../hooks/useMessages';
+import { useSetting } from '../hooks/useSetting';
+import { space } from '../theme';
+import { Icon } from './Icon';
+import { LimitSign } from './LimitSign';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ROADS = ['motorway', 'expressway', 'other'] as const;
+
+/** Sets the vehicle class, showing each class's limits and who belongs to it. */
+export function VehiclePicker(): ReactElement {
+  const [chosen, choose] = useSetting('vehicleClass');
+  const { vehicles } = useMessages(commonMessages);
+  const words = useMessages(vehicleMessages);
+
+  return (
+    <View role="radiogroup" aria-label={words.title}>
+      {VEHICLE_CLASSES.map((each) => (
+        <Touchable
+          key={each}
+          role="radio"
+          aria-checked={each === chosen}
+          onPress={() => choose(each)}
+          style={styles.option}
+        >
+          <Icon name={each === chosen ? 'radio-button-checked' : 'radio-button-unchecked'} />
+          <View style={styles.words}>
+            <Text variant="label">{vehicles[each]}</Text>
+            <Text variant="caption" isSoft>
+              {words.includes[each]}
+            </Text>
+            <View style={styles.limits}>
+              {ROADS.map((road) => (
+                <View key={road} style={styles.limit}>
+                  <LimitSign limitKmh={STATUTORY_LIMITS[road][each]} size={40} />
+                  <Text variant="caption" isSoft>
+                    {words.roads[road]}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
+  words: { flex: 1, gap: space.xs },
+  limits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, paddingTop: space.s },
+  limit: { alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,68 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { commonMessages } from '@/i18n/messages/common';
+
+import { useMessages } from '../hooks/useMessages';
+import { useSetting } from '../hooks/useSetting';
+import { DriveScreen } from '../screens/drive/DriveScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { MapFocusScreen } from '../screens/mapFocus/MapFocusScreen';
+import { PracticeScreen } from '../screens/practice/PracticeScreen';
+import { LicencesScreen } from '../screens/settings/LicencesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TripDetailScreen } from '../screens/trip/TripDetailScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { ZonesScreen } from '../screens/zones/ZonesScreen';
+import { fonts, useTheme } from '../theme';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+const FULL_SCREEN = { headerShown: false };
+
+export function Navigator(): ReactElement {
+  const [hasFinishedWelcome] = useSetting('hasFinishedWelcome');
+  const { appName, screens } = useMessages(commonMessages);
+  const { isDark, tones, marks } = useTheme();
+  const { ground, ink, line } = tones.plain;
+  const colors = {
+    primary: ink,
+    background: ground,
+    card: ground,
+    text: ink,
+    border: line,
+    notification: marks.over,
+  };
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: isDark, colors }}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          title: screens[route.name],
+          headerTitleStyle: { fontFamily: fonts.heavy, fontWeight: 'normal' },
+          headerBackButtonDisplayMode: 'minimal',
+          headerShadowVisible: false,
+        })}
+      >
+        {hasFinishedWelcome ? (
+          <>
+            <Stack.Screen name="Drive" component={DriveScreen} options={FULL_SCREEN} />
+            <Stack.Screen name="Zones" component={ZonesScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Licences" component={LicencesScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} options={FULL_SCREEN} />
+        )}
+        <Stack.Screen name="Practice" component={PracticeScreen} options={FULL_SCREEN} />
+        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="MapFocus" component={MapFocusScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

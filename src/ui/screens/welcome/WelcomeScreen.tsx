@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Page } from '@/ui/components/Page';
+
+export function WelcomeScreen(): ReactElement {
+  return <Page />;
+}
