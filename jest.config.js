@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -18,11 +21,18 @@ const untranspiled = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
 
+const doubles = Object.fromEntries(
+  readdirSync(path.join(__dirname, 'test/doubles'), { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .map((file) => file.replaceAll(path.sep, '/'))
+    .map((file) => [`^${file.slice(0, -'.js'.length)}$`, `<rootDir>/test/doubles/${file}`]),
+);
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
-  moduleNameMapper,
+  moduleNameMapper: { ...moduleNameMapper, ...doubles },
   transformIgnorePatterns,
 });
 
