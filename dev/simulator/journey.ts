@@ -51,8 +51,19 @@ const RUN_OUT_M = 1200;
 /** Speed and heading are read over this long on either side of a moment. */
 const GLANCE_S = 0.25;
 
+const GANTRY_WIDTH_M = 30;
+
+/** Whether one zone ends at the camera where the other begins. */
+export const meets = (first: Zone, second: Zone): boolean =>
+  distanceBetween(first.exit, second.entry) < GANTRY_WIDTH_M;
+
 export const roadThrough = (zones: readonly Zone[]): Line =>
-  new Line(zones.flatMap((zone) => zone.polyline));
+  new Line(
+    zones.flatMap((zone, index) => {
+      const previous = zones[index - 1];
+      return zone.polyline.slice(previous && meets(previous, zone) ? 1 : 0);
+    }),
+  );
 
 export function simulate(plan: Plan): Journey {
   const { zones, speedKmh, stop, offsetM, startAt = START_AT } = plan;

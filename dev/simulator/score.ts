@@ -2,7 +2,7 @@ import { median, quantile } from 'simple-statistics';
 
 import { createPlayback, secondsBetween, ZoneIndex, type Trip, type Zone } from '@/engine';
 
-import { driveZone, WAYS, type SimulatedDrive, type WayName } from './ways';
+import { chainFrom, driveZone, WAYS, type SimulatedDrive, type WayName } from './ways';
 
 interface DriveScore {
   faults: string[];
@@ -23,7 +23,12 @@ export interface Scorecard {
 
 const SETTLING_M = 1000;
 
-function scoreDrive(zone: Zone, index: ZoneIndex, drive: SimulatedDrive): DriveScore {
+function scoreDrive(
+  zone: Zone,
+  zones: readonly Zone[],
+  index: ZoneIndex,
+  drive: SimulatedDrive,
+): DriveScore {
   const { fixes, passes, conduct, outcome } = drive;
   const score: DriveScore = {
     faults: [],
@@ -32,18 +37,16 @@ function scoreDrive(zone: Zone, index: ZoneIndex, drive: SimulatedDrive): DriveS
     entryDelaysS: [],
   };
   const seen = { entered: false, notMeasured: false, warned: false, trips: [] as Trip[] };
-  // A drive's run-out may rightly enter the zone after a shared camera. That one is not judged.
+  // A drive may rightly begin in the zone before a shared camera, and run out into the one after.
   const judged = new Set([zone.id, ...passes.map((pass) => pass.zoneId)]);
-  const lastExit = index.get([...judged].at(-1) ?? '')?.exit;
+  const onward = outcome === 'nothing' ? [] : chainFrom(zone, zones);
 
   for (const { view, effects } of fixes.map(createPlayback(index, 'car'))) {
     for (const effect of effects) if (effect.type === 'trip') seen.trips.push(effect.trip);
-    if (view?.state === 'notMeasured') seen.notMeasured = true;
+    if (view?.state === 'notMeasured' && judged.has(view.zone.id)) seen.notMeasured = true;
     if (view?.state !== 'inZone') continue;
     if (!judged.has(view.zone.id)) {
-      const isRunOut =
-        outcome !== 'nothing' && index.get(view.zone.id)?.entry.lat === lastExit?.lat;
-      if (!isRunOut) score.faults = [`entered ${view.zone.id}`];
+      if (!onward.some(({ id }) => id === view.zone.id)) score.faults = [`entered ${view.zone.id}`];
       continue;
     }
 
@@ -88,7 +91,7 @@ export function scoreEngine(
       const driveSeed = (seed * 100 + Object.keys(WAYS).indexOf(way)) * 1000 + position;
       return {
         name: `${zone.id}, ${way}, seed ${driveSeed}`,
-        ...scoreDrive(zone, index, driveZone(zone, zones, way, driveSeed)),
+        ...scoreDrive(zone, zones, index, driveZone(zone, zones, way, driveSeed)),
       };
     }),
   );

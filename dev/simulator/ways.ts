@@ -2,7 +2,7 @@
 
 import { clamp, isMotorway, type Fix, type Zone } from '@/engine';
 
-import { roadThrough, simulate, type Journey, type Plan, type TruePass } from './journey';
+import { meets, roadThrough, simulate, type Journey, type Plan, type TruePass } from './journey';
 import { createRandom, type Random } from './random';
 import { corrupt, createNoise } from './receiver';
 
@@ -40,8 +40,6 @@ const blindBetween =
 
 /** The zone and those that follow it camera to camera. */
 export function chainFrom(zone: Zone, allZones: readonly Zone[]): Zone[] {
-  const meets = (a: Zone, b: Zone): boolean =>
-    a.exit.lat === b.entry.lat && a.exit.lon === b.entry.lon;
   const next = allZones.find((other) => meets(zone, other) && !meets(other, zone));
   return next ? [zone, ...chainFrom(next, allZones)] : [zone];
 }

@@ -13,7 +13,7 @@ import {
   visitFromRoad,
   type VisitStep,
 } from './visit';
-import { findEntry, findRoad, findSuccessor } from '../detection/arrival';
+import { findEntry, findRoad, findSuccessor, handOver } from '../detection/arrival';
 import type { Move } from '../fixes/track';
 import { CRAWL_MPS } from '../fixes/trail';
 import { bearingOf, vectorBetween } from '../geometry/plane';
@@ -53,7 +53,7 @@ function stayOrLeave(visit: Visit, { zones, vehicleClass, move }: Journey): Visi
 
   // The car is known to be on this road, so the zone after a shared camera needs no trial.
   const setting = settingOf(successor, vehicleClass);
-  const next = { ...visitFromEntry(setting, step.exit), trial: null };
+  const next = { ...visitFromEntry(setting, handOver(step.exit, course, successor)), trial: null };
   const entered = { visit: next, effects: [announce(next, setting, move.to.at)] };
   return followedBy(followedBy(step, entered), continueVisit(next, setting, move));
 }
