@@ -18,6 +18,7 @@ const untranspiled = [
   'd3-',
   'flatbush',
   'flatqueue',
+  'uuid',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
 

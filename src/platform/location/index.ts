@@ -1,34 +1,44 @@
-import type { Fix } from '@/engine';
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Platform } from 'react-native';
+
+import { SECOND_MS, type Fix } from '@/engine';
 import type { LocationPort } from '@/runtime/drive/port';
 
-let receive: ((fixes: Fix[]) => Promise<void>) | undefined;
-let watchId: number | undefined;
+const TASK = 'location';
 
-const toFix = ({ coords, timestamp }: GeolocationPosition): Fix => ({
+let receive: ((fixes: Fix[]) => Promise<void>) | undefined;
+
+const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
   lat: coords.latitude,
   lon: coords.longitude,
-  at: timestamp,
+  at: Math.round(timestamp),
   speedMps: coords.speed,
   headingDeg: coords.heading,
   accuracyM: coords.accuracy,
 });
 
-/** A browser chooses its own rate. */
+defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
+  await receive?.(data?.locations?.map(toFix) ?? []);
+});
+
 export const location: LocationPort = {
   onFixes: (listener) => {
     receive = listener;
   },
-  track: () => {
-    watchId ??= navigator.geolocation.watchPosition(
-      (position) => void receive?.([toFix(position)]),
-      () => void receive?.([]),
-      { enableHighAccuracy: true },
-    );
-    return Promise.resolve();
-  },
-  stop: () => {
-    if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
-    watchId = undefined;
-    return Promise.resolve();
+  track: (intervalS, { title, body }) =>
+    Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.BestForNavigation,
+      timeInterval: intervalS * SECOND_MS,
+      pausesUpdatesAutomatically: false,
+      ...(Platform.OS === 'android' &&
+        AppState.currentState === 'active' && {
+          foregroundService: { notificationTitle: title, notificationBody: body },
+        }),
+    }),
+  stop: async () => {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+      await Location.stopLocationUpdatesAsync(TASK);
+    }
   },
 };

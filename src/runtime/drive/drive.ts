@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import {
   HOUR_MS,
   SECOND_MS,
@@ -26,12 +28,22 @@ export interface DriveParts {
   observers: readonly DriveObserver[];
 }
 
+/** What the Drive screen must say beyond the session's view and the permissions. */
+export interface DriveState {
+  /**
+   * - `trackingRefused`: the system would not start tracking, or no longer tracks.
+   * - `slowRate`: fixes come less often than measuring needs, until the app is on screen again.
+   */
+  problem: 'trackingRefused' | 'slowRate' | null;
+}
+
 /** A session that has been dead for longer belongs to another journey. */
 const MAX_RESUME_MS = 3 * HOUR_MS;
 
 /** The real session: feeds the engine from the device and hands its updates to the observers. */
 export class Drive {
   readonly session: Session;
+  readonly state = createStore<DriveState>(() => ({ problem: null }));
   private readonly inTurn = createSerial();
   /** Only a prompt to look at the clock. Nothing is lost when the system freezes it. */
   private heartbeat: ReturnType<typeof setTimeout> | undefined;
@@ -57,7 +69,7 @@ export class Drive {
     await this.publish(isRecent ? this.session.resume(checkpoint, this.now) : []);
   }
 
-  /** Does nothing without precise location, and rejects if the system refuses to track. */
+  /** Never rejects. If nothing starts, `state` or the permissions' state says why. */
   start(): Promise<void> {
     return this.inTurn(async () => {
       const { permissions, locationRate } = this.parts;
@@ -65,7 +77,14 @@ export class Drive {
       if (problem === 'notAsked') ({ problem } = await permissions.request('whileUsing'));
       if (problem || this.isRunning) return;
 
-      await locationRate.set(1);
+      try {
+        await locationRate.set(1);
+      } catch (error) {
+        this.parts.device.log(error);
+        this.state.setState({ problem: 'trackingRefused' });
+        return;
+      }
+      this.state.setState({ problem: null });
       await this.publish(this.session.send({ type: 'start', at: this.now, options: this.options }));
     });
   }

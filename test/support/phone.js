@@ -1,0 +1,155 @@
+/**
+ * A make-believe phone that runs the real app against the doubles in `test/doubles`.
+ *
+ *     const phone = createPhone();
+ *     const runtime = await phone.launch();
+ *     await runtime.drive.start();
+ *     await phone.toBackground();
+ *     await phone.drive(simulate({ zones, speedKmh: 120 }).fixes());
+ *
+ * Each launch has a fresh module registry, so `require` the app's modules, React and Testing
+ * Library after it. The clock is Jest's fake one, which `wait` and `drive` move.
+ */
+import { device, resetDevice } from './device';
+import { START_AT } from '../../dev/simulator/journey';
+
+/** Lets everything happen that needs no time to pass. */
+const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+function subscribe(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+/** A phone with the app newly installed and location allowed, unless `location` says otherwise. */
+export function createPhone({ now = START_AT, languageTag = 'en-GB', location = {} } = {}) {
+  const appStateListeners = new Set();
+  const linkListeners = new Set();
+  let areTimersFrozen = false;
+
+  function endProcess() {
+    device.process.isAlive = false;
+    Object.assign(device, { process: { isAlive: true }, appState: 'background', agenda: [] });
+    appStateListeners.clear();
+    linkListeners.clear();
+    jest.clearAllTimers();
+    jest.resetModules();
+    require('expo-location').system.hasService = false;
+  }
+
+  function connectReactNative(initialUrl) {
+    const { AppState, Linking, PermissionsAndroid, Platform } = require('react-native');
+    if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: 36 });
+    Object.defineProperty(AppState, 'currentState', { get: () => device.appState });
+    AppState.addEventListener = (type, listener) =>
+      subscribe(type === 'change' ? appStateListeners : new Set(), listener);
+    Linking.addEventListener = (_type, listener) => subscribe(linkListeners, listener);
+    Linking.getInitialURL = async () => initialUrl;
+    Linking.openSettings = async () => void phone.openedSettings.push('app');
+    Linking.sendIntent = async (action) => void phone.openedSettings.push(action);
+    PermissionsAndroid.check = async () => phone.notifications.isGranted;
+    PermissionsAndroid.request = async () => {
+      phone.notifications.isGranted ||= phone.notifications.answer;
+      return phone.notifications.isGranted ? 'granted' : 'denied';
+    };
+  }
+
+  async function setAppState(appState) {
+    device.appState = appState;
+    for (const listener of [...appStateListeners]) listener(appState);
+    await settle();
+  }
+
+  async function moveClockTo(at) {
+    if (at <= Date.now()) return;
+    if (areTimersFrozen) jest.setSystemTime(at);
+    else await jest.advanceTimersByTimeAsync(at - Date.now());
+  }
+
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  device.process.isAlive = false;
+  resetDevice();
+  endProcess();
+  require('expo-sqlite').eraseDatabases();
+  require('react-native-localize').system.languageTags = [languageTag];
+  jest.spyOn(console, 'warn').mockImplementation((entry) => phone.logged.push(entry));
+
+  const phone = {
+    /** Null while the app is not running. */
+    runtime: null,
+    /** The system's side of each double, to set and to read. */
+    location: Object.assign(require('expo-location').system, location),
+    speech: require('expo-speech').system,
+    audio: require('expo-audio').system,
+    notifications: { isGranted: true, answer: true },
+    openedSettings: [],
+    /** The failures that the app carried on from. */
+    logged: [],
+
+    /** The options that the system tracks with, or null. */
+    get tracking() {
+      return require('expo-location').trackingOptions();
+    },
+    /** The phrases that the driver heard from beginning to end. */
+    get heard() {
+      return phone.speech.phrases.filter(({ wasHeard }) => wasHeard).map(({ text }) => text);
+    },
+    get isMusicDucked() {
+      return require('expo-audio').isDucking();
+    },
+
+    /** `headless` is the system launching the app only to hand it fixes. Nothing is rendered. */
+    async launch({ headless = false, url = null } = {}) {
+      device.appState = headless ? 'background' : 'active';
+      areTimersFrozen = headless;
+      connectReactNative(url);
+      phone.runtime = require('@/app/runtime').runtime;
+      await phone.runtime.ready;
+      await settle();
+      return phone.runtime;
+    },
+    kill() {
+      phone.runtime = null;
+      endProcess();
+    },
+    /** Timers freeze, as they do on Android, unless told otherwise. */
+    toBackground({ freezeTimers = true } = {}) {
+      areTimersFrozen = freezeTimers;
+      return setAppState('background');
+    },
+    toForeground() {
+      areTimersFrozen = false;
+      return setAppState('active');
+    },
+    /** Hands a link to the running app, without bringing it on screen. */
+    async sendLink(url) {
+      for (const listener of [...linkListeners]) listener({ url });
+      await settle();
+    },
+
+    settle,
+    async wait(durationMs) {
+      const until = Date.now() + durationMs;
+      await settle();
+      while (device.agenda[0]?.at <= until) {
+        await moveClockTo(device.agenda[0].at);
+        if (device.agenda[0]?.at <= Date.now()) device.agenda.shift().happen();
+        await settle();
+      }
+      await moveClockTo(until);
+    },
+    /** One delivery to the background task, now, whatever the fixes' own times. */
+    async deliver(...fixes) {
+      await require('expo-location').deliverFixes(fixes);
+      await settle();
+    },
+    /** Delivers each fix when its time comes. */
+    async drive(fixes) {
+      for (const fix of fixes) {
+        await phone.wait(fix.at - Date.now());
+        await phone.deliver(fix);
+      }
+    },
+  };
+  return phone;
+}
