@@ -18,6 +18,8 @@ export const MAX_HEADING_ERROR_DEG = 45;
 const LEVEL_M = 0.5;
 /** Unseen, a main road may bend away from its straight continuation on a circle this tight. */
 const BEND_RADIUS_M = 200;
+/** A fix's own error widens the radius, but not as far as the next road. */
+const MAX_DOUBT_M = 6;
 const PARALLEL_DEG = 15;
 const BISECTIONS = 20;
 
@@ -36,7 +38,7 @@ export function findCrossing(line: Line, cameraM: number, { from, to }: Move): C
 
   const bearingDeg = line.bearingAt(cameraM);
   const offsetM = offsetAtCamera(start, end, runsParallel(from, to, bearingDeg));
-  const radiusM = CAMERA_RADIUS_M + Math.min(from.accuracyM, to.accuracyM) / 2;
+  const radiusM = CAMERA_RADIUS_M + Math.min((from.accuracyM + to.accuracyM) / 2, MAX_DOUBT_M);
   if (Math.abs(offsetM) > radiusM || !headsAlong(from, to, bearingDeg)) return null;
 
   const beforeM = distanceToCamera(start, offsetM);

@@ -18,7 +18,9 @@ export interface Trial {
 const GOOD_FIXES = 3;
 /** Side roads keep beside a camera for three fixes, but seldom for this far. */
 const PROGRESS_M = 90;
-const MAX_WATCHED_M = 300;
+/** A near miss is watched for longer, since a receiver's drift takes a minute to average out. */
+const PATIENCE_M = { clearMiss: 300, nearMiss: 2000 };
+const NEAR_MISS_M = 5;
 /** One fix speaks for no more road than a second of driving. */
 const MAX_FIX_WEIGHT_M = 50;
 
@@ -64,5 +66,8 @@ export function weighEvidence(
   const keptToRoad = isGood && next.areaM2 <= bandOf(course) * next.watchedM;
   const progressM = position.alongM - trial.fromM;
   if (keptToRoad && next.goodFixes >= GOOD_FIXES && progressM >= PROGRESS_M) return 'confirmed';
-  return next.watchedM > MAX_WATCHED_M || progressM < -CAMERA_RADIUS_M ? 'rejected' : next;
+
+  const isNearMiss = next.areaM2 <= (bandOf(course) + NEAR_MISS_M) * next.watchedM;
+  const hasFailed = next.watchedM > PATIENCE_M[isNearMiss ? 'nearMiss' : 'clearMiss'];
+  return hasFailed || progressM < -CAMERA_RADIUS_M ? 'rejected' : next;
 }

@@ -1,4 +1,12 @@
-import { bearingOf, lengthOf, vectorBetween, type Point, type Vector } from '../geometry/plane';
+import {
+  angleBetween,
+  bearingOf,
+  lengthOf,
+  vectorAt,
+  vectorBetween,
+  type Point,
+  type Vector,
+} from '../geometry/plane';
 import type { Fix } from '../types';
 import { secondsBetween, toMps, type Timestamp } from '../units';
 
@@ -36,9 +44,11 @@ const SCATTER_M = 10;
 const ASSUMED_ACCURACY_M = 10;
 const VELOCITY_MEMORY_S = 3;
 /** Over a longer step, the speeds at its ends no longer tell the distance. */
-const PROMPT_S = 2.5;
+const PROMPT_S = 4.5;
 /** Long enough to average position noise out, too short for a speed error to add up. */
 const ODOMETER_MEMORY_FIXES = 12;
+/** A bend, and the error of a heading, turn a step by less. */
+const MAX_SWERVE_DEG = 12;
 
 export function startTrail({ lat, lon, at, accuracyM, speedMps, headingDeg }: Fix): Trail {
   const speed = speedMps !== null && speedMps <= MAX_SPEED_MPS ? speedMps : null;
@@ -96,7 +106,9 @@ export function extendTrail(trail: Trail, fix: Fix): Trail {
   // Speed is measured by Doppler shift and is far steadier than position, so the distance that it
   // adds up to shows how much of a step is noise.
   const measuredCount = measuredMps === null ? 0 : stepS > PROMPT_S ? 1 : trail.measuredCount + 1;
-  const excessM = stepM - (((last.speedMps ?? 0) + speedMps) / 2) * stepS;
+  const excessM =
+    forwardM(step, fix.headingDeg ?? bearingOf(trail.count > 1 ? trail.velocity : step)) -
+    (((last.speedMps ?? 0) + speedMps) / 2) * stepS;
   const trust = 1 - 1 / Math.min(measuredCount, ODOMETER_MEMORY_FIXES);
   const isMoving = speedMps >= CRAWL_MPS;
 
@@ -117,6 +129,12 @@ export function extendTrail(trail: Trail, fix: Fix): Trail {
     spanS,
     measuredCount,
   };
+}
+
+/** A step's length, or if it swerves, which is a fix's error, only its part along the heading. */
+function forwardM(step: Vector, headingDeg: number): number {
+  const swerveDeg = angleBetween(bearingOf(step), headingDeg);
+  return swerveDeg > MAX_SWERVE_DEG ? vectorAt(swerveDeg, lengthOf(step)).north : lengthOf(step);
 }
 
 /** The reported speed, unless it is a spike or the 0 that Android reports for "unknown". */

@@ -76,6 +76,11 @@ export function shiftClock(visit: Visit, stepMs: number): Visit {
 export function continueVisit(visit: Visit, setting: Setting, move: Move): VisitStep {
   const outcome = followLine(visit.progress, setting.course.line, move);
   if (outcome.kind === 'onLine') {
+    if (visit.pass && isWaitingAtCamera(outcome.position, move.to)) {
+      // Counting the wait would flatter the average, so the clock starts when the car drives off.
+      const restarted = visitFromEntry(setting, { at: move.to.at, speedMps: 0 });
+      return { visit: { ...restarted, trial: visit.trial }, effects: [] };
+    }
     return visit.trial
       ? tryVisit(visit, setting, outcome, move.to)
       : measureVisit({ ...visit, progress: outcome.progress }, setting, move.to);
@@ -118,6 +123,9 @@ export function estimateVisit(
   return { ...visit, pass: estimatePass(pass, mark, terms) };
 }
 
+const isWaitingAtCamera = ({ alongM }: LinePosition, { speedMps }: Reading): boolean =>
+  alongM < AT_CAMERA_M && (speedMps ?? 0) < CRAWL_MPS / 3;
+
 function markAt(pass: Pass, terms: Terms, at: Timestamp, alongM: number, speedMps: number): Mark {
   const distanceM = clamp(alongM * terms.scale, 0, terms.lengthM);
   return { elapsedS: secondsBetween(pass.entryAt, at), distanceM, speedMps };
@@ -129,12 +137,6 @@ function tryVisit(
   { progress, position }: { progress: Progress; position: LinePosition },
   reading: Reading,
 ): VisitStep {
-  const speedMps = reading.speedMps ?? 0;
-  if (visit.pass && position.alongM < AT_CAMERA_M && speedMps < CRAWL_MPS / 3) {
-    // Counting the wait would flatter the average, so the clock starts when the car drives off.
-    return { visit: visitFromEntry(setting, { at: reading.at, speedMps }), effects: [] };
-  }
-
   const trial = visit.trial && weighEvidence(visit.trial, setting.course, position, reading);
   if (trial === 'rejected') return { visit: null, effects: [] };
   if (trial !== 'confirmed') return measureVisit({ ...visit, progress, trial }, setting, reading);
