@@ -14,8 +14,16 @@ const DEVICE = {
 /** What each folder may not import. docs/architecture.md gives the reasons. */
 const borders = {
   './src': ['./tools', './dev', './test', './plugins', './scripts'],
-  './src/engine': ['./src/i18n', './src/runtime', './src/platform', './src/ui', './assets'],
+  './src/engine': [
+    './src/i18n',
+    './src/look',
+    './src/runtime',
+    './src/platform',
+    './src/ui',
+    './assets',
+  ],
   './src/i18n': ['./src/runtime', './src/platform', './src/ui'],
+  './src/look': ['./src/runtime', './src/platform', './src/ui'],
   './src/runtime': ['./src/platform', './src/ui'],
   './src/platform': ['./src/ui'],
   './src/ui': ['./src/platform'],
@@ -65,7 +73,7 @@ module.exports = defineConfig([
   },
   { files: ['src/**'], rules: { 'no-restricted-imports': ['error', { patterns: [NODE] }] } },
   {
-    files: ['src/{engine,i18n,runtime}/**'],
+    files: ['src/{engine,i18n,look,runtime}/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [NODE, DEVICE] }] },
   },
   {
