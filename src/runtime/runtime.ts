@@ -11,6 +11,7 @@ import { Settings } from './settings/settings';
 import { Storage } from './storage/storage';
 import { Voice } from './voice/voice';
 import { ZoneList } from './zones/zoneList';
+import { ZoneUpdates } from './zones/zoneUpdates';
 
 /** The whole app but its screens. It lives outside React, since a background launch mounts none. */
 export interface Runtime {
@@ -18,13 +19,14 @@ export interface Runtime {
   storage: Storage;
   settings: Settings;
   zones: ZoneList;
+  zoneUpdates: ZoneUpdates;
   history: History;
   permissions: Permissions;
   voice: Voice;
   drive: Drive;
   /** The settings are read, which is all that the first screen needs. */
   canRender: Promise<void>;
-  /** The zones are indexed, and a session that was cut short is running again. */
+  /** A downloaded zone list is in force, and a session that was cut short is running again. */
   ready: Promise<void>;
 }
 
@@ -33,7 +35,9 @@ export function createRuntime(ports: Ports): Runtime {
   const storage = new Storage(ports.database);
   const settings = new Settings(storage, device);
 
-  const zones = new ZoneList(ports.zones);
+  const isMeasuring = (): boolean => session.isMeasuring;
+  const zones = new ZoneList({ port: ports.zones, storage, device, isMeasuring });
+  const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
   const session = new Session(() => zones.index);
 
   const history = new History();
@@ -44,7 +48,7 @@ export function createRuntime(ports: Ports): Runtime {
   const permissions = new Permissions(ports.permissions);
   const voice = new Voice(ports.speech, settings, device);
   const locationRate = new LocationRate(ports.location, settings);
-  const observers = [voice, journal, liveDisplay, locationRate];
+  const observers = [voice, journal, liveDisplay, locationRate, zones, settings];
   const drive = new Drive({
     session,
     device,
@@ -55,23 +59,36 @@ export function createRuntime(ports: Ports): Runtime {
     observers,
   });
 
-  const canRender = settings.load().catch(device.log);
+  const canRender = settings.sync();
   const ready = canRender.then(async () => {
-    await zones.load();
+    await zones.load().catch(device.log);
     await drive.reconcile();
   });
 
   const lookAround = (): void => {
     permissions.check().catch(device.log);
     voice.findVoices().catch(device.log);
+    void ready.then(() => zoneUpdates.checkIfDue());
   };
   lookAround();
   device.onForeground(() => {
     lookAround();
-    settings.save().catch(device.log);
+    zones.load().catch(device.log);
     void ready.then(() => drive.receive([]));
   });
   ports.location.onFixes((fixes) => ready.then(() => drive.receive(fixes)));
 
-  return { device, storage, settings, zones, history, permissions, voice, drive, canRender, ready };
+  return {
+    device,
+    storage,
+    settings,
+    zones,
+    zoneUpdates,
+    history,
+    permissions,
+    voice,
+    drive,
+    canRender,
+    ready,
+  };
 }

@@ -2,7 +2,25 @@ import type { ZoneDataset } from '@/engine';
 
 /** Where a newer zone list can be had. */
 export interface ZoneSource {
+  /** @throws {ZoneSourceError} */
   fetchDataset: () => Promise<ZoneDataset>;
+}
+
+export type SourceFailure =
+  | { kind: 'insecure' | 'unreachable' | 'timeout' | 'tooLarge' | 'truncated' | 'webPage' }
+  | { kind: 'refused'; status: number }
+  /** `problems` names the faulty zones and the causes, in English. */
+  | { kind: 'invalid'; problems: string };
+
+export class ZoneSourceError extends Error {
+  override readonly name = 'ZoneSourceError';
+
+  constructor(
+    readonly failure: SourceFailure,
+    cause?: unknown,
+  ) {
+    super(`The zone list could not be fetched: ${JSON.stringify(failure)}`, { cause });
+  }
 }
 
 export interface ZonesPort {
