@@ -43,6 +43,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Looking a global up through Jest's sandbox would otherwise be most of the engine's time.
+      sandboxInjectedGlobals: ['Math'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
       moduleNameMapper,
       transformIgnorePatterns,
