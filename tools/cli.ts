@@ -1,6 +1,24 @@
-import { projectPath } from './paths';
-import { serveFolder } from '../dev/staticServer';
+import { Command } from 'commander';
 
-void serveFolder(projectPath('dist', 'web'), Number(process.env.PORT ?? 8080)).then(({ url }) =>
-  console.log(`Average Speed Tracker is running at ${url}`),
-);
+import { description, name, version } from '../package.json';
+import { defineReplay } from './replay/command';
+import { defineServe } from './serve';
+import { complain, ExitStatus } from './terminal';
+
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  // A reader such as `head` closes the pipe once it has seen enough.
+  if (error.code !== 'EPIPE') complain(`cannot write the output: ${error.message}`);
+  process.exit();
+});
+
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .helpCommand(true)
+  .enablePositionalOptions()
+  .showHelpAfterError('(--help shows the usage)')
+  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : ExitStatus.misused));
+
+defineServe(program);
+defineReplay(program.command('replay'));
+void program.parseAsync();

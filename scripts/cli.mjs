@@ -1,0 +1,9 @@
+// Runs the command in a checkout just as it runs when installed.
+import { createRequire } from 'node:module';
+
+import { buildCli } from './build-cli.mjs';
+
+const cli = await buildCli();
+// npm runs scripts in the project's root, but paths are meant from where the command was typed.
+process.chdir(process.env.INIT_CWD ?? '.');
+createRequire(import.meta.url)(cli);

@@ -1,0 +1,89 @@
+import { InputError } from '../errors';
+import type { DateOrder } from './day';
+import { Flaw, Flaws, type FlawGroup } from './flaws';
+import { parseCoordinate, parseExtra } from './numbers';
+import { TimeReader } from './time';
+import type { Entry, Extra, FixListener, Scales } from './types';
+
+/** With less than this left of a log, "no zone was passed" would mean nothing. */
+const MIN_USABLE_SHARE = 0.1;
+
+const describe = (verb: string, noun: string, { count, first }: FlawGroup): string =>
+  count === 1
+    ? `${verb} 1 ${noun}, on ${first}`
+    : `${verb} ${count} ${noun}s, the first on ${first}`;
+
+/** Turns the entries of a log into fixes, and accounts for whatever it leaves out. */
+export class Entries {
+  private readonly times: TimeReader;
+  private readonly skipped = new Flaws();
+  private readonly ignored = new Flaws();
+  private fixCount = 0;
+
+  constructor(
+    private readonly onFix: FixListener,
+    dateOrder?: DateOrder,
+  ) {
+    this.times = new TimeReader(dateOrder);
+  }
+
+  get hasAssumedUtc(): boolean {
+    return this.times.hasAssumedUtc;
+  }
+
+  add(entry: Entry, line: number, scales: Scales = {}): void {
+    const at = this.times.read(entry.time);
+    if (at instanceof Flaw) {
+      this.skip(at, line);
+      return;
+    }
+    const lat = parseCoordinate('latitude', entry.lat);
+    if (lat instanceof Flaw) {
+      this.skip(lat, line);
+      return;
+    }
+    const lon = parseCoordinate('longitude', entry.lon);
+    if (lon instanceof Flaw) {
+      this.skip(lon, line);
+      return;
+    }
+
+    const extra = (name: Extra): number | null => {
+      const value = parseExtra(name, entry[name]);
+      if (value instanceof Flaw) this.ignored.add(value, line);
+      return typeof value === 'number' ? value * (scales[name] ?? 1) : null;
+    };
+    this.fixCount += 1;
+    this.onFix({
+      at,
+      lat,
+      lon,
+      speedMps: extra('speed'),
+      headingDeg: extra('bearing'),
+      accuracyM: extra('accuracy'),
+    });
+  }
+
+  skip(flaw: Flaw, line: number): void {
+    this.skipped.add(flaw, line);
+  }
+
+  /**
+   * A warning for each kind of flaw.
+   * @throws {InputError} if hardly any entry made a fix.
+   */
+  end(): string[] {
+    const skipped = this.skipped.commonestFirst;
+    const [commonest] = skipped;
+    const total = skipped.reduce((sum, { count }) => sum + count, this.fixCount);
+    if (total === 0) throw new InputError('no rows below the header');
+    if (commonest && this.fixCount < total * MIN_USABLE_SHARE) {
+      const usable = this.fixCount > 0 ? `only ${this.fixCount} of ${total} points` : 'no point';
+      throw new InputError(`${usable} can be used; ${commonest.first}`);
+    }
+    return [
+      ...skipped.map((group) => describe('skipped', 'point', group)),
+      ...this.ignored.commonestFirst.map((group) => describe('ignored', 'value', group)),
+    ];
+  }
+}

@@ -1,0 +1,69 @@
+import type { VehicleClass } from '@/engine';
+import type { Language } from '@/i18n/language';
+import { commonMessages } from '@/i18n/messages/common';
+
+import { printable } from '../../terminal';
+import type { FixTally, Report } from '../replay';
+import { bulgarianClock } from './clock';
+import type { Layout } from './layout';
+import { replayMessages } from './messages';
+import { tickTable } from './tickTable';
+import { visitTable, zoneLabel } from './visitTable';
+
+const paragraph = (lines: readonly string[]): string =>
+  lines.length > 0 ? `${lines.join('\n')}\n\n` : '';
+
+/** A few paragraphs for each file, for people. The verdict comes last, where the eye lands. */
+export function tableLayout(language: Language, vehicleClass: VehicleClass): Layout {
+  const words = replayMessages[language];
+  const clock = bulgarianClock(words.locale);
+  const tickLines = tickTable(language);
+
+  function introduction({ count, droppedCount, period }: FixTally): string[] {
+    const dropped =
+      droppedCount > 0 ? ` ${words.dropped(droppedCount.toLocaleString(words.locale))}` : '';
+    const vehicle = commonMessages[language].vehicles[vehicleClass].toLowerCase();
+    const basis = `${words.fixes(count.toLocaleString(words.locale))}${dropped}. ${words.limits(vehicle)}.`;
+    if (!period) return [basis];
+
+    const { from, to } = period;
+    const lastDate = clock.date(to) === clock.date(from) ? '' : `${clock.date(to)}, `;
+    return [
+      words.period(`${clock.date(from)}, ${clock.time(from)}`, lastDate + clock.time(to)),
+      basis,
+    ];
+  }
+
+  const shortfalls = ({ visits }: Report): string[] =>
+    visits.flatMap((visit) =>
+      visit.trip ? [] : `${zoneLabel(visit, language)}: ${words.shortfalls[visit.shortfall]}`,
+    );
+
+  function verdict({ visits, fixes }: Report): string {
+    const trips = visits.flatMap(({ trip }) => trip ?? []);
+    const overCount = trips.filter(({ result }) => result === 'over').length;
+    if (trips.length > 0) return words.verdict(trips.length, overCount);
+    if (visits.length > 0) return words.noneMeasured;
+    if (!fixes.isAnyInCoverage) return words.outsideCoverage;
+    return fixes.isAnyGood ? words.nonePassed : words.noneReliable;
+  }
+
+  return {
+    tick: tickLines.line,
+    tickSeparator: '\n',
+    *report(file, report, ticks) {
+      const { visits, fixes } = report;
+      yield paragraph([printable(file), ...introduction(fixes)]);
+      if (ticks && fixes.period) {
+        yield `${tickLines.head.join('\n')}\n`;
+        yield* ticks;
+        yield '\n\n';
+      }
+      if (visits.length > 0 && fixes.period) {
+        yield paragraph(visitTable(visits, clock.date(fixes.period.from), clock, language));
+      }
+      yield paragraph(shortfalls(report));
+      yield paragraph([verdict(report)]);
+    },
+  };
+}
