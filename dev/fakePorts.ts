@@ -66,7 +66,7 @@ export function createFakeDevice(overrides: Partial<Ports> = {}): FakeDevice {
         speak: (text) => done().then(() => void fake.spoken.push(text)),
         stop: done,
       },
-      liveDisplay: { show: done, end: done },
+      liveDisplay: { show: () => Promise.resolve('shown'), end: done },
       ...overrides,
     },
   };

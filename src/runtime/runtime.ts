@@ -23,6 +23,7 @@ export interface Runtime {
   history: History;
   permissions: Permissions;
   voice: Voice;
+  liveDisplay: LiveDisplay;
   drive: Drive;
   /** The settings are read, which is all that the first screen needs. */
   canRender: Promise<void>;
@@ -43,7 +44,7 @@ export function createRuntime(ports: Ports): Runtime {
   const history = new History();
   const journal = new Journal(session, storage, history, settings);
 
-  const liveDisplay = new LiveDisplay(ports.liveDisplay);
+  const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
 
   const permissions = new Permissions(ports.permissions);
   const voice = new Voice(ports.speech, settings, device);
@@ -77,6 +78,7 @@ export function createRuntime(ports: Ports): Runtime {
     void ready.then(() => drive.receive([]));
   });
   ports.location.onFixes((fixes) => ready.then(() => drive.receive(fixes)));
+  ports.liveDisplay.onStale?.(() => ready.then(() => drive.receive([])));
 
   return {
     device,
@@ -87,6 +89,7 @@ export function createRuntime(ports: Ports): Runtime {
     history,
     permissions,
     voice,
+    liveDisplay,
     drive,
     canRender,
     ready,

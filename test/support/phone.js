@@ -11,6 +11,7 @@
  * Library after it. The clock is Jest's fake one, which `wait` and `drive` move.
  */
 import { device, resetDevice } from './device';
+import { createLockScreen } from './lockScreen';
 import { START_AT } from '../../dev/simulator/journey';
 
 /** Lets everything happen that needs no time to pass. */
@@ -32,7 +33,10 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     Object.assign(device, { process: { isAlive: true }, appState: 'background', agenda: [] });
     appStateListeners.clear();
     linkListeners.clear();
+    // Clearing the timers also rewinds Jest's clock.
+    const killedAt = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(killedAt);
     jest.resetModules();
     require('expo-location').system.hasService = false;
   }
@@ -81,7 +85,8 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     location: Object.assign(require('expo-location').system, location),
     speech: require('expo-speech').system,
     audio: require('expo-audio').system,
-    notifications: { isGranted: true, answer: true },
+    notifications: require('react-native-notify-kit').system,
+    lockScreen: createLockScreen(),
     openedSettings: [],
     /** The failures that the app carried on from. */
     logged: [],

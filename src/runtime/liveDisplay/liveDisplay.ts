@@ -1,22 +1,105 @@
-import { SECOND_MS, type Timestamp } from '@/engine';
+import { createStore } from 'zustand/vanilla';
 
-import type { LiveDisplayPort } from './port';
+import { SECOND_MS, type RunningDriveView, type Timestamp } from '@/engine';
+
+import { autoStopFrame, frameOf } from './frame';
+import type { LiveDisplayPort, LiveFrame } from './port';
 import type { DriveObserver, DriveUpdate } from '../drive/observer';
+import type { DevicePort } from '../ports';
+import type { Settings } from '../settings/settings';
 
+export interface LiveDisplayState {
+  /** Why a running session has no display: `disabled` in the system's settings, or `failed`. */
+  problem: 'disabled' | 'failed' | null;
+}
+
+type Call = () => Promise<LiveDisplayState['problem']>;
+
+/** Both systems ration redraws, and drop those that come faster. */
 const REDRAW_MS = 2 * SECOND_MS;
 
+/** Keeps the Lock Screen in step with the session. Nothing ever waits for it. */
 export class LiveDisplay implements DriveObserver {
-  private shownAt: Timestamp = -Infinity;
+  readonly state = createStore<LiveDisplayState>(() => ({ problem: null }));
+  /** Null once ended; undefined at launch, when an earlier process may have left a display. */
+  private sent: { frame: LiveFrame; at: Timestamp } | null | undefined;
+  private mustRedraw = false;
+  /** Draws an update that came too soon, if no other follows it. */
+  private catchUp: ReturnType<typeof setTimeout> | undefined;
+  private nextCall: Call | null = null;
+  private isCalling = false;
 
-  constructor(private readonly port: LiveDisplayPort) {}
+  constructor(
+    private readonly port: LiveDisplayPort,
+    private readonly settings: Settings,
+    private readonly device: DevicePort,
+  ) {
+    // On screen a display can be started again, and the system's settings may have changed.
+    device.onForeground(() => {
+      this.mustRedraw = true;
+    });
+  }
 
-  async observe({ now, view }: DriveUpdate): Promise<void> {
+  observe({ now, view }: DriveUpdate): void {
+    clearTimeout(this.catchUp);
     if (view.state === 'off') {
-      this.shownAt = -Infinity;
-      await this.port.end();
-    } else if (Math.abs(now - this.shownAt) >= REDRAW_MS) {
-      this.shownAt = now;
-      await this.port.show(view);
+      this.end(now, view.wasAutoStopped);
+    } else if (this.sent && Math.abs(now - this.sent.at) < REDRAW_MS) {
+      this.catchUp = setTimeout(() => this.draw(view, this.device.now()), REDRAW_MS);
+    } else {
+      this.draw(view, now);
     }
   }
+
+  private draw(view: RunningDriveView, now: Timestamp): void {
+    // Figures that the system has taken down are not put back for their last moment.
+    const hasLapsed = this.sent && this.sent.frame.staleAt <= now;
+    const frame = frameOf(view, hasLapsed ? now + REDRAW_MS : now, this.settings.uiLanguage);
+    // The next chance to draw may be a second late, after one lost fix.
+    const nextChanceAt = now + (2 * view.gpsIntervalS + 1) * SECOND_MS;
+    if (!this.mustRedraw && this.sent && servesFor(this.sent.frame, frame, nextChanceAt)) return;
+
+    this.mustRedraw = false;
+    this.sent = { frame, at: now };
+    void this.call(async () => ((await this.port.show(frame)) === 'disabled' ? 'disabled' : null));
+  }
+
+  private end(now: Timestamp, wasAutoStopped: boolean): void {
+    if (this.sent === null) return;
+    this.sent = null;
+    const farewell = wasAutoStopped ? autoStopFrame(now, this.settings.uiLanguage) : undefined;
+    void this.call(() => this.port.end(farewell).then(() => null));
+  }
+
+  /** One call at a time. Of those that come meanwhile, only the last is worth making. */
+  private async call(call: Call): Promise<void> {
+    this.nextCall = call;
+    if (this.isCalling) return;
+
+    this.isCalling = true;
+    while (this.nextCall) {
+      const current = this.nextCall;
+      this.nextCall = null;
+      const problem = await current().catch((error: unknown) => this.noteFailure(error));
+      if (problem !== this.state.getState().problem) this.state.setState({ problem });
+    }
+    this.isCalling = false;
+  }
+
+  private noteFailure(error: unknown): LiveDisplayState['problem'] {
+    if (this.state.getState().problem !== 'failed') this.device.log(error);
+    if (this.sent) {
+      this.mustRedraw = true;
+      return 'failed';
+    }
+    // What could not be ended is tried again with the next update.
+    this.sent = undefined;
+    return null;
+  }
 }
+
+/** Whether the frame on show says the same, and goes stale neither too late nor too soon. */
+const servesFor = (shown: LiveFrame, wanted: LiveFrame, nextChanceAt: Timestamp): boolean =>
+  shown.staleAt <= wanted.staleAt &&
+  shown.staleAt >= Math.min(wanted.staleAt, nextChanceAt) &&
+  JSON.stringify(shown.content) === JSON.stringify(wanted.content);

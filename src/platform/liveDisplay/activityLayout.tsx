@@ -1,0 +1,191 @@
+import {
+  Circle,
+  HStack,
+  Image,
+  ProgressView,
+  Spacer,
+  Text,
+  VStack,
+  ZStack,
+} from '@expo/ui/swift-ui';
+import {
+  accessibilityElement,
+  accessibilityLabel,
+  activityBackgroundTint,
+  background,
+  font,
+  foregroundStyle,
+  frame,
+  lineLimit,
+  minimumScaleFactor,
+  monospacedDigit,
+  padding,
+  tint,
+} from '@expo/ui/swift-ui/modifiers';
+import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
+
+import type { ActivityProps } from './activityProps';
+
+/**
+ * The build turns this function into a string that the widget extension runs on its own. It can
+ * use its arguments and @expo/ui, and nothing else from outside its body.
+ */
+export function activityLayout(
+  props: ActivityProps,
+  environment: LiveActivityEnvironment,
+): LiveActivityLayout {
+  'widget';
+  const face = environment.isStale ? props.stale : props.fresh;
+  const flood =
+    environment.colorScheme === 'dark' || environment.isLuminanceReduced ? face.dark : face.light;
+  const isUrgent = face.status === 'watch' || face.status === 'over';
+  const holdKmh = isUrgent ? face.maxToEndKmh : null;
+  const wordLines = face.avgKmh === null ? 2 : 1;
+
+  const text = (
+    value: string | number | null,
+    size: number,
+    weight: 'medium' | 'heavy',
+    color: string,
+    lines = 1,
+  ) =>
+    value !== null && (
+      <Text
+        modifiers={[
+          font({ size, weight }),
+          monospacedDigit(),
+          foregroundStyle(color),
+          lineLimit(lines),
+          minimumScaleFactor(0.6),
+        ]}
+      >
+        {value}
+      </Text>
+    );
+  const spokenAs = (label: string | null) => [
+    accessibilityElement('ignore'),
+    accessibilityLabel(label ?? face.title),
+  ];
+  const shape = (size: number, color: string) => (
+    <Image systemName={face.symbol} size={size} color={color} modifiers={spokenAs(face.title)} />
+  );
+  const status = (size: number, color: string) => (
+    <HStack spacing={6} modifiers={spokenAs(face.title)}>
+      {shape(size, color)}
+      {text(face.title, size, 'heavy', color, wordLines)}
+    </HStack>
+  );
+  const advice = (size: number, color: string) =>
+    text(
+      face.advice,
+      isUrgent ? size * 1.3 : size,
+      isUrgent ? 'heavy' : 'medium',
+      color,
+      wordLines,
+    );
+  const average = (size: number, color: string) =>
+    face.avgKmh !== null && (
+      <HStack spacing={4} alignment="firstTextBaseline" modifiers={spokenAs(face.average)}>
+        {text(face.avgKmh, size, 'heavy', color)}
+        {size > 30 && text(props.kmh, 13, 'medium', color)}
+      </HStack>
+    );
+  const disc = (size: number, color: string) => (
+    <Circle modifiers={[foregroundStyle(color), frame({ width: size, height: size })]} />
+  );
+  const limitSign = (size: number) =>
+    face.limit !== null && (
+      <ZStack modifiers={spokenAs(face.limitLabel)}>
+        {disc(size, props.sign.ground)}
+        {disc(size * 0.93, props.sign.ring)}
+        {disc(size * 0.72, props.sign.ground)}
+        {text(face.limit, size * 0.31, 'heavy', props.sign.ink)}
+      </ZStack>
+    );
+  const road = (color: string) =>
+    face.footnote !== null && (
+      <VStack spacing={4}>
+        {face.remainingKm !== null && face.lengthKm !== null && (
+          <ProgressView value={1 - face.remainingKm / face.lengthKm} modifiers={[tint(color)]} />
+        )}
+        <HStack spacing={8}>
+          {text(face.footnote, 13, 'medium', color)}
+          <Spacer />
+          {face.distance !== null && text(face.distance.long, 15, 'heavy', color)}
+        </HStack>
+      </VStack>
+    );
+  // The tint alone is translucent, and the background alone leaves the system's margins bare.
+  const flooded = (margin: number) => [
+    padding({ all: margin }),
+    background(flood.ground),
+    activityBackgroundTint(flood.ground),
+  ];
+
+  return {
+    banner: (
+      <VStack alignment="leading" spacing={4} modifiers={flooded(14)}>
+        <HStack spacing={12}>
+          {average(52, flood.ink)}
+          {face.avgKmh !== null && <Spacer minLength={0} />}
+          {status(18, flood.ink)}
+          {face.avgKmh === null && <Spacer minLength={0} />}
+          {limitSign(48)}
+        </HStack>
+        {advice(16, flood.ink)}
+        {road(flood.ink)}
+      </VStack>
+    ),
+    bannerSmall: (
+      <VStack alignment="leading" spacing={0} modifiers={flooded(8)}>
+        <HStack spacing={4}>
+          <VStack alignment="leading" spacing={0}>
+            {status(12, flood.ink)}
+            {average(26, flood.ink)}
+          </VStack>
+          <Spacer minLength={0} />
+          {limitSign(36)}
+        </HStack>
+        {face.distance !== null && !isUrgent
+          ? text(face.distance.long, 12, 'medium', flood.ink)
+          : advice(11, flood.ink)}
+      </VStack>
+    ),
+    compactLeading: (
+      <HStack spacing={4}>
+        {shape(14, face.mark)}
+        {average(16, face.mark)}
+      </HStack>
+    ),
+    compactTrailing:
+      holdKmh === null ? (
+        <HStack>
+          {face.distance === null
+            ? limitSign(26)
+            : text(face.distance.short, 14, 'medium', face.mark)}
+        </HStack>
+      ) : (
+        <HStack spacing={2} modifiers={spokenAs(face.advice)}>
+          <Image systemName="arrow.down" size={12} color={face.mark} />
+          {text(holdKmh, 16, 'heavy', face.mark)}
+        </HStack>
+      ),
+    minimal: (
+      <VStack spacing={0}>
+        {shape(face.avgKmh === null ? 14 : 9, face.mark)}
+        {average(12, face.mark)}
+      </VStack>
+    ),
+    expandedLeading: (
+      <HStack modifiers={[padding({ leading: 8 })]}>{average(36, face.mark)}</HStack>
+    ),
+    expandedTrailing: <HStack modifiers={[padding({ trailing: 8 })]}>{limitSign(42)}</HStack>,
+    expandedBottom: (
+      <VStack alignment="leading" spacing={2} modifiers={[padding({ horizontal: 8 })]}>
+        {status(15, face.mark)}
+        {advice(14, face.mark)}
+        {road(face.mark)}
+      </VStack>
+    ),
+  };
+}

@@ -1,0 +1,127 @@
+import type { RunningDriveView, Summary, ZoneAhead } from '@/engine';
+import { formats } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { commonMessages } from '@/i18n/messages/common';
+import { liveDisplayMessages } from '@/i18n/messages/liveDisplay';
+
+import type { LiveContent, LiveStatus } from './port';
+
+type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
+
+/** Words with no figures. */
+export const notice = (
+  status: LiveStatus,
+  title: string,
+  advice: string | null = null,
+): LiveContent => ({
+  status,
+  avgKmh: null,
+  maxToEndKmh: null,
+  remainingKm: null,
+  lengthKm: null,
+  limit: null,
+  title,
+  average: null,
+  limitLabel: null,
+  advice,
+  distance: null,
+  footnote: null,
+});
+
+/** True both in a tunnel and after the system has killed the app. */
+export const staleNotice = (language: Language): LiveContent =>
+  notice(
+    'stale',
+    commonMessages[language].status.stale,
+    liveDisplayMessages[language].ifStaleLasts,
+  );
+
+/** For a view that is not stale. */
+export function contentOf(view: RunningDriveView, language: Language): LiveContent {
+  const common = commonMessages[language];
+  if (view.signal === 'waiting') return notice('waiting', common.waitingForGps);
+  if (view.state === 'inZone' || view.state === 'notMeasured') return inside(view, language);
+  if (view.summary) return afterZone(view.summary, language);
+  if (!view.isInCoverage) return notice('outsideCoverage', common.outsideCoverage);
+  return view.ahead ? beforeZone(view.ahead, language) : notice('idle', common.noZoneNearby);
+}
+
+const toKm = (metres: number): number => Number((metres / 1000).toFixed(1));
+
+const averageOf = (kmh: number, language: Language): Pick<LiveContent, 'avgKmh' | 'average'> => ({
+  avgKmh: Math.round(kmh),
+  average: liveDisplayMessages[language].average(formats[language].speed(kmh)),
+});
+
+const limitOf = (kmh: number, language: Language): Pick<LiveContent, 'limit' | 'limitLabel'> => ({
+  limit: kmh,
+  limitLabel: `${commonMessages[language].limit} ${kmh}`,
+});
+
+function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
+  const words = liveDisplayMessages[language];
+  const short = formats[language].distance(ahead.distanceM);
+  const { isNearby } = ahead;
+  return {
+    ...notice('idle', isNearby ? words.zoneAhead : commonMessages[language].noZoneNearby),
+    ...(isNearby && limitOf(ahead.limitKmh, language)),
+    distance: { short, long: isNearby ? words.startsIn(short) : words.nextIn(short) },
+    footnote: formats[language].name(ahead.zone),
+  };
+}
+
+function inside(view: ZoneView, language: Language): LiveContent {
+  const common = commonMessages[language];
+  const words = liveDisplayMessages[language];
+  const format = formats[language];
+  const status = view.state === 'inZone' ? view.figures.status : 'notMeasured';
+  const content = {
+    ...notice(status, common.status[status], common.keepToLimit),
+    ...limitOf(view.limitKmh, language),
+    footnote: view.summary ? lastZone(view.summary, language) : format.name(view.zone),
+  };
+  if (view.state === 'notMeasured') return content;
+
+  const { avgKmh, remainingM, advice } = view.figures;
+  const short = format.distance(remainingM);
+  return {
+    ...content,
+    ...averageOf(avgKmh, language),
+    ...((advice.kind === 'hold' || advice.kind === 'upTo') && {
+      maxToEndKmh: advice.speedKmh,
+      advice: words[advice.kind](format.speed(advice.speedKmh)),
+    }),
+    remainingKm: toKm(remainingM),
+    lengthKm: toKm(view.zone.lengthM),
+    distance: { short, long: words.left(short) },
+  };
+}
+
+/** At a shared camera the summary is one line, so that it hides none of the new zone's figures. */
+function lastZone(summary: Summary, language: Language): string {
+  const { result, status } = commonMessages[language];
+  const outcome =
+    summary.kind === 'completed'
+      ? `${formats[language].speed(summary.trip.avgKmh)}, ${result[summary.trip.result]}`
+      : status.notMeasured;
+  return liveDisplayMessages[language].lastZone(outcome.toLowerCase());
+}
+
+function afterZone(summary: Summary, language: Language): LiveContent {
+  const common = commonMessages[language];
+  const words = liveDisplayMessages[language];
+  if (summary.kind !== 'completed') {
+    return {
+      ...notice('notMeasured', common.status.notMeasured, words.unfinished[summary.kind]),
+      footnote: formats[language].name(summary.zone),
+    };
+  }
+
+  const { result, avgKmh, limitKmh, zoneNameSnapshot } = summary.trip;
+  return {
+    ...notice(result === 'under' ? 'safe' : 'over', common.result[result], words.zoneEnded),
+    ...averageOf(avgKmh, language),
+    ...limitOf(limitKmh, language),
+    footnote: formats[language].name(zoneNameSnapshot),
+  };
+}

@@ -1,0 +1,68 @@
+import { frameOf } from '@/runtime/liveDisplay/frame';
+
+import { NOW, VIEWS } from './views';
+
+const contentOf = (name, language = 'en') => frameOf(VIEWS[name], NOW, language).content;
+const wordsOf = ({ title, average, advice, distance, limitLabel, footnote }) =>
+  [title, average, advice, distance?.long, limitLabel, footnote]
+    .filter(Boolean)
+    .join(' | ')
+    .replaceAll('\u00A0', ' ');
+
+test.each(
+  Object.entries({
+    waiting: 'Waiting for GPS',
+    noZone: 'No zone nearby',
+    zoneFarAhead: 'No zone nearby | Next in 23.5 km | Vakarel – Ihtiman',
+    zoneAhead: 'Zone ahead | Starts in 1.8 km | Limit 130 | Vakarel – Ihtiman',
+    outsideCoverage: 'Outside coverage: no zones detected',
+    safe: 'Safe | Average 120 km/h | Max to end 141 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
+    safeToTheEnd:
+      'Safe | Average 101 km/h | Keep to the limit | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
+    watch: 'Watch | Average 150 km/h | Hold 114 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
+    over: 'Over | Average 171 km/h | Keep to the limit | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
+    notMeasured: 'Not measured | Keep to the limit | Limit 130 | Vakarel – Ihtiman',
+    stale: 'No GPS signal | If this lasts, open the app',
+    endedUnder: 'Under | Average 130 km/h | Zone ended | Limit 130 | Vakarel – Ihtiman',
+    endedOver: 'Over | Average 144 km/h | Zone ended | Limit 130 | Vakarel – Ihtiman',
+    left: 'Not measured | You left the zone | Vakarel – Ihtiman',
+    exitUnseen: 'Not measured | No signal at the exit | Vakarel – Ihtiman',
+    sharedCamera:
+      'Safe | Average 120 km/h | Max to end 141 km/h | 4.2 km left | Limit 130 | Last zone: 144 km/h, over',
+  }),
+)('%s reads "%s"', (name, words) => {
+  expect(wordsOf(contentOf(name))).toBe(words);
+});
+
+test('the figures go out as numbers too', () => {
+  expect(contentOf('watch')).toMatchObject({
+    avgKmh: 150,
+    maxToEndKmh: 114,
+    remainingKm: 4.2,
+    status: 'watch',
+    limit: 130,
+  });
+});
+
+test('a dangerous crawl is never offered as a speed to hold', () => {
+  expect(contentOf('over').maxToEndKmh).toBeNull();
+});
+
+test.each(['notMeasured', 'stale'])('%s has no figures', (name) => {
+  expect(contentOf(name)).toMatchObject({
+    status: name,
+    avgKmh: null,
+    maxToEndKmh: null,
+    remainingKm: null,
+  });
+});
+
+test('Bulgarian has its own units and a decimal comma', () => {
+  expect(wordsOf(contentOf('watch', 'bg'))).toBe(
+    'Внимание | Средна 150 км/ч | Карайте с до 114 км/ч | Остават 4,2 км | Ограничение 130 | Вакарел – Ихтиман',
+  );
+});
+
+test.each(Object.keys(VIEWS))('%s has no English in Bulgarian', (name) => {
+  expect(wordsOf(contentOf(name, 'bg'))).not.toMatch(/[a-z]/);
+});
