@@ -79,22 +79,32 @@ function scoreDrive(
   return score;
 }
 
-/** Drives every zone in each of the ways, and judges the engine against the simulator's physics. */
-export function scoreEngine(
+const WAY_NAMES = Object.keys(WAYS) as WayName[];
+
+/** Every zone, driven in each of the ways. */
+export function* simulateAll(
   zones: readonly Zone[],
   seed: number,
-  ways = Object.keys(WAYS) as WayName[],
-): Scorecard {
-  const index = new ZoneIndex(zones);
-  const scores = ways.flatMap((way) =>
-    zones.map((zone, position) => {
-      const driveSeed = (seed * 100 + Object.keys(WAYS).indexOf(way)) * 1000 + position;
-      return {
+): Generator<{ name: string; zone: Zone; drive: SimulatedDrive }> {
+  for (const [wayNumber, way] of WAY_NAMES.entries()) {
+    for (const [zoneNumber, zone] of zones.entries()) {
+      const driveSeed = (seed * 100 + wayNumber) * 1000 + zoneNumber;
+      yield {
         name: `${zone.id}, ${way}, seed ${driveSeed}`,
-        ...scoreDrive(zone, zones, index, driveZone(zone, zones, way, driveSeed)),
+        zone,
+        drive: driveZone(zone, zones, way, driveSeed),
       };
-    }),
-  );
+    }
+  }
+}
+
+/** Judges the engine against the simulator's physics. */
+export function scoreEngine(zones: readonly Zone[], seed: number): Scorecard {
+  const index = new ZoneIndex(zones);
+  const scores = Array.from(simulateAll(zones, seed), ({ name, zone, drive }) => ({
+    name,
+    ...scoreDrive(zone, zones, index, drive),
+  }));
 
   const failures = scores
     .filter(({ faults }) => faults.length > 0)

@@ -20,6 +20,9 @@ const LEVEL_M = 0.5;
 const BEND_RADIUS_M = 200;
 /** A fix's own error widens the radius, but not as far as the next road. */
 const MAX_DOUBT_M = 6;
+/** A step can be longer than its speeds imply by a fix's error, and by a surge in between. */
+const MAX_EXCESS_M = 170;
+const SURGE_MPS2 = 0.6;
 const PARALLEL_DEG = 15;
 const BISECTIONS = 20;
 
@@ -44,6 +47,10 @@ export function findCrossing(line: Line, cameraM: number, { from, to }: Move): C
   const beforeM = distanceToCamera(start, offsetM);
   const meanMps = (beforeM + distanceToCamera(end, offsetM)) / stepS;
   const [fromMps, toMps] = [from.speedMps ?? meanMps, to.speedMps ?? meanMps];
+  // A wrong first fix after a tunnel times nothing. The fixes after it will overrule it.
+  const excessM = (meanMps - Math.max(fromMps, toMps)) * stepS;
+  if (excessM > MAX_EXCESS_M + (SURGE_MPS2 * stepS ** 2) / 4) return null;
+
   const share = timeShare(beforeM / (meanMps * stepS), fromMps / meanMps, toMps / meanMps);
   return { at: Math.round(lerp(from.at, to.at, share)), speedMps: lerp(fromMps, toMps, share) };
 }
@@ -65,7 +72,9 @@ const runsParallel = (from: Reading, to: Reading, bearingDeg: number): boolean =
 function offsetAtCamera(start: LinePosition, end: LinePosition, isParallel: boolean): number {
   const [startM, endM] = [unbent(start), unbent(end)];
   // A car that runs parallel keeps its offset, so a difference is an error in the further fix.
-  if (isParallel) return Math.abs(startM) < Math.abs(endM) ? startM : endM;
+  if (isParallel && Math.abs(startM - endM) <= 2 * CAMERA_RADIUS_M) {
+    return Math.abs(startM) < Math.abs(endM) ? startM : endM;
+  }
   return lerp(startM, endM, clamp(-start.alongM / (end.alongM - start.alongM), 0, 1));
 }
 

@@ -2,8 +2,8 @@ import type { Crossing } from '../detection/crossing';
 import type { AlertContent, Figures, TripSample } from '../types';
 import type { Timestamp } from '../units';
 import { figuresOf, judge, measure, type Mark, type Terms } from './figures';
-import { samplesBetween } from './samples';
-import { NO_SPEEDS, widen, type SpeedRange } from './speedRange';
+import { meanSpeedMps, samplesBetween } from './samples';
+import { include, NO_SPEEDS, widen, type SpeedRange } from './speedRange';
 import { NO_WARNINGS, warn, type Warnings } from './warnings';
 
 /** The measurement of one zone, from its entry camera on. Its size does not grow. */
@@ -18,6 +18,9 @@ export interface Pass {
   isSuspect: boolean;
   warnings: Warnings;
 }
+
+/** Over this long, a wrong fix at either end hardly moves the mean speed. */
+const LONG_GAP_S = 60;
 
 export function beginPass({ at, speedMps }: Crossing, terms: Terms): Pass {
   const mark = { elapsedS: 0, distanceM: 0, speedMps };
@@ -38,6 +41,9 @@ export function advancePass(
   terms: Terms,
 ): { pass: Pass; samples: TripSample[] } {
   const samples = samplesBetween(pass.mark, mark, pass.sampleCount);
+  const stepS = mark.elapsedS - pass.mark.elapsedS;
+  const speeds =
+    stepS > LONG_GAP_S ? include(pass.speeds, meanSpeedMps(pass.mark, mark)) : pass.speeds;
   const measures = measure(mark, terms);
   const verdict = judge(pass.figures.status, mark, measures, terms);
   return {
@@ -45,7 +51,7 @@ export function advancePass(
       entryAt: pass.entryAt,
       mark,
       sampleCount: pass.sampleCount + samples.length,
-      speeds: widen(pass.speeds, mark.speedMps),
+      speeds: widen(speeds, mark.speedMps),
       figures: figuresOf(pass.isSuspect ? verdict : 'safe', measures, terms),
       isSuspect: verdict !== 'safe',
       warnings: pass.warnings,

@@ -9,14 +9,20 @@ export interface SpeedRange {
 
 export const NO_SPEEDS: SpeedRange = { recentMps: [null, null], topMps: null, lowestMps: null };
 
-export function widen({ recentMps, topMps, lowestMps }: SpeedRange, speedMps: number): SpeedRange {
-  const [older, newer] = recentMps;
-  if (older === null || newer === null) return { recentMps: [newer, speedMps], topMps, lowestMps };
-
-  const steadyMps = medianOfThree(older, newer, speedMps);
-  return {
-    recentMps: [newer, speedMps],
-    topMps: Math.max(topMps ?? steadyMps, steadyMps),
-    lowestMps: Math.min(lowestMps ?? steadyMps, steadyMps),
-  };
+export function widen(range: SpeedRange, speedMps: number): SpeedRange {
+  const [older, newer] = range.recentMps;
+  const next: SpeedRange = { ...range, recentMps: [newer, speedMps] };
+  return older === null || newer === null
+    ? next
+    : include(next, medianOfThree(older, newer, speedMps));
 }
+
+/** Takes in a speed that the car surely had, such as its mean across a gap. */
+export const include = (
+  { recentMps, topMps, lowestMps }: SpeedRange,
+  speedMps: number,
+): SpeedRange => ({
+  recentMps,
+  topMps: Math.max(topMps ?? speedMps, speedMps),
+  lowestMps: Math.min(lowestMps ?? speedMps, speedMps),
+});

@@ -1,0 +1,246 @@
+import { findSuccessor, ZoneIndex } from '@/engine';
+
+import { fixesOf, NEXT, OPPOSITE, play, straightZone, without, ZONE } from './support';
+import { bundledZones } from '../../dev/bundledZones';
+import { simulate, START_AT } from '../../dev/simulator/journey';
+
+const steady = () => fixesOf({ speedKmh: 108 });
+const STEADY_TRIP = [{ zoneId: 'north', avgKmh: expect.closeTo(108, 1) }];
+
+describe('an entry', () => {
+  test('is timed at the camera, though no fix is within 30 m of it', () => {
+    const { trips } = play(fixesOf({ speedKmh: 252, fromM: -735 }));
+
+    // At 70 m/s the fixes fall 35 m on either side.
+    expect(trips[0].entryAt).toBe(START_AT + 10_500);
+  });
+
+  test('is announced about 30 s ahead, and confirmed after about 100 m', () => {
+    const { alerts, trips } = play(fixesOf({ speedKmh: 120 }));
+    const [approach, entry] = alerts.map(({ at }) => (at - trips[0].entryAt) / 1000);
+
+    expect(alerts.slice(0, 2)).toMatchObject([
+      { kind: 'approach', limitKmh: 130 },
+      { kind: 'entry', limitKmh: 130 },
+    ]);
+    expect(Math.abs(approach + 30)).toBeLessThanOrEqual(1);
+    expect(entry).toBeCloseTo(3, 0);
+  });
+
+  test.each([
+    ['A9', 23, 1],
+    ['I-9', 15, 1],
+    ['I-9', 23, 0],
+    ['A9', 40, 0],
+  ])('on road %s, %d m from the line, makes %d trips', (road, asideM, count) => {
+    const zones = [straightZone('z', 0, 10_000, { road })];
+
+    expect(play(fixesOf({ speedKmh: 80, offsetM: () => asideM }), zones).trips).toHaveLength(count);
+  });
+
+  test('is not made by a slow side road that brushes the camera and veers off', () => {
+    const offsetM = (alongM) => 15 + Math.max(0, alongM - 30) * 0.6;
+
+    expect(play(fixesOf({ speedKmh: 30, toM: 1000, offsetM })).states).toEqual(['approaching']);
+  });
+
+  test('outlasts a drift of the receiver beyond the far carriageway', () => {
+    const offsetM = (alongM) => (alongM < 400 ? 32 : 23);
+
+    expect(play(fixesOf({ speedKmh: 108, offsetM })).trips).toMatchObject(STEADY_TRIP);
+  });
+
+  test('does not count a wait under the camera', () => {
+    const { trips } = play(fixesOf({ speedKmh: 108, stop: { atM: 2, forS: 120 } }));
+
+    // Pulling away at 2 m/s² costs 7.5 s.
+    expect(trips[0].avgKmh).toBeCloseTo(36_000 / (10_000 / 30 + 7.5), 0);
+  });
+
+  test('is ignored where the zone is not active', () => {
+    expect(play(steady(), [{ ...ZONE, active: false }]).states).toEqual(['idle']);
+  });
+});
+
+describe('a shared camera', () => {
+  const zones = [ZONE, NEXT];
+
+  test('ends one zone and starts the next with one crossing', () => {
+    const { trips, alerts, viewAt } = play(fixesOf({ zones, speedKmh: 108 }), zones);
+
+    expect(trips.map(({ zoneId }) => zoneId)).toEqual(['north', 'next']);
+    expect(trips[1].entryAt).toBe(trips[0].exitAt);
+    expect(alerts.slice(2, 4)).toMatchObject([
+      { kind: 'exit' },
+      { kind: 'entry', limitKmh: 120, at: alerts[2].at },
+    ]);
+    expect(viewAt(10_020)).toMatchObject({
+      zone: { id: 'next' },
+      figures: { avgKmh: expect.closeTo(108, 0) },
+      summary: { kind: 'completed', trip: trips[0] },
+    });
+  });
+
+  test('starts measuring after a zone that was not measured', () => {
+    const { trips } = play(fixesOf({ zones, speedKmh: 108, fromM: 5000 }), zones);
+
+    expect(trips).toMatchObject([{ zoneId: 'next', avgKmh: expect.closeTo(108, 1) }]);
+  });
+
+  test.each([-25, 25])('that is drawn as two, %d m apart, times each by its own place', (gapM) => {
+    const drawn = [ZONE, straightZone('next', 10_000 + gapM, 15_000)];
+    const { trips } = play(fixesOf({ zones, speedKmh: 108 }), drawn);
+
+    expect(trips.map(({ avgKmh }) => avgKmh)).toEqual([
+      expect.closeTo(108, 1),
+      expect.closeTo(108, 1),
+    ]);
+  });
+
+  test('stands at 26 of the real exits', () => {
+    const index = new ZoneIndex(bundledZones);
+
+    expect(
+      bundledZones.filter(({ id }) => findSuccessor(index, index.get(id))).length,
+    ).toBeGreaterThanOrEqual(26);
+  });
+});
+
+describe('a gap in the fixes', () => {
+  test('of up to a minute over either camera is bridged', () => {
+    expect(play(without(without(steady(), -800, 900), 9100, 10_800)).trips).toMatchObject(
+      STEADY_TRIP,
+    );
+  });
+
+  test('over a camera allows for braking', () => {
+    const plan = {
+      speedKmh: (alongM) => Math.max(60, Math.min(130, 130 - (alongM - 9500) * 0.07)),
+    };
+    const [truth] = simulate({ zones: [ZONE], ...plan }).passes;
+    const { trips } = play(without(fixesOf(plan), 9500, 10_500));
+
+    // A straight interpolation would be 3.8 s late.
+    expect(Math.abs(trips[0].exitAt - truth.exitAt)).toBeLessThan(500);
+  });
+
+  test.each([
+    ['in mid-zone', 2000, 8000],
+    ['straight after the entry', 40, 4000],
+  ])('of minutes %s does not end the pass', (_, fromM, toM) => {
+    const { trips, kinds } = play(without(steady(), fromM, toM));
+
+    expect(trips).toMatchObject(STEADY_TRIP);
+    expect(kinds).toEqual(['approach', 'entry', 'exit']);
+  });
+
+  test('of over a minute across the entry leaves the zone not measured', () => {
+    const { trips, kinds } = play(without(steady(), -1000, 1000));
+
+    expect(trips).toEqual([]);
+    expect(kinds).toEqual(['notMeasured']);
+  });
+
+  test('of over a minute across the exit saves nothing, and the driver is told', () => {
+    const { trips, alerts, viewAt } = play(without(steady(), 8500, 10_500));
+
+    expect(trips).toEqual([]);
+    expect(alerts.at(-1)).toMatchObject({ kind: 'notMeasured', cause: 'exitUnseen' });
+    expect(viewAt(10_700).summary).toMatchObject({ kind: 'exitUnseen' });
+  });
+
+  test('long enough to have driven round and come again ends the pass', () => {
+    const fixes = without(steady(), 2000, 6000).map((fix) =>
+      fix.alongM > 2000 ? { ...fix, at: fix.at + 7_200_000 } : fix,
+    );
+    const { trips, viewAt } = play(fixes);
+
+    expect(viewAt(7000).state).toBe('notMeasured');
+    expect(trips).toEqual([]);
+  });
+});
+
+describe('away from the line', () => {
+  const bulge = (peakM, fromM, toM) => (alongM) =>
+    Math.max(0, Math.min(peakM, (alongM - fromM) / 3, (toM - alongM) / 3));
+
+  test('up to 150 m the pass goes on', () => {
+    expect(play(fixesOf({ speedKmh: 108, offsetM: bulge(140, 2000, 8000) })).trips).toMatchObject(
+      STEADY_TRIP,
+    );
+  });
+
+  test('further, for under 30 s, it goes on too', () => {
+    expect(play(fixesOf({ speedKmh: 108, offsetM: bulge(200, 2000, 3600) })).trips).toMatchObject(
+      STEADY_TRIP,
+    );
+  });
+
+  test('further for 30 s it is abandoned in silence', () => {
+    // 150 m aside at 2450 m, and 30 s later at 3350 m.
+    const { trips, kinds, viewAt } = play(
+      fixesOf({ speedKmh: 108, offsetM: bulge(900, 2000, 99_000) }),
+    );
+
+    expect(viewAt(3300).state).toBe('inZone');
+    expect(viewAt(3400)).toMatchObject({ state: 'idle', summary: { kind: 'left' } });
+    expect(kinds).toEqual(['approach', 'entry']);
+    expect(trips).toEqual([]);
+  });
+
+  test('passing the end beside the exit camera saves nothing', () => {
+    const { trips, viewAt } = play(fixesOf({ speedKmh: 108, offsetM: bulge(80, 9000, 99_000) }));
+
+    expect(trips).toEqual([]);
+    expect(viewAt(10_200).state).toBe('approaching');
+  });
+
+  test('joining by a ramp is not measured, and said once', () => {
+    const { kinds, trips } = play(fixesOf({ speedKmh: 108, offsetM: bulge(900, -9000, 4000) }));
+
+    expect(kinds).toEqual(['notMeasured']);
+    expect(trips).toEqual([]);
+  });
+
+  test('a U-turn abandons the pass, and the way back is not measured', () => {
+    const out = fixesOf({ speedKmh: (alongM) => (alongM < 4700 ? 108 : 10), toM: 5000 });
+    const back = fixesOf({
+      zones: [OPPOSITE],
+      speedKmh: (alongM) => (alongM < 5010 ? 10 : 108),
+      fromM: 5000,
+      startAt: out.at(-1).at + 1000,
+    });
+    const { trips, kinds } = play([...out, ...back]);
+
+    expect(kinds).toEqual(['approach', 'entry', 'notMeasured']);
+    expect(trips).toEqual([]);
+  });
+});
+
+describe('outside a zone', () => {
+  test('the nearest zone ahead is shown with its distance', () => {
+    const { viewAt } = play(fixesOf({ speedKmh: 108, fromM: -21_000 }));
+
+    expect(viewAt(-15_000).ahead).toMatchObject({ zone: { id: 'north' }, isNearby: false });
+    expect(viewAt(-3000).ahead).toMatchObject({
+      distanceM: expect.closeTo(3000, -1),
+      limitKmh: 130,
+      isNearby: true,
+    });
+  });
+
+  test("the opposite carriageway's zone is never ahead", () => {
+    const { views, kinds } = play(steady(), [OPPOSITE]);
+
+    expect(views.filter((view) => view.ahead)).toEqual([]);
+    expect(kinds).toEqual([]);
+  });
+
+  test('a place outside Bulgaria is outside coverage', () => {
+    const belgrade = { ...steady()[0], lat: 44.8, lon: 20.46 };
+
+    expect(play([belgrade]).views).toMatchObject([
+      { state: 'idle', isInCoverage: false, ahead: null },
+    ]);
+  });
+});
