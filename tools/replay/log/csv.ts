@@ -1,7 +1,7 @@
 import { quoted } from '../errors';
 import type { Field } from './csvColumns';
 import { HeaderSearch, type Header } from './csvHeader';
-import { RowJoiner, type Row } from './csvRows';
+import { RowJoiner } from './csvRows';
 import type { Entries } from './entries';
 import { Flaw } from './flaws';
 import { splitLines } from './lines';
