@@ -3,11 +3,26 @@
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
+/** What an outer `npm install -g` or `npm pack` says of itself, which is not true of this one. */
+const OUTER_NPM = /^npm_(package_.*|config_(global|location|prefix|dry_run|json))$/i;
+
 const modifiedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 const installedAt = modifiedAt('node_modules/.package-lock.json');
 
 if (installedAt < modifiedAt('package-lock.json')) {
-  const command = `npm ${installedAt ? 'install' : 'ci'} --include=dev --no-audit --no-fund`;
-  const { status } = spawnSync(command, { shell: true, stdio: ['ignore', 2, 2] });
+  console.error(
+    installedAt ? 'Updating packages…' : 'Installing packages. This can take a few minutes…',
+  );
+  const command = installedAt ? 'install --no-save' : 'ci';
+  const { status } = spawnSync(
+    `npm ${command} --include=dev --no-audit --no-fund --loglevel=error`,
+    {
+      env: Object.fromEntries(
+        Object.entries(process.env).filter(([name]) => !OUTER_NPM.test(name)),
+      ),
+      shell: true,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   process.exitCode = status ?? 1;
 }
