@@ -89,7 +89,7 @@ module.exports = defineConfig([
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['test/**'],
-    ignores: ['test/browser/**'],
+    ignores: ['test/{browser,screenshots}/**'],
     extends: [jest.configs['flat/recommended']],
     rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }] },
   },

@@ -16,6 +16,7 @@ export * from './zones/limits';
 export { InvalidZonesError, parseZoneDataset, type Zone, type ZoneDataset } from './zones/schema';
 export { ZoneIndex, type Course } from './zones/zoneIndex';
 export { findSuccessor } from './detection/arrival';
+export { SUMMARY_MS } from './session/pacing';
 export { createPlayback, type PlaybackStep } from './session/playback';
 export { CHECKPOINT_VERSION, Session, type Checkpoint, type SessionActor } from './session/session';
 export { selectView, type SessionSnapshot } from './session/view';

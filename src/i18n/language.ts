@@ -5,3 +5,6 @@ export type Messages<T> = Record<Language, T>;
 
 /** Declares a dictionary. English sets its shape, and the compiler holds Bulgarian to it. */
 export const defineMessages = <T>(messages: { en: T; bg: NoInfer<T> }): Messages<T> => messages;
+
+/** Each in its own words, so that a reader of only one can find it. */
+export const LANGUAGE_NAMES: Messages<string> = { bg: 'Български', en: 'English' };

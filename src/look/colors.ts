@@ -71,3 +71,9 @@ export const themes: Record<'light' | 'dark', Theme> = {
 /** A road sign has the same colours by day and by night. */
 export const roadSign = { ring: '#D3121F', ground: '#FFFFFF', ink: '#101114' } as const;
 export const scrim = '#000000A6';
+/** Of a figure that is no longer live: as faint as it can be and keep a contrast of 4.5:1. */
+export const staleOpacity = 0.65;
+
+/** Whether a field is dark enough to need a light status bar. */
+export const isDarkField = ({ isDark }: Theme, tone: Tone): boolean =>
+  isDark || !['plain', 'quiet', 'watch'].includes(tone);

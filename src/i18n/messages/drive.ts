@@ -1,6 +1,86 @@
 import { defineMessages } from '../language';
 
 export const driveMessages = defineMessages({
-  en: { start: 'Start', stop: 'Stop', zoneEnded: 'Zone ended' },
-  bg: { start: 'Старт', stop: 'Стоп', zoneEnded: 'Край на отсечката' },
+  en: {
+    start: 'Start',
+    stop: 'Stop',
+
+    keepMeasuring: 'Keep measuring',
+    stopAnyway: 'Stop anyway',
+    off: 'Tracking is off',
+    purpose:
+      'Tap Start before you set off. Between the cameras you will see and hear your average and the speed to hold.',
+    autoStopped: 'Stopped automatically',
+    autoStoppedWhy: 'The vehicle stood still for hours. Tap Start before you drive on.',
+    zoneCount: (count: number) => `${count} ${count === 1 ? 'zone' : 'zones'} in Bulgaria`,
+    dataDate: (date: string) => `Data from ${date}`,
+    problems: {
+      denied: {
+        title: 'Location is not allowed',
+        detail: 'Your speed cannot be measured without it.',
+      },
+      approximate: {
+        title: 'Location is only approximate',
+        detail: 'Turn on precise location, so that the cameras can be detected.',
+      },
+      servicesOff: {
+        title: 'Location is switched off',
+        detail: 'Switch it on for the whole phone.',
+      },
+    },
+    openSettings: 'Open settings',
+    allowInBrowser: 'Allow it for this site, from the icon beside the address bar.',
+    notices: {
+      startRefused: 'The system refused to start tracking. Try again.',
+      noBulgarianVoice: 'No Bulgarian voice is installed, so alerts are in English.',
+      liveDisplay: {
+        disabled: 'Lock Screen figures are off in the phone’s settings.',
+        failed: 'Lock Screen figures cannot be shown just now.',
+      },
+      writeFailing: 'Cannot save. Storage may be full. Measuring goes on.',
+      setAside: 'The history file was damaged. It was set aside and a new one begun.',
+    },
+    dismiss: 'Dismiss',
+  },
+  bg: {
+    start: 'Старт',
+    stop: 'Стоп',
+
+    keepMeasuring: 'Продължи',
+    stopAnyway: 'Спри все пак',
+    off: 'Следенето е спряно',
+    purpose:
+      'Натиснете „Старт“, преди да потеглите. Между камерите ще виждате и чувате средната си скорост и с колко да карате.',
+    autoStopped: 'Спряно автоматично',
+    autoStoppedWhy: 'Автомобилът не се движи от часове. Натиснете „Старт“, преди да продължите.',
+    zoneCount: (count) => `${count} ${count === 1 ? 'отсечка' : 'отсечки'} в България`,
+    dataDate: (date) => `Данни от ${date}`,
+    problems: {
+      denied: {
+        title: 'Няма достъп до местоположението',
+        detail: 'Без него скоростта не може да се измери.',
+      },
+      approximate: {
+        title: 'Местоположението е приблизително',
+        detail: 'Включете точното местоположение, за да се засичат камерите.',
+      },
+      servicesOff: {
+        title: 'Местоположението е изключено',
+        detail: 'Включете го за целия телефон.',
+      },
+    },
+    openSettings: 'Към настройките',
+    allowInBrowser: 'Разрешете го за този сайт от иконата до адресната лента.',
+    notices: {
+      startRefused: 'Системата отказа да започне следенето. Опитайте пак.',
+      noBulgarianVoice: 'Няма инсталиран български глас: говори на английски.',
+      liveDisplay: {
+        disabled: 'Данните на заключения екран са спрени от телефона.',
+        failed: 'Данните не могат да се покажат на заключения екран.',
+      },
+      writeFailing: 'Записът не успява. Паметта може да е пълна. Измерването продължава.',
+      setAside: 'Файлът с историята беше повреден. Запазен е отделно и е започнат нов.',
+    },
+    dismiss: 'Скрий',
+  },
 });

@@ -41,7 +41,7 @@ export function VehiclePicker(): ReactElement {
               {ROADS.map((road) => (
                 <View key={road} style={styles.limit}>
                   <LimitSign limitKmh={STATUTORY_LIMITS[road][each]} size={40} />
-                  <Text variant="caption" isSoft>
+                  <Text variant="caption" isSoft style={styles.road}>
                     {words.roads[road]}
                   </Text>
                 </View>
@@ -57,6 +57,7 @@ export function VehiclePicker(): ReactElement {
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
   words: { flex: 1, gap: space.xs },
-  limits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, paddingTop: space.s },
-  limit: { alignItems: 'center', gap: space.xs },
+  limits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.s },
+  limit: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  road: { fontSize: 11 },
 });

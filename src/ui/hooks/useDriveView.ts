@@ -1,16 +1,26 @@
 import { useSelector } from '@xstate/react';
 
-import { selectView, type DriveView, type Session } from '@/engine';
+import { selectView, type DriveView, type Session, type SessionSnapshot } from '@/engine';
 
+import { useReturnCount } from './useReturnCount';
 import { useRuntime } from './useRuntime';
 
-/** What a session shows. In the background it stands still, so that nothing renders there. */
-export function useDriveView(session: Session): DriveView {
+/** Stands still in the background, so that nothing renders there, and catches up on return. */
+function useSession<T>(session: Session, select: (snapshot: SessionSnapshot) => T): T {
   const { device } = useRuntime();
-  const snapshot = useSelector(
+  useReturnCount();
+  return useSelector(
     session.actor,
-    (latest) => latest,
+    select,
     (shown, latest) => shown === latest || !device.isForeground(),
   );
-  return selectView(snapshot);
+}
+
+/** What a session shows. It changes with every fix. */
+export function useDriveView(session: Session): DriveView {
+  return selectView(useSession(session, (snapshot) => snapshot));
+}
+
+export function useIsRunning(session: Session): boolean {
+  return useSession(session, ({ value }) => value !== 'off');
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { commonMessages } from '@/i18n/messages/common';
 
+import { useDocumentLanguage } from '../hooks/useDocumentLanguage';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { DriveScreen } from '../screens/drive/DriveScreen';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const FULL_SCREEN = { headerShown: false };
 
 export function Navigator(): ReactElement {
+  useDocumentLanguage();
   const [hasFinishedWelcome] = useSetting('hasFinishedWelcome');
   const { appName, screens } = useMessages(commonMessages);
   const { isDark, tones, marks } = useTheme();

@@ -11,3 +11,17 @@ export async function openDrive(page) {
     await expect(drive).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
 }
+
+export async function startDrive(page) {
+  await page.getByTestId('start').click();
+  await expect(page.getByTestId('stop')).toBeVisible();
+}
+
+/** Also answers the question that Stop asks in mid-zone. */
+export async function stopDrive(page) {
+  const [start, anyway] = [page.getByTestId('start'), page.getByTestId('stop-anyway')];
+  await page.getByTestId('stop').click();
+  await expect(start.or(anyway)).toBeVisible();
+  if (await anyway.isVisible()) await anyway.click();
+  await expect(start).toBeVisible();
+}

@@ -24,15 +24,36 @@ export async function createReceiver(page) {
     });
   };
 
+  const drive = async (fixes) => {
+    for (const fix of fixes) {
+      await place(fix);
+      await page.waitForFunction((at) => globalThis.lastStampedAt === at, fix.at, { polling: 5 });
+    }
+  };
+
   return {
     /** Puts the car somewhere, whether or not the app is listening. */
     place,
     /** Sends each fix, and waits until the app has read it. */
-    async drive(fixes) {
-      for (const fix of fixes) {
-        await place(fix);
-        await page.waitForFunction((at) => globalThis.lastStampedAt === at, fix.at, { polling: 5 });
-      }
+    drive,
+    /** Reports that there is no position. */
+    lose: () => devtools.send('Emulation.setGeolocationOverride', {}),
+    /**
+     * Puts the car at the start of a journey. Returns the function that drives it on to a distance
+     * from the first camera, and gives the last fix sent.
+     */
+    async begin(journey) {
+      let [last, ...ahead] = journey.fixes();
+      await place(last);
+      return async (alongM) => {
+        const fixes = ahead.filter(({ at }) => journey.alongAt(at) <= alongM);
+        ahead = ahead.slice(fixes.length);
+        await drive(fixes);
+        return (last = fixes.at(-1) ?? last);
+      };
     },
   };
 }
+
+/** As if the visitor had chosen "Block". Chromium refuses whatever is not in the list granted. */
+export const denyLocation = (page) => page.context().grantPermissions([]);

@@ -1,67 +1,61 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
+import type { Trip } from '@/engine';
 import { driveMessages } from '@/i18n/messages/drive';
-import { Button } from '@/ui/components/Button';
-import { Text } from '@/ui/components/Text';
-import { useDriveView } from '@/ui/hooks/useDriveView';
+import { Banner } from '@/ui/components/Banner';
+import { Dashboard } from '@/ui/dashboard/Dashboard';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
-import { DriveMap } from '@/ui/map/DriveMap';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { space } from '@/ui/theme';
+
+import { Controls } from './Controls';
+import { LocationBanner, useLocationObstacle } from './LocationBanner';
+import { Notices } from './Notices';
+import { OffPanel } from './OffPanel';
+
+/** Of the screen's height. More notices than fit in it scroll. */
+const NOTICES_SHARE = 0.4;
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
-  const { drive } = useRuntime();
-  const view = useDriveView(drive.session);
-  const { screens } = useMessages(commonMessages);
-  const words = useMessages(driveMessages);
-  const running = view.state === 'off' ? null : view;
-  const trip = running?.summary?.kind === 'completed' ? running.summary.trip : null;
+  const { drive, device } = useRuntime();
+  const { notices } = useMessages(driveMessages);
+  const obstacle = useLocationObstacle();
+  const [wasRefused, setWasRefused] = useState(false);
+  const maxHeight = useWindowDimensions().height * NOTICES_SHARE;
+
+  const start = (): void => {
+    setWasRefused(false);
+    drive.start().catch((error: unknown) => {
+      device.log(error);
+      setWasRefused(true);
+    });
+  };
+  const openTrip = useCallback(
+    ({ id }: Trip) => navigation.navigate('TripDetail', { tripId: id }),
+    [navigation],
+  );
+
   return (
-    <View testID="drive-screen" style={styles.fill}>
-      {view.state === 'inZone' && (
-        <Text testID="average" variant="figure">
-          {Math.round(view.figures.avgKmh)}
-        </Text>
-      )}
-      {trip && (
-        <Button
-          testID="summary"
-          label={words.zoneEnded}
-          onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+    <View testID="drive-screen" style={styles.screen}>
+      <Dashboard
+        session={drive.session}
+        offPanel={<OffPanel onPractise={() => navigation.navigate('Practice')} />}
+        onOpenTrip={openTrip}
+      >
+        <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>
+          {obstacle && <LocationBanner obstacle={obstacle} />}
+          {wasRefused && <Banner tone="watch" icon="error" title={notices.startRefused} />}
+          <Notices />
+        </ScrollView>
+        <Controls
+          canStart={!obstacle}
+          onStart={start}
+          onOpen={(name) => navigation.navigate(name)}
         />
-      )}
-      <View style={styles.fill}>
-        <DriveMap
-          position={running?.position ?? null}
-          current={
-            view.state === 'inZone' ? { zoneId: view.zone.id, tone: view.figures.status } : null
-          }
-        />
-      </View>
-      <View style={styles.controls}>
-        <Button
-          testID={running ? 'stop' : 'start'}
-          kind="primary"
-          label={running ? words.stop : words.start}
-          onPress={() => void (running ? drive.stop() : drive.start())}
-        />
-        {(['Zones', 'History', 'Settings'] as const).map((name) => (
-          <Button
-            key={name}
-            testID={`open-${name}`}
-            label={screens[name]}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </View>
+      </Dashboard>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, padding: space.l },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 }, notices: { flexGrow: 0 } });

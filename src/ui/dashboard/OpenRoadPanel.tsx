@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+
+import type { RunningDriveView, ZoneAhead } from '@/engine';
+import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
+import { dashboardMessages } from '@/i18n/messages/dashboard';
+
+import { currentSpeedOf, DetailRow } from './DetailRow';
+import { Headline } from './Headline';
+import { Hero } from './Hero';
+import { PanelRows } from './PanelRows';
+import { Readout } from './Readout';
+import { Stat } from './Stat';
+import { STATUS_ICONS } from '../components/Icon';
+import { useMessages } from '../hooks/useMessages';
+
+interface Props {
+  view: Extract<RunningDriveView, { state: 'idle' | 'approaching' }>;
+  /** An entry camera is just behind, and the entry is not confirmed yet. */
+  isEntering: boolean;
+}
+
+type Doubt = 'waiting' | 'stale' | 'outside' | 'entering' | 'headingUnknown';
+
+/** Why nothing can be said about the zones ahead, if that is so. */
+function doubtOf({ view, isEntering }: Props): Doubt | null {
+  if (!view.position) return 'waiting';
+  if (view.signal !== 'live') return 'stale';
+  if (!view.isInCoverage) return 'outside';
+  if (isEntering) return 'entering';
+  return view.position.headingDeg === null ? 'headingUnknown' : null;
+}
+
+/** Outside the zones. */
+export function OpenRoadPanel({ view, isEntering }: Props): ReactElement {
+  const common = useMessages(commonMessages);
+  const words = useMessages(dashboardMessages);
+  const format = useMessages(formats);
+  const doubt = doubtOf({ view, isEntering });
+  const ahead = doubt ? null : view.ahead;
+  const speedKmh = currentSpeedOf(view);
+  if (ahead?.isNearby) return <ZoneAheadRows ahead={ahead} speedKmh={speedKmh} />;
+
+  const headlines = {
+    waiting: { icon: 'gps-not-fixed', title: common.waitingForGps },
+    stale: { icon: STATUS_ICONS.stale, title: common.status.stale },
+    outside: { title: common.outsideCoverage },
+    entering: { icon: 'videocam', title: words.entering },
+    headingUnknown: { icon: 'gps-fixed', title: words.headingUnknown },
+    none: { icon: 'gps-fixed', title: common.noZoneNearby },
+  } as const;
+  return (
+    <PanelRows
+      headline={<Headline {...headlines[doubt ?? 'none']} />}
+      hero={
+        <Hero testID="speed" caption={`${words.currentSpeed}, ${format.kmh}`} value={speedKmh} />
+      }
+      detail={
+        <DetailRow>
+          {ahead && (
+            <Readout rank="label">{words.nextZone(format.distance(ahead.distanceM))}</Readout>
+          )}
+          <Readout rank="caption" isSoft>
+            {ahead ? format.name(ahead.zone) : words.hints[doubt ?? 'none']}
+          </Readout>
+        </DetailRow>
+      }
+    />
+  );
+}
+
+function ZoneAheadRows({
+  ahead,
+  speedKmh,
+}: {
+  ahead: ZoneAhead;
+  speedKmh: number | null;
+}): ReactElement {
+  const words = useMessages(dashboardMessages);
+  const format = useMessages(formats);
+  return (
+    <PanelRows
+      headline={
+        <Headline icon="videocam" title={words.zoneAhead} zoneName={format.name(ahead.zone)} />
+      }
+      hero={
+        <Hero
+          testID="to-entry"
+          caption={`${words.toEntry}, ${format.km}`}
+          value={format.kilometres(ahead.distanceM)}
+          limitKmh={ahead.limitKmh}
+        />
+      }
+      detail={
+        <DetailRow speedKmh={speedKmh}>
+          <Stat caption={words.zoneLength} value={format.distance(ahead.zone.lengthM)} />
+        </DetailRow>
+      }
+    />
+  );
+}

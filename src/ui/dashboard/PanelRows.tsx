@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../theme';
+import { useScale } from './layout';
+
+interface Props {
+  headline: ReactNode;
+  hero: ReactNode;
+  detail: ReactNode;
+  bar?: ReactNode;
+}
+
+/** Every running state has the same rows in the same places, so the eye knows where to land. */
+export function PanelRows({ headline, hero, detail, bar }: Props): ReactElement {
+  const scale = useScale();
+  return (
+    <>
+      {headline}
+      <View style={styles.figures}>
+        {hero}
+        {detail}
+      </View>
+      <View style={[styles.bar, { minHeight: space.xxl * scale }]}>{bar}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexGrow: 1, justifyContent: 'center' },
+  bar: { justifyContent: 'center' },
+});

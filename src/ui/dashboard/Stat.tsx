@@ -1,0 +1,27 @@
+import { memo, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DASH, Readout } from './Readout';
+
+interface Props {
+  caption: string;
+  /** Null draws a dash. */
+  value: string | number | null;
+  isStale?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A secondary figure under its caption. */
+export const Stat = memo(function Stat({ caption, value, style, ...figure }: Props): ReactElement {
+  return (
+    <View accessible style={style}>
+      <Readout rank="caption" isSoft>
+        {caption}
+      </Readout>
+      <Readout rank="minor" {...figure}>
+        {value ?? DASH}
+      </Readout>
+    </View>
+  );
+});

@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Summary, Trip } from '@/engine';
+import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
+import { dashboardMessages } from '@/i18n/messages/dashboard';
+
+import { Banner } from '../components/Banner';
+import { Field } from '../components/Field';
+import { Icon, STATUS_ICONS } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useMessages } from '../hooks/useMessages';
+import { space } from '../theme';
+
+interface Props {
+  summary: Summary;
+  onOpenTrip: (trip: Trip) => void;
+}
+
+/** How a pass ended. A completed one opens its trip. */
+export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Props): ReactElement {
+  const { result } = useMessages(commonMessages);
+  const words = useMessages(dashboardMessages).summary;
+  const format = useMessages(formats);
+  if (summary.kind !== 'completed') {
+    return (
+      <Banner
+        tone="neutral"
+        icon={STATUS_ICONS.notMeasured}
+        title={words[summary.kind]}
+        detail={words.noResult}
+      />
+    );
+  }
+
+  const { trip } = summary;
+  const status = trip.result === 'under' ? 'safe' : 'over';
+  return (
+    <Field tone={status}>
+      <Touchable testID="summary" onPress={() => onOpenTrip(trip)} style={styles.band}>
+        <Text
+          testID="final-average"
+          variant="figure"
+          maxFontSizeMultiplier={1}
+          style={styles.figure}
+        >
+          {Math.round(trip.avgKmh)}
+        </Text>
+        <View style={styles.words}>
+          <Text variant="caption">{`${words.completed}, ${format.kmh}`}</Text>
+          <View style={styles.result}>
+            <Icon name={STATUS_ICONS[status]} size={20} />
+            <Text variant="heading">{result[trip.result]}</Text>
+          </View>
+        </View>
+        <Icon name="chevron-right" />
+      </Touchable>
+    </Field>
+  );
+});
+
+const styles = StyleSheet.create({
+  band: { flexDirection: 'row', alignItems: 'center', padding: space.m, paddingLeft: space.l },
+  figure: { flexShrink: 0, marginRight: space.m },
+  words: { flex: 1 },
+  result: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
+import { commonMessages } from '@/i18n/messages/common';
+import { welcomeMessages } from '@/i18n/messages/welcome';
+import { Button } from '@/ui/components/Button';
+import { Choice } from '@/ui/components/Choice';
+import { Field } from '@/ui/components/Field';
+import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
+import { Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
+import { useGutters } from '@/ui/hooks/useGutters';
+import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useSetting } from '@/ui/hooks/useSetting';
+import { space } from '@/ui/theme';
+
+import { stepButtonStyle, StepPage } from './StepPage';
+
+const STATUSES = ['safe', 'watch', 'over'] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface Props {
+  onNext: () => void;
+  onPractise: () => void;
+}
+
+/** The language, what the app is for, what its colours mean, and what it does not promise. */
+export function IntroStep({ onNext, onPractise }: Props): ReactElement {
+  const common = useMessages(commonMessages);
+  const words = useMessages(welcomeMessages);
+  const language = useLanguage();
+  const [, setLanguage] = useSetting('uiLang');
+  const gutters = useGutters();
+  return (
+    <StepPage
+      buttons={
+        <>
+          <Button
+            testID="welcome-practice"
+            icon="play-arrow"
+            label={words.practise}
+            onPress={onPractise}
+            style={stepButtonStyle}
+          />
+          <Button
+            testID="welcome-next"
+            kind="primary"
+            label={words.next}
+            onPress={onNext}
+            style={stepButtonStyle}
+          />
+        </>
+      }
+    >
+      <Section>
+        <Choice
+          label={words.language}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={setLanguage}
+        />
+        <Text variant="title" role="heading" style={styles.title}>
+          {words.title}
+        </Text>
+        <Text>{words.purpose}</Text>
+      </Section>
+      {STATUSES.map((status) => (
+        <Field key={status} accessible tone={status} style={[styles.band, gutters]}>
+          <Icon name={STATUS_ICONS[status]} size={space.xxl} />
+          <View style={styles.words}>
+            <Text variant="heading">{common.status[status]}</Text>
+            <Text variant="caption">{words.legend[status]}</Text>
+          </View>
+        </Field>
+      ))}
+      <Section>
+        <Text variant="caption" isSoft>
+          {common.disclaimer}
+        </Text>
+      </Section>
+    </StepPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: space.m },
+  band: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    paddingVertical: space.m,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { welcomeMessages } from '@/i18n/messages/welcome';
+import type { Permission } from '@/runtime/permissions/port';
+import { Button } from '@/ui/components/Button';
+import { Field } from '@/ui/components/Field';
+import { Icon, type IconName } from '@/ui/components/Icon';
+import { Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { size, space } from '@/ui/theme';
+
+import { stepButtonStyle, StepPage } from './StepPage';
+
+const ICONS: Record<Permission, IconName> = {
+  whileUsing: 'my-location',
+  always: 'screen-lock-portrait',
+  notifications: 'notifications-none',
+};
+
+interface Props {
+  permission: Permission;
+  isGranted: boolean;
+  onNext: () => void;
+}
+
+/** Gives the reason before the system asks. Any answer, or none, leads on. */
+export function PermissionStep({ permission, isGranted, onNext }: Props): ReactElement {
+  const { permissions, device } = useRuntime();
+  const words = useMessages(welcomeMessages);
+  const { title, detail, note, allow } = words.permissions[permission];
+  const [wasAsked, setWasAsked] = useState(false);
+  const isAnswered = isGranted || wasAsked;
+
+  const ask = async (): Promise<void> => {
+    await permissions.request(permission).catch(device.log);
+    setWasAsked(true);
+  };
+
+  return (
+    <StepPage
+      buttons={
+        <>
+          <Button
+            testID="welcome-next"
+            kind={isAnswered ? 'primary' : 'secondary'}
+            label={isAnswered ? words.next : words.skip}
+            onPress={onNext}
+            style={stepButtonStyle}
+          />
+          {!isAnswered && (
+            <Button
+              kind="primary"
+              label={allow}
+              onPress={() => void ask()}
+              style={stepButtonStyle}
+            />
+          )}
+        </>
+      }
+    >
+      <Field tone="quiet" style={styles.picture}>
+        <Icon name={ICONS[permission]} size={2 * size.control} />
+      </Field>
+      <Section>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text>{detail}</Text>
+        <Text isSoft>{note}</Text>
+        {isAnswered && (
+          <View role="status" style={styles.answer}>
+            <Icon name={isGranted ? 'check' : 'block'} />
+            <Text variant="label">{isGranted ? words.allowed : words.notAllowed}</Text>
+          </View>
+        )}
+      </Section>
+    </StepPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.s },
+  answer: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

@@ -1,0 +1,128 @@
+/**
+ * Walks through every screen and state of the app, in either language. A tour calls `visit` with a
+ * name at each, for an accessibility check or a screenshot.
+ */
+import { openDrive, startDrive, stopDrive } from './app';
+import { expect } from './fixtures';
+import { createReceiver, denyLocation } from './geolocation';
+import { zoneById } from '../../../dev/bundledZones';
+import { simulate } from '../../../dev/simulator/journey';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine';
+
+/** 4.1 km and then 10.9 km, at a limit of 140, with a camera in common. */
+export const CHAIN = ['a1-tsaratsovo-radinovo', 'a1-radinovo-tsalapitsa'].map(zoneById);
+/** 2.3 km, with no zone before or after it. */
+export const LONE_ZONE = zoneById('a3-balgarchevo-pokrovnik');
+
+async function welcome(page, visit) {
+  await page.goto('/');
+  for (const step of ['intro', 'location', 'vehicle']) {
+    await expect(page.getByTestId('welcome-next')).toBeVisible();
+    await visit(step);
+    await page.getByTestId('welcome-next').click();
+  }
+}
+
+async function denied(page, visit) {
+  await denyLocation(page);
+  await openDrive(page);
+  await expect(page.getByTestId('start')).toBeDisabled();
+  await visit('banner');
+}
+
+async function road(page, visit) {
+  const receiver = await createReceiver(page);
+  await openDrive(page);
+  await visit('off');
+  await startDrive(page);
+  await visit('waiting');
+
+  const [far] = simulate({
+    zones: [zoneById('a2-devnya-ignatievo')],
+    speedKmh: 96,
+    fromM: -18_000,
+  }).fixes();
+  const places = {
+    'far-zone': far,
+    'no-zone': { ...far, lat: 41.6, lon: 24.7 },
+    abroad: { ...far, lat: 40.6, lon: 22.9 },
+    parked: { ...far, speedMps: 0, headingDeg: undefined },
+  };
+  for (const [name, fix] of Object.entries(places)) {
+    await stopDrive(page);
+    await receiver.place(fix);
+    await startDrive(page);
+    await expect(page.getByTestId('speed')).toHaveText(/\d/);
+    await visit(name);
+  }
+
+  await page.clock.setFixedTime(far.at + 4 * HOUR_MS);
+  await receiver.lose();
+  await expect(page.getByTestId('start')).toBeVisible();
+  await visit('auto-stopped');
+}
+
+async function approach(page, visit) {
+  const receiver = await createReceiver(page);
+  const turnOff = (alongM) => Math.max(0, alongM - 300) / 2;
+  const driveTo = await receiver.begin(
+    simulate({ zones: [LONE_ZONE], speedKmh: 90, fromM: -800, offsetM: turnOff }),
+  );
+  await openDrive(page);
+  await startDrive(page);
+  await driveTo(-700);
+  await visit('ahead');
+  await driveTo(50);
+  await visit('entering');
+  await driveTo(1450);
+  await visit('left');
+}
+
+async function zone(page, visit) {
+  const journey = simulate({
+    zones: CHAIN,
+    fromM: -200,
+    speedKmh: (alongM) => (alongM > 1000 && alongM < 4100 ? 172 : 128),
+  });
+  const receiver = await createReceiver(page);
+  const driveTo = await receiver.begin(journey);
+  await openDrive(page);
+  await startDrive(page);
+
+  const stops = {
+    safe: 900,
+    hold: 2900,
+    crawl: 3740,
+    over: 4040,
+    summary: 4400,
+  };
+  for (const [name, alongM] of Object.entries(stops)) {
+    await driveTo(alongM);
+    await visit(name);
+  }
+
+  const last = await driveTo(5000);
+  await page.clock.setFixedTime(last.at + 10 * SECOND_MS);
+  await expect(page.getByTestId('speed')).toHaveText('—');
+  await visit('stale');
+
+  await stopDrive(page);
+  const driveOnTo = await receiver.begin(
+    simulate({ zones: CHAIN, speedKmh: 124, fromM: 6000, startAt: last.at + MINUTE_MS }),
+  );
+  await startDrive(page);
+  await driveOnTo(6400);
+  await visit('not-measured');
+}
+
+async function practice(page, visit) {
+  await page.goto('/');
+  await page.getByTestId('welcome-practice').click();
+  await expect(page.getByTestId('average')).toBeVisible({ timeout: 60_000 });
+  await visit('running');
+  await page.getByRole('switch').click();
+  await expect(page.getByTestId('summary')).toHaveCount(2, { timeout: 100_000 });
+  await visit('finished');
+}
+
+export const TOURS = { welcome, denied, road, approach, zone, practice };
