@@ -2,6 +2,8 @@
 // nothing. Expo, however, needs those libraries under `dependencies`. Two things reconcile that:
 // `bundleDependencies` keeps npm from fetching them when it reads package.json from a git URL, and
 // the manifest that is packed lists them as development dependencies, which keeps them out of it.
+// Adding a package makes npm freeze `bundleDependencies` into a list without that package, so the
+// `dependencies` script sets it back to true.
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 const MANIFEST = 'package.json';
