@@ -2,7 +2,7 @@ import { Session } from '@/engine';
 
 import { Drive } from './drive/drive';
 import { Journal } from './drive/journal';
-import { LocationRate } from './drive/locationRate';
+import { Tracking } from './drive/tracking';
 import { History } from './history/history';
 import { LiveDisplay } from './liveDisplay/liveDisplay';
 import { Permissions } from './permissions/permissions';
@@ -42,29 +42,28 @@ export function createRuntime(ports: Ports): Runtime {
   const session = new Session(() => zones.index);
 
   const history = new History();
-  const journal = new Journal(session, storage, history, settings);
+  const journal = new Journal(session, storage, history, settings, device);
 
   const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
 
   const permissions = new Permissions(ports.permissions);
   const voice = new Voice(ports.speech, settings, device);
-  const locationRate = new LocationRate(ports.location, settings);
-  const observers = [voice, journal, liveDisplay, locationRate, zones, settings];
+  const tracking = new Tracking(ports.location, settings, voice, device);
+  const observers = [liveDisplay, zones, settings];
   const drive = new Drive({
     session,
     device,
     settings,
+    zones,
     permissions,
+    voice,
     journal,
-    locationRate,
+    tracking,
     observers,
   });
 
   const canRender = settings.sync();
-  const ready = canRender.then(async () => {
-    await zones.load().catch(device.log);
-    await drive.reconcile();
-  });
+  const ready = drive.launch(canRender.then(() => zones.load()).catch(device.log));
 
   const lookAround = (): void => {
     permissions.check().catch(device.log);
@@ -75,10 +74,10 @@ export function createRuntime(ports: Ports): Runtime {
   device.onForeground(() => {
     lookAround();
     zones.load().catch(device.log);
-    void ready.then(() => drive.receive([]));
   });
-  ports.location.onFixes((fixes) => ready.then(() => drive.receive(fixes)));
-  ports.liveDisplay.onStale?.(() => ready.then(() => drive.receive([])));
+  ports.permissions.onChange?.(() => void permissions.check().catch(device.log));
+  ports.location.onFixes((fixes) => drive.receive(fixes));
+  ports.liveDisplay.onStale?.(() => drive.receive([]));
 
   return {
     device,

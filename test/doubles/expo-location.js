@@ -128,9 +128,9 @@ export async function deliverFixes(fixes) {
   }
 }
 
-/** For tests: iOS reports a failure through the task, with no locations. */
-export async function deliverError(code) {
-  for (const taskName of [...registrations.keys()]) {
-    await executeTask(taskName, {}, { code, message: `Error Domain=kCLErrorDomain Code=${code}` });
-  }
+/** For tests: iOS tells the task of lost access with an error, and the patched Android with nothing. */
+export async function deliverFailure() {
+  if (system.isSwitchedOn && isGranted()) return;
+  const error = isAndroid ? null : { code: 1, message: 'Error Domain=kCLErrorDomain Code=1' };
+  for (const taskName of [...registrations.keys()]) await executeTask(taskName, {}, error);
 }

@@ -1,12 +1,14 @@
+/** On Android, the module as `patches/` leaves it. */
 import { Platform } from 'react-native';
 
-import { isDucking, isSessionAudible } from './expo-audio';
+import { isSessionAudible, isSessionDucking } from './expo-audio';
 import { system as location } from './expo-location';
 import { afterMs, isInForeground, native, onDevice } from '../support/device';
 
 const isAndroid = Platform.OS === 'android';
 /** About 15 characters a second. */
 const CHARACTER_MS = 65;
+const LEAD_IN_MS = isAndroid ? 500 : 0;
 
 export const VoiceQuality = { Default: 'Default', Enhanced: 'Enhanced' };
 
@@ -40,6 +42,9 @@ export const system = onDevice('speech', () => ({
 const queue = [];
 let cancel;
 
+/** For tests: whether other apps' music is turned down. */
+export const isDucking = () => (isAndroid ? queue.length > 0 : isSessionDucking());
+
 /** Android 17 silences a background app that has no foreground service. */
 const isAudible = () => (isAndroid ? isInForeground() || location.hasService : isSessionAudible());
 
@@ -50,11 +55,11 @@ function speakNext() {
   if (system.fault) return;
 
   const { language, voice: identifier } = options;
-  const phrase = { text, language, voice: identifier, at: Date.now(), wasDucked: isDucking() };
+  const at = Date.now() + LEAD_IN_MS;
+  const phrase = { text, language, voice: identifier, at, wasDucked: isDucking() };
   const wasAudible = isAudible();
   system.phrases.push(phrase);
-  options.onStart?.();
-  cancel = afterMs(text.length * CHARACTER_MS, () => {
+  cancel = afterMs(LEAD_IN_MS + text.length * CHARACTER_MS, () => {
     phrase.wasHeard = wasAudible && isAudible();
     queue.shift();
     speakNext();

@@ -100,7 +100,7 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
       return phone.speech.phrases.filter(({ wasHeard }) => wasHeard).map(({ text }) => text);
     },
     get isMusicDucked() {
-      return require('expo-audio').isDucking();
+      return require('expo-speech').isDucking();
     },
 
     /** `headless` is the system launching the app only to hand it fixes. Nothing is rendered. */
@@ -146,6 +146,12 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     /** One delivery to the background task, now, whatever the fixes' own times. */
     async deliver(...fixes) {
       await require('expo-location').deliverFixes(fixes);
+      await settle();
+    },
+    /** Changes location in the system's settings, without the app coming on screen. */
+    async changeLocation(changes) {
+      Object.assign(phone.location, changes);
+      await require('expo-location').deliverFailure();
       await settle();
     },
     /** Delivers each fix when its time comes. */

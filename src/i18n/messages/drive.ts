@@ -23,6 +23,10 @@ export const driveMessages = defineMessages({
         title: 'Location is only approximate',
         detail: 'Turn on precise location, so that the cameras can be detected.',
       },
+      insecureOrigin: {
+        title: 'Location needs a secure page',
+        detail: 'Open the app over HTTPS, or at localhost.',
+      },
       servicesOff: {
         title: 'Location is switched off',
         detail: 'Switch it on for the whole phone.',
@@ -31,7 +35,8 @@ export const driveMessages = defineMessages({
     openSettings: 'Open settings',
     allowInBrowser: 'Allow it for this site, from the icon beside the address bar.',
     notices: {
-      startRefused: 'The system refused to start tracking. Try again.',
+      slowRate: 'Location comes too slowly to measure. Stop, then start again.',
+      trackingRefused: 'The system refused to start tracking. Try again.',
       noBulgarianVoice: 'No Bulgarian voice is installed, so alerts are in English.',
       liveDisplay: {
         disabled: 'Lock Screen figures are off in the phone’s settings.',
@@ -64,6 +69,10 @@ export const driveMessages = defineMessages({
         title: 'Местоположението е приблизително',
         detail: 'Включете точното местоположение, за да се засичат камерите.',
       },
+      insecureOrigin: {
+        title: 'Местоположението изисква защитена връзка',
+        detail: 'Отворете приложението през HTTPS или на localhost.',
+      },
       servicesOff: {
         title: 'Местоположението е изключено',
         detail: 'Включете го за целия телефон.',
@@ -72,7 +81,8 @@ export const driveMessages = defineMessages({
     openSettings: 'Към настройките',
     allowInBrowser: 'Разрешете го за този сайт от иконата до адресната лента.',
     notices: {
-      startRefused: 'Системата отказа да започне следенето. Опитайте пак.',
+      slowRate: 'Местоположението се обновява твърде рядко. Спрете и стартирайте отново.',
+      trackingRefused: 'Системата отказа да започне следенето. Опитайте пак.',
       noBulgarianVoice: 'Няма инсталиран български глас: говори на английски.',
       liveDisplay: {
         disabled: 'Данните на заключения екран са спрени от телефона.',

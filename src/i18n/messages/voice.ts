@@ -17,6 +17,8 @@ export const voiceMessages = defineMessages({
       `Not measured. You are inside an average-speed zone, limit ${limit}.`,
     exitUnseen: 'Zone not measured. The signal was lost before its end.',
     autoStop: 'Average-speed tracking has stopped, because the vehicle is parked.',
+    interrupted: 'Average speed is not being measured. Open the app when it is safe.',
+    slowRate: 'Average speed may not be measured. Open the app when it is safe.',
     soundCheck: 'Sound check. This is how you will hear the alerts.',
   },
   bg: {
@@ -33,6 +35,8 @@ export const voiceMessages = defineMessages({
       `Без измерване. Вече сте в отсечка за средна скорост, ограничение ${limit}.`,
     exitUnseen: 'Отсечката не е измерена. Сигналът се изгуби преди края ѝ.',
     autoStop: 'Следенето на средната скорост спря, защото автомобилът е паркиран.',
+    interrupted: 'Средната скорост не се измерва. Отворете приложението, когато е безопасно.',
+    slowRate: 'Средната скорост може да не се измери. Отворете приложението, когато е безопасно.',
     soundCheck: 'Проба на звука. Така ще чувате известията.',
   },
 });

@@ -1,17 +1,22 @@
-import type { Fix } from '@/engine';
-import type { LocationPort } from '@/runtime/drive/port';
+import type { FixReceiver, LocationPort } from '@/runtime/drive/port';
 
-let receive: ((fixes: Fix[]) => Promise<void>) | undefined;
+import { toFix } from './toFix';
+import { noteAnswer } from '../permissions/browserAnswer';
+
+let receive: FixReceiver | undefined;
 let watchId: number | undefined;
 
-const toFix = ({ coords, timestamp }: GeolocationPosition): Fix => ({
-  lat: coords.latitude,
-  lon: coords.longitude,
-  at: timestamp,
-  speedMps: coords.speed,
-  headingDeg: coords.heading,
-  accuracyM: coords.accuracy,
-});
+function endWatch(): void {
+  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+  watchId = undefined;
+}
+
+function fail(error: GeolocationPositionError): void {
+  noteAnswer(error);
+  // A watch outlives a lost signal, but not a refusal.
+  if (error.code === error.PERMISSION_DENIED) endWatch();
+  void receive?.([]);
+}
 
 /** A browser chooses its own rate. */
 export const location: LocationPort = {
@@ -21,14 +26,13 @@ export const location: LocationPort = {
   track: () => {
     watchId ??= navigator.geolocation.watchPosition(
       (position) => void receive?.([toFix(position)]),
-      () => void receive?.([]),
+      fail,
       { enableHighAccuracy: true },
     );
     return Promise.resolve();
   },
   stop: () => {
-    if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
-    watchId = undefined;
+    endWatch();
     return Promise.resolve();
   },
 };

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationProblem, PermissionsPort } from '@/runtime/permissions/port';
 
@@ -32,6 +32,10 @@ export const permissions: PermissionsPort = {
     if (permission === 'whileUsing') await Location.requestForegroundPermissionsAsync();
     else if (permission === 'always') await Location.requestBackgroundPermissionsAsync();
     else if (asksForNotifications) await PermissionsAndroid.request(NOTIFICATIONS);
+  },
+  // Android's quick settings switch location without sending the app to the background.
+  onChange: (listener) => {
+    if (Platform.OS === 'android') AppState.addEventListener('focus', listener);
   },
   // iOS lets an app open only its own page.
   openSettings: (problem) =>

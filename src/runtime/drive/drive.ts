@@ -1,108 +1,122 @@
-import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import {
-  HOUR_MS,
+  MINUTE_MS,
   SECOND_MS,
   type Fix,
   type Session,
   type SessionEffect,
+  type SessionEvent,
   type SessionOptions,
+  type Timestamp,
 } from '@/engine';
 
+import { isRecent, isSound } from './checkpoint';
+import { guardSession, type Send } from './guardedSession';
 import type { Journal } from './journal';
-import type { LocationRate } from './locationRate';
-import type { DriveObserver } from './observer';
+import type { DriveObserver, DriveUpdate } from './observer';
+import type { Tracking, TrackingState } from './tracking';
+import { Watchdog } from './watchdog';
 import type { Permissions } from '../permissions/permissions';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 import type { Settings } from '../settings/settings';
+import type { Voice } from '../voice/voice';
+import type { ZoneList } from '../zones/zoneList';
 
 export interface DriveParts {
   session: Session;
   device: DevicePort;
   settings: Settings;
+  zones: ZoneList;
   permissions: Permissions;
+  voice: Voice;
   journal: Journal;
-  locationRate: LocationRate;
-  /** Told of every update, in this order. */
+  tracking: Tracking;
+  /** Others to tell of every update. Nothing waits for them. */
   observers: readonly DriveObserver[];
 }
 
-/** What the Drive screen must say beyond the session's view and the permissions. */
-export interface DriveState {
-  /**
-   * - `trackingRefused`: the system would not start tracking, or no longer tracks.
-   * - `slowRate`: fixes come less often than measuring needs, until the app is on screen again.
-   */
-  problem: 'trackingRefused' | 'slowRate' | null;
-}
+const SESSION_SETTINGS = ['vehicleClass', 'autoStopHours', 'isLoaded'] as const;
 
-/** A session that has been dead for longer belongs to another journey. */
-const MAX_RESUME_MS = 3 * HOUR_MS;
+/** How long fixes wait for a locked database, before the driver is told that nothing is measured. */
+const MAX_HOLD_MS = MINUTE_MS;
 
 /** The real session: feeds the engine from the device and hands its updates to the observers. */
 export class Drive {
   readonly session: Session;
-  readonly state = createStore<DriveState>(() => ({ problem: null }));
+  readonly state: StoreApi<TrackingState>;
+  private readonly send: Send;
+  private readonly watchdog: Watchdog;
+  private readonly observers: readonly DriveObserver[];
   private readonly inTurn = createSerial();
+  /** Fixes that came before the checkpoint could be read. Null once it is read or superseded. */
+  private held: SessionEvent[] | null = [];
   /** Only a prompt to look at the clock. Nothing is lost when the system freezes it. */
   private heartbeat: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly parts: DriveParts) {
-    this.session = parts.session;
-    parts.settings.state.subscribe(() => {
+    const { session, device, settings, permissions, voice, tracking } = parts;
+    this.session = session;
+    this.state = tracking.state;
+    this.send = guardSession(session, device.log);
+    this.watchdog = new Watchdog(permissions, tracking, voice, device);
+    this.observers = [voice.ofDrive, this.watchdog, ...parts.observers];
+
+    settings.state.subscribe((values, before) => {
       if (!this.isRunning) return;
-      void this.publish(
-        this.session.send({ type: 'configure', at: this.now, options: this.options }),
-      );
+      if (values.uiLang !== before.uiLang) tracking.renew();
+      // Settings that could not be read are defaults, and a resumed session knows better.
+      if (SESSION_SETTINGS.every((name) => values[name] === before[name])) return;
+      this.configure(this.now);
+      void this.publish([]);
+    });
+    device.onForeground(() => {
+      if (this.isRunning) tracking.renew();
+      void this.take([]);
     });
   }
 
   get isRunning(): boolean {
-    return this.session.view.state !== 'off';
+    return this.session.checkpoint !== null;
   }
 
-  /** At launch: carries on a session that was cut short, or clears away what it left. */
-  async reconcile(): Promise<void> {
-    const checkpoint = await this.parts.journal.recover().catch(this.parts.device.log);
-    const isRecent = checkpoint && this.now - checkpoint.context.now < MAX_RESUME_MS;
-    await this.publish(isRecent ? this.session.resume(checkpoint, this.now) : []);
+  /** Once the zones are loaded, carries on a session that was cut short or clears up after it. */
+  launch(loaded: Promise<void>): Promise<void> {
+    return this.inTurn(() => loaded.then(() => this.reconcile()));
   }
 
   /** Never rejects. If nothing starts, `state` or the permissions' state says why. */
-  start(): Promise<void> {
-    return this.inTurn(async () => {
-      const { permissions, locationRate } = this.parts;
-      let { problem } = await permissions.check();
-      if (problem === 'notAsked') ({ problem } = await permissions.request('whileUsing'));
-      if (problem || this.isRunning) return;
+  async start(): Promise<void> {
+    const { permissions, tracking, device } = this.parts;
+    // If the check itself fails, the system's answer to tracking decides.
+    if (await permissions.obtain().catch(device.log)) return;
 
-      try {
-        await locationRate.set(1);
-      } catch (error) {
-        this.parts.device.log(error);
-        this.state.setState({ problem: 'trackingRefused' });
-        return;
-      }
-      this.state.setState({ problem: null });
-      await this.publish(this.session.send({ type: 'start', at: this.now, options: this.options }));
+    await this.inTurn(async () => {
+      await this.reconcile();
+      if (this.isRunning || !(await tracking.begin())) return;
+      this.held = null;
+      await this.publish(this.send({ type: 'start', at: this.now, options: this.options }));
     });
   }
 
   stop(): Promise<void> {
-    return this.inTurn(() => this.publish(this.session.send({ type: 'stop', at: this.now })));
+    return this.inTurn(() => {
+      this.held = null;
+      this.parts.journal.discard();
+      return this.publish(this.send({ type: 'stop', at: this.now }));
+    });
   }
 
   /** Takes one delivery from the device, which may be a batch in any order, or empty. */
   receive(fixes: readonly Fix[]): Promise<void> {
+    if (fixes.length === 0) this.watchdog.look();
     const at = this.now;
-    if (fixes.length === 0) return this.publish(this.session.send({ type: 'tick', at }));
-
-    const inOrder = [...fixes].sort((a, b) => a.at - b.at);
-    return this.publish(inOrder.flatMap((fix) => this.session.send({ type: 'fix', at, fix })));
+    const inOrder = fixes.length > 1 ? [...fixes].sort((a, b) => a.at - b.at) : fixes;
+    return this.take(inOrder.map((fix) => ({ type: 'fix', at, fix })));
   }
 
-  private get now(): number {
+  private get now(): Timestamp {
     return this.parts.device.now();
   }
 
@@ -111,17 +125,88 @@ export class Drive {
     return { vehicleClass, autoStopHours };
   }
 
-  private async publish(effects: SessionEffect[]): Promise<void> {
-    const update = { now: this.now, view: this.session.view, effects };
+  private configure(at: Timestamp): void {
+    this.send({ type: 'configure', at, options: this.options });
+  }
 
-    clearTimeout(this.heartbeat);
-    if (update.view.state !== 'off') {
-      const waitMs = (update.view.gpsIntervalS + 1) * SECOND_MS;
-      this.heartbeat = setTimeout(() => void this.receive([]), waitMs);
+  private take(events: SessionEvent[]): Promise<void> {
+    if (this.isRunning) return this.feed(events);
+
+    // A session may be about to start or resume, and these would be its first fixes.
+    return this.inTurn(() => {
+      if (!this.held) return this.feed(events);
+      this.held = this.held.concat(events);
+      return this.reconcile();
+    });
+  }
+
+  private feed(events: SessionEvent[]): Promise<void> {
+    if (events.length > 0) return this.publish(events.flatMap(this.send));
+    return this.publish(this.send({ type: 'tick', at: this.now }));
+  }
+
+  private async reconcile(): Promise<void> {
+    const { journal, tracking, settings, zones, device } = this.parts;
+    const { held } = this;
+    if (!held) return;
+
+    const [left, wasStopped] = await Promise.all([
+      journal.read().catch(device.log),
+      tracking.wasStopped(),
+    ]);
+    if (!left) return this.waitForCheckpoint(wasStopped);
+
+    this.held = null;
+    const at = held[0]?.at ?? this.now;
+    let effects: SessionEffect[] = [];
+    if (left.checkpoint !== null) journal.discard();
+    if (!wasStopped && isRecent(left.checkpoint, at)) {
+      if (isSound(left.checkpoint, zones.index)) {
+        journal.carryOn(left.samples);
+        effects = this.session.resume(left.checkpoint, at);
+        if (settings.values.isLoaded) this.configure(at);
+      } else {
+        this.send({ type: 'start', at, options: this.options });
+      }
     }
+    return this.publish([...effects, ...held.flatMap(this.send)]);
+  }
 
-    const { observers, device } = this.parts;
-    const results = await Promise.allSettled(observers.map(async (each) => each.observe(update)));
-    for (const result of results) if (result.status === 'rejected') device.log(result.reason);
+  /** While there may be a session to resume, its tracking and its live display are left running. */
+  private async waitForCheckpoint(wasStopped: boolean): Promise<void> {
+    const { voice } = this.parts;
+    const isOverdue = this.now - (this.held?.[0]?.at ?? Infinity) >= MAX_HOLD_MS;
+    if (!wasStopped && !isOverdue) return;
+
+    this.held = [];
+    if (isOverdue) voice.announce('interrupted');
+    await this.publish([]);
+  }
+
+  /** Settles once the update is stored and the location rate is set. It never rejects. */
+  private async publish(effects: SessionEffect[]): Promise<void> {
+    const { journal, tracking, device } = this.parts;
+    const update = { now: this.now, view: this.session.view, effects };
+    this.setHeartbeat(update);
+
+    for (const observer of this.observers) {
+      try {
+        observer.observe(update)?.catch(device.log);
+      } catch (error) {
+        device.log(error);
+      }
+    }
+    const tracked = tracking.observe(update);
+    await journal.observe(update);
+    await tracked;
+  }
+
+  private setHeartbeat({ now, view }: DriveUpdate): void {
+    clearTimeout(this.heartbeat);
+    if (view.state === 'off') return;
+
+    const overdueMs = (view.gpsIntervalS + 1) * SECOND_MS;
+    const waitMs = view.signal === 'stale' ? overdueMs : Math.min(overdueMs, view.staleAt - now);
+    this.heartbeat = setTimeout(() => void this.take([]), waitMs);
   }
 }

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Permission, PermissionsPort, PermissionStatus } from './port';
+import type { LocationProblem, Permission, PermissionsPort, PermissionStatus } from './port';
 
+/** What the system allows the app, as last seen. */
 export class Permissions {
   /** Null until the first check. */
   readonly state = createStore<PermissionStatus | null>(() => null);
@@ -14,13 +16,19 @@ export class Permissions {
 
   async check(): Promise<PermissionStatus> {
     const status = await this.port.check();
-    this.state.setState(status, true);
+    if (!shallow(status, this.state.getState())) this.state.setState(status, true);
     return status;
   }
 
   async request(permission: Permission): Promise<PermissionStatus> {
     await this.port.request(permission);
     return this.check();
+  }
+
+  /** Asks for location if it never was, and resolves to what still stands in a session's way. */
+  async obtain(): Promise<LocationProblem | null> {
+    const { problem } = await this.check();
+    return problem === 'notAsked' ? (await this.request('whileUsing')).problem : problem;
   }
 
   async openSettings(): Promise<void> {

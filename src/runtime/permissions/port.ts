@@ -1,5 +1,11 @@
 /** Why a session cannot start. */
-export type LocationProblem = 'notAsked' | 'denied' | 'approximate' | 'servicesOff';
+export type LocationProblem =
+  | 'notAsked'
+  | 'denied'
+  | 'approximate'
+  | 'servicesOff'
+  /** Browsers give no location to a page from plain HTTP, other than this computer's own. */
+  | 'insecureOrigin';
 
 export interface PermissionStatus {
   /** Null when precise location is allowed while the app is in use, which is all that it needs. */
@@ -14,6 +20,8 @@ export type Permission = 'whileUsing' | 'always' | 'notifications';
 export interface PermissionsPort {
   check: () => Promise<PermissionStatus>;
   request: (permission: Permission) => Promise<void>;
+  /** Calls the listener when the status may have changed with the app still on screen. */
+  onChange?: (listener: () => void) => void;
   /** Null in a browser, which lets no page open its settings. */
   openSettings: ((problem: LocationProblem | null) => Promise<void>) | null;
 }

@@ -1,5 +1,6 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { Trip } from '@/engine';
 import { driveMessages } from '@/i18n/messages/drive';
@@ -18,19 +19,12 @@ import { OffPanel } from './OffPanel';
 const NOTICES_SHARE = 0.4;
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
-  const { drive, device } = useRuntime();
+  const { drive } = useRuntime();
   const { notices } = useMessages(driveMessages);
   const obstacle = useLocationObstacle();
-  const [wasRefused, setWasRefused] = useState(false);
+  const { problem } = useStore(drive.state);
   const maxHeight = useWindowDimensions().height * NOTICES_SHARE;
 
-  const start = (): void => {
-    setWasRefused(false);
-    drive.start().catch((error: unknown) => {
-      device.log(error);
-      setWasRefused(true);
-    });
-  };
   const openTrip = useCallback(
     ({ id }: Trip) => navigation.navigate('TripDetail', { tripId: id }),
     [navigation],
@@ -45,12 +39,12 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
       >
         <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>
           {obstacle && <LocationBanner obstacle={obstacle} />}
-          {wasRefused && <Banner tone="watch" icon="error" title={notices.startRefused} />}
+          {!obstacle && problem && <Banner tone="watch" icon="error" title={notices[problem]} />}
           <Notices />
         </ScrollView>
         <Controls
           canStart={!obstacle}
-          onStart={start}
+          onStart={() => void drive.start()}
           onOpen={(name) => navigation.navigate(name)}
         />
       </Dashboard>

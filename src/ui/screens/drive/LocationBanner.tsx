@@ -22,6 +22,6 @@ export function LocationBanner({ obstacle }: { obstacle: Obstacle }): ReactEleme
   const onPress = (): void => void permissions.openSettings().catch(device.log);
   const remedy = permissions.canOpenSettings
     ? { detail, action: { label: words.openSettings, onPress } }
-    : { detail: words.allowInBrowser };
+    : { detail: obstacle === 'denied' ? words.allowInBrowser : detail };
   return <Banner tone="watch" icon="location-off" title={title} {...remedy} />;
 }

@@ -1,0 +1,43 @@
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+
+import { createSerial } from '@/runtime/serial';
+import silence from '@assets/silence.wav';
+
+import type { AudioSession } from './port';
+
+/** The clip lasts half a second. A player that has not finished by now is not going to. */
+const LEAD_IN_DEADLINE_MS = 1500;
+
+/** So that a stop during `open` closes the session after it has opened, not before. */
+const inTurn = createSerial();
+
+/** A car's Bluetooth drops the beginning of a sound, so the beginning is silence. */
+async function leadIn(): Promise<void> {
+  const player = createAudioPlayer(silence, { keepAudioSessionActive: true });
+  try {
+    await new Promise<void>((resolve) => {
+      setTimeout(resolve, LEAD_IN_DEADLINE_MS);
+      player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+        if (didJustFinish || error) resolve();
+      });
+      player.play();
+    });
+  } finally {
+    player.release();
+  }
+}
+
+/** expo-speech sets no category and never deactivates: it is mute when locked, and leaves music low. */
+export const audioSession: AudioSession | null = {
+  open: () =>
+    inTurn(async () => {
+      await setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'duckOthers',
+      });
+      await setIsAudioActiveAsync(true);
+      await leadIn();
+    }),
+  close: () => inTurn(() => setIsAudioActiveAsync(false)),
+};

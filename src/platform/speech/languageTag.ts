@@ -1,0 +1,5 @@
+import type { Language } from '@/i18n/language';
+
+/** Systems write "bg", "bg-BG" or "bg_BG". "bgc-IN" is another language. */
+export const isTagOf = (language: Language, tag: string): boolean =>
+  tag.toLowerCase().split(/[-_]/)[0] === language;
