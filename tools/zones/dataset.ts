@@ -1,17 +1,17 @@
+/** assets/zones.json, the list that the app bundles and downloads. */
+
 import { getPathLength, getPreciseDistance } from 'geolib';
 
 import { parseZoneDataset, toPoint, type ZoneDataset } from '@/engine';
 
-import { projectPath } from '../paths';
 import type { Section, SectionSource } from './source';
 
-export const DATASET_FILE = projectPath('assets', 'zones.json');
-
-const OPPOSITE = { N: 'S', E: 'W', S: 'N', W: 'E' } as const;
+export const OPPOSITE = { N: 'S', E: 'W', S: 'N', W: 'E' } as const;
 const MILLIMETRE = 0.001;
 
 const reversed = (section: Section): Section => ({
   ...section,
+  zoneIds: [section.zoneIds[1], section.zoneIds[0]],
   from: section.to,
   to: section.from,
   direction: OPPOSITE[section.direction],
@@ -24,10 +24,7 @@ function zoneOf(section: Section): unknown {
   const points = line.map(toPoint);
   const lineLengthM = getPathLength(points, (a, b) => getPreciseDistance(a, b, MILLIMETRE));
   return {
-    id: [road, from.nameEn, to.nameEn]
-      .join('-')
-      .toLowerCase()
-      .replace(/[^a-z0-9]+/g, '-'),
+    id: section.zoneIds[0],
     nameBg: `${from.nameBg} – ${to.nameBg}`,
     nameEn: `${from.nameEn} – ${to.nameEn}`,
     road,

@@ -1,44 +1,53 @@
-import { readFile } from 'node:fs/promises';
+/** data/sections.json, from which the zone list is built. docs/zone-data.md describes it. */
 
 import * as z from 'zod';
 
-import { projectPath } from '../paths';
+const text = z.string().min(1);
+export const latLonSchema = z.tuple([z.number(), z.number()]).readonly();
+export const limitsSchema = z.strictObject({ car: z.int(), bus: z.int(), truck: z.int() });
 
-export const SOURCE_FILE = projectPath('data', 'sections.json');
-
-const latLon = z.tuple([z.number(), z.number()]);
-
-const cameraSchema = z.object({
-  nameBg: z.string(),
-  nameEn: z.string(),
-  kmPost: z.string().nullable(),
+const cameraSchema = z.strictObject({
+  nameBg: text,
+  nameEn: text,
+  kmPost: text.nullable(),
   /** A second survey of the camera, for cross-checking only. */
-  communityPosition: latLon.nullable(),
+  communityPosition: latLonSchema.nullable(),
 });
 
-const sectionSchema = z.object({
-  road: z.string(),
-  roadNameBg: z.string(),
-  roadNameEn: z.string(),
+const sectionSchema = z.strictObject({
+  /** Of the zone from `from` to `to`, and of the one back. Trips refer to them. */
+  zoneIds: z.tuple([text, text]),
+  road: text,
+  roadNameBg: text,
+  roadNameEn: text,
   from: cameraSchema,
   to: cameraSchema,
   direction: z.enum(['N', 'E', 'S', 'W']),
-  statedLengthM: z.number().nullable(),
-  limits: z.object({ car: z.number(), bus: z.number(), truck: z.number() }),
-  line: z.array(latLon).min(2),
+  statedLengthM: z.number().positive().nullable(),
+  limits: limitsSchema,
+  line: z.array(latLonSchema).min(2),
 });
 
-const sourceSchema = z.object({
-  version: z.string(),
-  dataDate: z.string(),
-  credit: z.string(),
+export const sourceSchema = z.strictObject({
+  version: text,
+  dataDate: text,
+  credit: text,
   sections: z.array(sectionSchema),
 });
 
+export type Camera = z.infer<typeof cameraSchema>;
 /** A stretch of road between two cameras. It is enforced both ways, which makes two zones. */
 export type Section = z.infer<typeof sectionSchema>;
 export type SectionSource = z.infer<typeof sourceSchema>;
 
-export async function readSource(file = SOURCE_FILE): Promise<SectionSource> {
-  return sourceSchema.parse(JSON.parse(await readFile(file, 'utf8')));
+const formatFields = (fields: object, indent: string): string =>
+  Object.entries(fields)
+    .map(([key, value]) => `${indent}"${key}": ${JSON.stringify(value)}`)
+    .join(',\n');
+
+/** One field a line, in the schema's order, so that a diff shows which facts changed. */
+export function formatSource(source: SectionSource): string {
+  const { sections, ...head } = sourceSchema.parse(source);
+  const body = sections.map((section) => `    {\n${formatFields(section, '      ')}\n    }`);
+  return `{\n${formatFields(head, '  ')},\n  "sections": [\n${body.join(',\n')}\n  ]\n}\n`;
 }

@@ -1,0 +1,68 @@
+/** The three files of the zone data, inside a project folder. */
+
+import { copyFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { InvalidZonesError, type ZoneDataset } from '@/engine';
+
+import { correctionsSchema, type Correction } from './corrections';
+import { buildDataset, formatDataset } from './dataset';
+import { InputError } from './errors';
+import { readJson } from './input';
+import { formatSource, sourceSchema, type SectionSource } from './source';
+
+export const SOURCE_FILE = 'data/sections.json';
+export const CORRECTIONS_FILE = 'data/corrections.json';
+export const DATASET_FILE = 'assets/zones.json';
+
+export interface ZoneData {
+  source: SectionSource;
+  /** What the source builds. */
+  dataset: ZoneDataset;
+}
+
+export async function readZoneData(folder: string): Promise<ZoneData> {
+  const file = path.join(folder, SOURCE_FILE);
+  const source = await readJson(file, sourceSchema);
+  try {
+    return { source, dataset: buildDataset(source) };
+  } catch (error) {
+    throw error instanceof InvalidZonesError ? new InputError(`${file}: ${error.message}`) : error;
+  }
+}
+
+export const readCorrections = (folder: string): Promise<Correction[]> =>
+  readJson(path.join(folder, CORRECTIONS_FILE), correctionsSchema);
+
+async function replaceFile(file: string, text: string): Promise<void> {
+  const draft = `${file}.${process.pid}.new`;
+  try {
+    await writeFile(draft, text, { flush: true });
+    await rename(draft, file);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+export const writeDataset = (folder: string, { source, dataset }: ZoneData): Promise<void> =>
+  replaceFile(path.join(folder, DATASET_FILE), formatDataset(dataset, source.credit));
+
+/**
+ * Writes both files or neither. The source goes last, so that after a kill between the two the
+ * same import still finds its differences and finishes the job.
+ */
+export async function writeZoneData(folder: string, data: ZoneData): Promise<void> {
+  const datasetFile = path.join(folder, DATASET_FILE);
+  const backup = `${datasetFile}.${process.pid}.old`;
+  const sourceText = formatSource(data.source);
+  try {
+    await copyFile(datasetFile, backup);
+    await writeDataset(folder, data);
+    await replaceFile(path.join(folder, SOURCE_FILE), sourceText).catch(async (error: unknown) => {
+      await rename(backup, datasetFile);
+      throw error;
+    });
+  } finally {
+    await rm(backup, { force: true });
+  }
+}

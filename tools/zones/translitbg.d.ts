@@ -1,0 +1,4 @@
+declare module 'translitbg' {
+  const translitbg: { go: (cyrillic: string) => string };
+  export default translitbg;
+}
