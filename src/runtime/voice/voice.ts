@@ -105,11 +105,11 @@ export class Voice implements DriveObserver {
 
     const { notice } = this;
     this.notice = null;
-    if (notice) return this.say(this.drive, (language) => voiceMessages[language][notice]);
+    if (notice) { this.say(this.drive, (language) => voiceMessages[language][notice]); return; }
 
     for (const channel of [this.drive, this.practice]) {
       const alerts = worthSaying(channel.waiting.splice(0), channel.view);
-      if (alerts.length > 0) return this.say(channel, (language) => phraseFor(alerts, language));
+      if (alerts.length > 0) { this.say(channel, (language) => phraseFor(alerts, language)); return; }
     }
   }
 
