@@ -136,17 +136,13 @@ export class Practice {
   }
 
   private speak(effects: readonly SessionEffect[]): void {
-    const now = this.parts.device.now();
-    // The voice judges whether a phrase is stale by the device's clock, not the drive's.
     const alerts = effects
-      .flatMap((effect) => (effect.type === 'alert' ? { ...effect.alert, at: now } : []))
+      .flatMap((effect) => (effect.type === 'alert' ? effect.alert : []))
       .filter((alert) => this.isWorthSaying(alert));
     const last = alerts.at(-1);
-    if (!last) return;
-
-    this.lastSaid = { kind: last.kind, atMs: this.playedMs };
+    if (last) this.lastSaid = { kind: last.kind, atMs: this.playedMs };
     this.parts.voice.observe({
-      now,
+      now: this.parts.device.now(),
       view: this.session.view,
       effects: alerts.map((alert) => ({ type: 'alert', alert })),
     });
