@@ -39,6 +39,12 @@ export class Speaker {
     this.hasLookedForVoices = true;
   }
 
+  /** Bulgarian is no stand-in for English: a visitor would not understand it. */
+  languageFor(chosen: Language): Language | undefined {
+    const { missing } = this.state.getState();
+    return ([chosen, 'en'] as const).find((language) => !missing.includes(language));
+  }
+
   /** Resolves when the phrase is over, however that came about. */
   say(wording: Wording, chosen: Language): Promise<void> {
     return new Promise((resolve) => {
@@ -73,11 +79,8 @@ export class Speaker {
     let isFailing = false;
     try {
       if (!this.hasLookedForVoices) await this.findVoices();
-      const { missing } = this.state.getState();
-      const language = missing.includes(chosen) ? 'en' : chosen;
-      if (isWanted() && !missing.includes(language)) {
-        await this.port.speak(wording(language), language);
-      }
+      const language = this.languageFor(chosen);
+      if (language && isWanted()) await this.port.speak(wording(language), language);
     } catch (error) {
       this.device.log(error);
       isFailing = true;

@@ -67,10 +67,13 @@ export class Voice implements DriveObserver {
     this.sayNext();
   }
 
-  /** Speaks even when muted, unless a phrase is sounding anyway. `state` tells of a failure. */
-  soundCheck(): Promise<void> {
+  /** Speaks even when muted, unless a phrase is sounding anyway. Rejects if nothing was heard. */
+  async soundCheck(): Promise<void> {
     if (!this.current) this.say(null, (language) => voiceMessages[language].soundCheck);
-    return this.untilSilent();
+    await this.untilSilent();
+    if (this.state.getState().isFailing || !this.speaker.languageFor(this.settings.voiceLanguage)) {
+      throw new Error('The sound check could not be spoken.');
+    }
   }
 
   async untilSilent(): Promise<void> {
