@@ -91,8 +91,8 @@ export function simulate(plan: Plan): Journey {
     ];
     const speedMps = distanceBetween(before, after) / (2 * GLANCE_S);
     return {
-      ...placeAt(at),
       at,
+      ...placeAt(at),
       speedMps,
       headingDeg: bearingOf(vectorBetween(before, after)),
       accuracyM: 5,

@@ -21,8 +21,8 @@ export function createNoise(random: Random): (fix: Fix) => Fix {
 
     const { speedMps, headingDeg } = fix;
     return {
-      ...translate(fix, error),
       at: fix.at,
+      ...translate(fix, error),
       speedMps: speedMps && Math.abs(speedMps + random.normal(SPEED_NOISE_MPS)),
       headingDeg: speedMps && ((headingDeg ?? 0) + 360 + random.normal(HEADING_NOISE_DEG)) % 360,
       accuracyM: random.between(3, 10),

@@ -44,7 +44,7 @@ export class Session {
   }
 
   send(event: SessionEvent): SessionEffect[] {
-    return this.dispatch({ ...event, zones: this.getZones() });
+    return this.dispatch({ zones: this.getZones(), ...event });
   }
 
   /** Carries on from a checkpoint, if the session is off. */

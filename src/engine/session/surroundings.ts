@@ -1,7 +1,7 @@
-import { getGreatCircleBearing } from 'geolib';
+import { getGreatCircleBearing, getPreciseDistance } from 'geolib';
 
 import type { Reading } from '../fixes/trail';
-import { angleBetween, bearingOf, distanceBetween, vectorBetween } from '../geometry/plane';
+import { angleBetween, distanceBetween } from '../geometry/plane';
 import type { ZoneFacts } from '../types';
 import type { Course, ZoneIndex } from '../zones/zoneIndex';
 
@@ -39,7 +39,7 @@ export function survey(zones: ZoneIndex, reading: Reading): Surroundings {
 function liesAhead({ entry, entryBearingDeg }: Course, reading: Reading): boolean {
   const { headingDeg } = reading;
   if (headingDeg === null || angleBetween(headingDeg, entryBearingDeg) >= 90) return false;
-  const towardsDeg = bearingOf(vectorBetween(reading, entry));
+  const towardsDeg = getGreatCircleBearing(reading, entry);
   return (
     angleBetween(towardsDeg, headingDeg) <= AHEAD_DEG &&
     angleBetween(towardsDeg, entryBearingDeg) < 90
@@ -50,7 +50,7 @@ function describe(
   { facts, entry, entryBearingDeg }: Course,
   reading: Reading,
 ): Surroundings['ahead'] {
-  const distanceM = distanceBetween(reading, entry);
+  const distanceM = getPreciseDistance(reading, entry);
   const arrivalS = distanceM / (reading.speedMps ?? 0);
   const isImminent =
     arrivalS <= NOTICE_S &&

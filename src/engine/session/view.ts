@@ -29,13 +29,12 @@ export function selectView({ value, context }: SessionSnapshot): DriveView {
     const { zone, pass } = visit;
     const limitKmh = zone.limits[options.vehicleClass];
     return pass
-      ? { ...common, state: 'inZone', zone, limitKmh, figures: pass.figures }
-      : { ...common, state: 'notMeasured', zone, limitKmh };
+      ? { state: 'inZone', zone, limitKmh, figures: pass.figures, ...common }
+      : { state: 'notMeasured', zone, limitKmh, ...common };
   }
 
   const ahead = context.surroundings?.ahead;
   return {
-    ...common,
     state: value.running === 'approaching' ? 'approaching' : 'idle',
     isInCoverage: !last || isInCoverage(last),
     ahead: ahead
@@ -46,5 +45,6 @@ export function selectView({ value, context }: SessionSnapshot): DriveView {
           isNearby: ahead.distanceM <= NEARBY_M,
         }
       : null,
+    ...common,
   };
 }
