@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { Line, toPoint } from '@/engine';
 
-import { createProject } from './support';
+import { allSections, createProject } from './support';
 import { projectPath } from '../../tools/paths';
 import { formatDataset } from '../../tools/zones/dataset';
 import { readCorrections, readZoneData } from '../../tools/zones/project';
@@ -33,7 +33,7 @@ describe('the committed list', () => {
 });
 
 test('zones:build makes 76 zones of the 38 sections', async () => {
-  const project = createProject();
+  const project = createProject(allSections);
   project.write('assets/zones.json', '');
   expect((await project.run('build')).status).toBe(0);
   expect(project.dataset().zones).toHaveLength(76);
