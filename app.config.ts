@@ -1,11 +1,134 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { description, version } from './package.json';
+import { LANGUAGES, type Language } from './src/i18n/language';
+import { commonMessages } from './src/i18n/messages/common';
+import { systemMessages } from './src/i18n/messages/system';
+import { themes } from './src/look/colors';
+import { drawableOf, LOOKS } from './src/platform/liveDisplay/looks';
+
+/** The iOS bundle identifier and the Android package. A store needs one of your own. */
+const appId = process.env.APP_ID ?? 'org.example.averagespeed';
+
+const icon = (name: string): string => `./assets/icons/${name}.png`;
+const permissions = (...names: string[]): string[] =>
+  names.map((name) => `android.permission.${name}`);
+
+function localeOf(language: Language): Record<'ios' | 'android', Record<string, string>> {
+  const { launcherName, locationWhileUsing, locationAlways } = systemMessages[language];
+  return {
+    ios: {
+      CFBundleDisplayName: launcherName,
+      NSLocationWhenInUseUsageDescription: locationWhileUsing,
+      NSLocationAlwaysAndWhenInUseUsageDescription: locationAlways,
+    },
+    android: { app_name: launcherName },
+  };
+}
+
 const config: ExpoConfig = {
-  name: 'Average Speed Tracker',
+  name: commonMessages.en.appName,
   slug: 'average-speed-tracker',
+  description,
+  version,
   scheme: 'averagespeed',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
+  icon: icon('icon'),
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, localeOf(language)])),
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    icon: { light: icon('icon'), dark: icon('icon-dark'), tinted: icon('icon-tinted') },
+    config: { usesNonExemptEncryption: false },
+    // expo-audio's own switch for this would add a media service on Android too.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
+  },
+
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: icon('adaptive'),
+      monochromeImage: icon('monochrome'),
+      backgroundColor: themes.light.tones.safe.ground,
+    },
+    allowBackup: false,
+    // expo-task-manager's jobs are persisted ones, and crash without the boot permission.
+    permissions: permissions('POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'),
+    // The template and the libraries declare these for features that the app does not use.
+    blockedPermissions: permissions(
+      'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'SCHEDULE_EXACT_ALARM',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ),
+  },
+
+  web: { bundler: 'metro', output: 'single', favicon: icon('favicon') },
+
+  plugins: [
+    // Plugins' edits run from last to first, so these have the last word.
+    './plugins/withoutPushOrFetch',
+    './plugins/withoutBackup',
+    '@maplibre/maplibre-react-native',
+    'expo-asset',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    'expo-file-system',
+    'expo-font',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: systemMessages.en.locationWhileUsing,
+        locationAlwaysAndWhenInUsePermission: systemMessages.en.locationAlways,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: icon('notification'),
+      },
+    ],
+    'expo-sharing',
+    [
+      'expo-splash-screen',
+      {
+        image: icon('splash'),
+        imageWidth: 160,
+        backgroundColor: themes.light.tones.plain.ground,
+        dark: { image: icon('splash-dark'), backgroundColor: themes.dark.tones.plain.ground },
+      },
+    ],
+    'expo-sqlite',
+    'expo-status-bar',
+    'expo-system-ui',
+    'expo-task-manager',
+    ['expo-widgets', { bundleIdentifier: `${appId}.live`, groupIdentifier: `group.${appId}` }],
+    ['react-native-localize', { locales: LANGUAGES }],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: Object.keys(LOOKS)
+            .map(drawableOf)
+            .map((name) => ({ name, path: icon(name), type: 'small' })),
+        },
+      },
+    ],
+  ],
 };
 
 export default config;

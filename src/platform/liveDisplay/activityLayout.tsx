@@ -85,11 +85,9 @@ export function activityLayout(
     );
   const average = (size: number, color: string) =>
     face.avgKmh !== null && (
-      <HStack spacing={4} alignment="firstTextBaseline" modifiers={spokenAs(face.average)}>
-        {text(face.avgKmh, size, 'heavy', color)}
-        {size > 30 && text(props.kmh, 13, 'medium', color)}
-      </HStack>
+      <HStack modifiers={spokenAs(face.average)}>{text(face.avgKmh, size, 'heavy', color)}</HStack>
     );
+  const unit = (color: string) => face.avgKmh !== null && text(props.kmh, 13, 'medium', color);
   const disc = (size: number, color: string) => (
     <Circle modifiers={[foregroundStyle(color), frame({ width: size, height: size })]} />
   );
@@ -125,11 +123,13 @@ export function activityLayout(
   return {
     banner: (
       <VStack alignment="leading" spacing={4} modifiers={flooded(14)}>
-        <HStack spacing={12}>
+        <HStack spacing={8}>
           {average(52, flood.ink)}
-          {face.avgKmh !== null && <Spacer minLength={0} />}
-          {status(18, flood.ink)}
-          {face.avgKmh === null && <Spacer minLength={0} />}
+          <VStack alignment="leading" spacing={0}>
+            {status(17, flood.ink)}
+            {unit(flood.ink)}
+          </VStack>
+          <Spacer minLength={0} />
           {limitSign(48)}
         </HStack>
         {advice(16, flood.ink)}
@@ -177,7 +177,10 @@ export function activityLayout(
       </VStack>
     ),
     expandedLeading: (
-      <HStack modifiers={[padding({ leading: 8 })]}>{average(36, face.mark)}</HStack>
+      <HStack spacing={4} alignment="firstTextBaseline" modifiers={[padding({ leading: 8 })]}>
+        {average(36, face.mark)}
+        {unit(face.mark)}
+      </HStack>
     ),
     expandedTrailing: <HStack modifiers={[padding({ trailing: 8 })]}>{limitSign(42)}</HStack>,
     expandedBottom: (

@@ -1,15 +1,11 @@
-import type { ImageProps } from '@expo/ui/swift-ui';
-
 import { roadSign, themes, type Palette } from '@/look/colors';
-import type { LiveContent, LiveFrame, LiveStatus } from '@/runtime/liveDisplay/port';
+import type { LiveContent, LiveFrame } from '@/runtime/liveDisplay/port';
 
-import { markOf, TONES } from './tones';
-
-type SymbolName = NonNullable<ImageProps['systemName']>;
+import { LOOKS, markOf, type Look } from './looks';
 
 /** Content with its look. */
 interface Face extends LiveContent {
-  symbol: SymbolName;
+  symbol: Look['symbol'];
   light: Palette;
   dark: Palette;
   /** On the Dynamic Island, which is always black. */
@@ -24,27 +20,15 @@ export interface ActivityProps {
   sign: typeof roadSign;
 }
 
-const SYMBOLS: Record<LiveStatus, SymbolName> = {
-  safe: 'checkmark.circle.fill',
-  watch: 'exclamationmark.triangle.fill',
-  over: 'exclamationmark.octagon.fill',
-  notMeasured: 'minus.circle',
-  stale: 'location.slash.fill',
-  waiting: 'location',
-  idle: 'location.north.fill',
-  outsideCoverage: 'globe',
-  ended: 'stop.circle',
-};
-
 /** More than a line holds. A downloaded name of any length then fits in the 4 KB. */
 const MAX_FOOTNOTE_LENGTH = 80;
 
 const faceOf = (content: LiveContent): Face => ({
   ...content,
   footnote: content.footnote?.slice(0, MAX_FOOTNOTE_LENGTH) ?? null,
-  symbol: SYMBOLS[content.status],
-  light: themes.light.tones[TONES[content.status]],
-  dark: themes.dark.tones[TONES[content.status]],
+  symbol: LOOKS[content.status].symbol,
+  light: themes.light.tones[LOOKS[content.status].tone],
+  dark: themes.dark.tones[LOOKS[content.status].tone],
   mark: markOf(content.status, themes.dark),
 });
 

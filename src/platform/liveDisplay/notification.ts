@@ -11,7 +11,7 @@ import {
 import { themes } from '@/look/colors';
 import type { LiveContent } from '@/runtime/liveDisplay/port';
 
-import { markOf } from './tones';
+import { drawableOf, markOf } from './looks';
 
 const CHANNEL_ID = 'live-display';
 
@@ -48,8 +48,7 @@ export function notificationOf(
       channelId: CHANNEL_ID,
       category: AndroidCategory.STATUS,
       visibility: AndroidVisibility.PUBLIC,
-      // One of assets/icons/android, which puts the status's shape in the status bar.
-      smallIcon: `status_${status.toLowerCase()}`,
+      smallIcon: drawableOf(status),
       color: markOf(status, themes.light),
       onlyAlertOnce: true,
       localOnly: true,

@@ -1,0 +1,27 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { expo, scratchFolder } from './run';
+import { projectPath } from '../../tools/paths';
+
+const MAX_BYTECODE_BYTES = 4_500_000;
+const FULL_MAP = 'assets/map/bulgaria.pmtiles';
+
+const output = scratchFolder();
+const linesOf = (file) => readFileSync(projectPath(file), 'utf8').split('\n');
+
+test.each(['ios', 'android'])('the %s bundle is at most 4.5 MB of Hermes bytecode', (platform) => {
+  expo(['export', '--platform', platform, '--output-dir', output]);
+  const { fileMetadata } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'));
+  const { bundle } = fileMetadata[platform];
+  const { size } = statSync(path.join(output, bundle));
+  process.stdout.write(`${platform}: ${size} bytes of bytecode\n`);
+
+  expect(bundle).toMatch(/\.hbc$/);
+  expect(size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
+});
+
+test('EAS is sent the full map, and nothing else that git ignores', () => {
+  const leftOut = linesOf('.easignore');
+  expect(linesOf('.gitignore').filter((line) => !leftOut.includes(line))).toEqual([`/${FULL_MAP}`]);
+});
