@@ -137,11 +137,11 @@ export function activityLayout(
       </VStack>
     ),
     bannerSmall: (
-      <VStack alignment="leading" spacing={0} modifiers={flooded(8)}>
+      <VStack alignment="leading" spacing={0} modifiers={flooded(6)}>
         <HStack spacing={4}>
           <VStack alignment="leading" spacing={0}>
             {status(12, flood.ink)}
-            {average(26, flood.ink)}
+            {average(24, flood.ink)}
           </VStack>
           <Spacer minLength={0} />
           {limitSign(36)}
