@@ -31,11 +31,14 @@ const doubles = Object.fromEntries(
     .map((file) => [`^${file.slice(0, -'.js'.length)}$`, `<rootDir>/test/doubles/${file}`]),
 );
 
+const setupFilesAfterEnv = ['<rootDir>/test/support/cleanDisk.js'];
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
   moduleNameMapper: { ...moduleNameMapper, ...doubles },
+  setupFilesAfterEnv,
   transformIgnorePatterns,
 });
 
@@ -50,6 +53,7 @@ module.exports = {
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/test/**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
       moduleNameMapper,
+      setupFilesAfterEnv,
       transformIgnorePatterns,
     },
     phone('ios'),

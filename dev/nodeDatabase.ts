@@ -1,8 +1,9 @@
-import { rename } from 'node:fs/promises';
+import { existsSync, renameSync } from 'node:fs';
 
 import { DatabaseSync } from '@photostructure/sqlite';
 
 import type { Database, DatabasePort } from '@/runtime/storage/port';
+import { setFilesAside } from '@/runtime/storage/setAside';
 
 const later = <T>(task: () => T): Promise<T> => Promise.resolve().then(task);
 
@@ -13,11 +14,16 @@ export function openNodeDatabase(file: string): Database {
     execAsync: (sql) => later(() => sqlite.exec(sql)),
     runAsync: (sql, params) => later(() => sqlite.prepare(sql).run(...params)),
     getAllAsync: (sql, params) => later(() => sqlite.prepare(sql).all(...params) as never[]),
-    closeAsync: () => later(() => sqlite.close()),
+    closeAsync: () =>
+      later(() => {
+        // This driver lets go of the file only when its statements have been collected as garbage.
+        if (sqlite.isTransaction) sqlite.exec('ROLLBACK');
+        sqlite.close();
+      }),
   };
 }
 
 export const nodeDatabase = (file = ':memory:'): DatabasePort => ({
   open: () => later(() => openNodeDatabase(file)),
-  setAside: () => rename(file, `${file}.damaged`),
+  setAside: () => later(() => setFilesAside(file, { exists: existsSync, rename: renameSync })),
 });

@@ -4,6 +4,7 @@ import { Drive } from './drive/drive';
 import { Journal } from './drive/journal';
 import { Tracking } from './drive/tracking';
 import { History } from './history/history';
+import { Retention } from './history/retention';
 import { LiveDisplay } from './liveDisplay/liveDisplay';
 import { Permissions } from './permissions/permissions';
 import type { DevicePort, Ports } from './ports';
@@ -21,6 +22,7 @@ export interface Runtime {
   zones: ZoneList;
   zoneUpdates: ZoneUpdates;
   history: History;
+  retention: Retention;
   permissions: Permissions;
   voice: Voice;
   liveDisplay: LiveDisplay;
@@ -41,7 +43,8 @@ export function createRuntime(ports: Ports): Runtime {
   const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
   const session = new Session(() => zones.index);
 
-  const history = new History();
+  const history = new History(storage, ports.sharing, device);
+  const retention = new Retention(history, storage, settings, device);
   const journal = new Journal(session, storage, history, settings, device);
 
   const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
@@ -65,6 +68,9 @@ export function createRuntime(ports: Ports): Runtime {
   const canRender = settings.sync();
   const ready = drive.launch(canRender.then(() => zones.load()).catch(device.log));
 
+  void ready.then(() => retention.purge());
+  ready.then(ports.sharing.discardCopies).catch(device.log);
+
   const lookAround = (): void => {
     permissions.check().catch(device.log);
     voice.findVoices().catch(device.log);
@@ -86,6 +92,7 @@ export function createRuntime(ports: Ports): Runtime {
     zones,
     zoneUpdates,
     history,
+    retention,
     permissions,
     voice,
     liveDisplay,

@@ -1,36 +1,33 @@
-/**
- * Real SQLite on temporary files. They outlive `jest.resetModules`, as a phone's outlive the
- * process, so an app that is killed and launched again finds its data.
- */
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+/** Real SQLite on the make-believe phone's disk, so that a relaunched app finds its data. */
+import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { openNodeDatabase } from '../../dev/nodeDatabase';
+import { native } from '../support/device';
+import { appFolder } from '../support/disk';
 
-const disk = (globalThis.sqliteDisk ??= {
-  folder: mkdtempSync(path.join(tmpdir(), 'tracker-sqlite-')),
-  connections: [],
-});
+const connections = (globalThis.sqliteConnections ??= []);
 
 function closeConnections() {
-  for (const connection of disk.connections.splice(0)) connection.closeAsync().catch(() => {});
+  for (const connection of connections.splice(0)) connection.closeAsync().catch(() => {});
 }
 
 // Being loaded again means that the last process is dead, and its locks with it.
 closeConnections();
 
-export const defaultDatabaseDirectory = disk.folder;
+export const defaultDatabaseDirectory = path.join(appFolder('document'), 'SQLite');
 
-export async function openDatabaseAsync(name, _options, directory = defaultDatabaseDirectory) {
-  mkdirSync(directory, { recursive: true });
-  const connection = openNodeDatabase(path.join(directory, name));
-  disk.connections.push(connection);
-  return connection;
-}
+export const openDatabaseAsync = native((name, _options, folder = defaultDatabaseDirectory) => {
+  mkdirSync(folder, { recursive: true });
+  const connection = openNodeDatabase(path.join(folder, name));
+  connections.push(connection);
+  return Object.fromEntries(
+    Object.entries(connection).map(([method, call]) => [method, native(call)]),
+  );
+});
 
 /** For tests: what uninstalling the app does. */
 export function eraseDatabases() {
   closeConnections();
-  rmSync(disk.folder, { recursive: true, force: true });
+  rmSync(defaultDatabaseDirectory, { recursive: true, force: true });
 }

@@ -10,6 +10,6 @@ export interface Database {
 
 export interface DatabasePort {
   open: () => Promise<Database>;
-  /** Keeps the present file under another name, so that the next `open` starts a new one. */
-  setAside: () => Promise<void>;
+  /** Keeps the present file, and has the next `open` start a new one. Gives the kept file's path. */
+  setAside: () => Promise<string>;
 }

@@ -1,85 +1,98 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSerial } from '../serial';
-import { MIGRATIONS } from './migrations';
 import type { Database, DatabasePort } from './port';
+import { prepareDatabase } from './prepare';
+import { problemOf, type StorageProblem } from './problem';
+import { salvage } from './salvage';
+import { inTransaction, type Task } from './transaction';
 
 export interface StorageState {
-  /** The last write failed. Whoever made it keeps the data and tries again. */
+  /** Opening or the last write failed. Whoever wrote keeps the data and tries again. */
   isFailing: boolean;
+  /** Why it is failing. */
+  problem: StorageProblem | null;
   /** A damaged database was kept under another name, and a new one begun. */
   wasSetAside: boolean;
 }
 
-type Task<T> = (database: Database) => Promise<T>;
-
-/** SQLite's words for a file that will never open, as opposed to a full disk or a lock. */
-const DAMAGED = /file is not a database|disk image is malformed/;
-
 /** The one connection to the database, opened on demand and used by one task at a time. */
 export class Storage {
-  readonly state = createStore<StorageState>(() => ({ isFailing: false, wasSetAside: false }));
+  readonly state = createStore<StorageState>(() => ({
+    isFailing: false,
+    problem: null,
+    wasSetAside: false,
+  }));
   private readonly inTurn = createSerial();
   private database: Database | null = null;
 
   constructor(private readonly port: DatabasePort) {}
 
+  /** A task that meets damage is run once more, on the new database. */
   read<T>(task: Task<T>): Promise<T> {
-    return this.inTurn(async () => task((this.database ??= await this.connect())));
+    return this.inTurn(async () => {
+      const database = await this.connection();
+      try {
+        return await task(database);
+      } catch (error) {
+        if (problemOf(error) !== 'damaged') throw error;
+        return task(await this.rebuild(database));
+      }
+    });
   }
 
   /** Runs the task as one transaction. */
-  async write<T>(task: Task<T>): Promise<T> {
-    let isFailing = true;
-    try {
-      const result = await this.read((database) => inTransaction(database, task));
-      isFailing = false;
-      return result;
-    } finally {
-      if (isFailing !== this.state.getState().isFailing) this.state.setState({ isFailing });
-    }
+  write<T>(task: Task<T>): Promise<T> {
+    return this.reportOn(this.read((database) => inTransaction(database, task)));
   }
 
-  private async connect(): Promise<Database> {
-    try {
-      return await openMigrated(this.port);
-    } catch (error) {
-      if (!DAMAGED.test(String(error))) throw error;
-      await this.port.setAside();
-      this.state.setState({ wasSetAside: true });
-      return openMigrated(this.port);
-    }
+  /** The write-ahead log holds old copies of pages, and so of rows that have been deleted. */
+  emptyLog(): Promise<void> {
+    return this.read((database) => database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
-}
 
-async function openMigrated(port: DatabasePort): Promise<Database> {
-  const database = await port.open();
-  try {
-    await database.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON',
+  private async connection(): Promise<Database> {
+    this.database ??= await this.reportOn(
+      this.open().catch((error: unknown) => {
+        if (problemOf(error) !== 'damaged') throw error;
+        return this.open();
+      }),
     );
-    const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-    for (const [index, sql] of [...MIGRATIONS.entries()].slice(row?.user_version)) {
-      await inTransaction(database, () =>
-        database.execAsync(`${sql}; PRAGMA user_version = ${index + 1}`),
-      );
-    }
-    return database;
-  } catch (error) {
-    await database.closeAsync();
-    throw error;
+    return this.database;
   }
-}
 
-async function inTransaction<T>(database: Database, task: Task<T>): Promise<T> {
-  await database.execAsync('BEGIN IMMEDIATE');
-  try {
-    const result = await task(database);
-    await database.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    // After some errors, a full disk among them, SQLite has rolled back already.
-    await database.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
+  private async open(): Promise<Database> {
+    const database = await this.port.open();
+    try {
+      await prepareDatabase(database);
+      return database;
+    } catch (error) {
+      await (problemOf(error) === 'damaged' ? this.setAside(database) : database.closeAsync());
+      throw error;
+    }
+  }
+
+  private async rebuild(damaged: Database): Promise<Database> {
+    const damagedPath = await this.setAside(damaged);
+    const database = await this.connection();
+    // A file that has gone past reading is still kept, and the new one serves without its rows.
+    await salvage(database, damagedPath).catch(() => undefined);
+    return database;
+  }
+
+  /** Renames before closing, because closing in place would rewrite the file and delete its log. */
+  private async setAside(damaged: Database): Promise<string> {
+    this.database = null;
+    const path = await this.port.setAside().finally(() => damaged.closeAsync());
+    this.state.setState({ wasSetAside: true });
+    return path;
+  }
+
+  private async reportOn<T>(attempt: Promise<T>): Promise<T> {
+    const problem = await attempt.then(() => null, problemOf);
+    if (problem !== this.state.getState().problem) {
+      this.state.setState({ isFailing: problem !== null, problem });
+    }
+    return attempt;
   }
 }

@@ -1,0 +1,62 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Trip } from '@/engine';
+
+import type { History } from './history';
+import type { DevicePort } from '../ports';
+import { createSerial } from '../serial';
+
+export interface TripPages {
+  /** Newest first. Null until the first page is read. */
+  trips: Trip[] | null;
+  hasMore: boolean;
+  hasFailed: boolean;
+}
+
+export const TRIPS_PER_PAGE = 30;
+
+/** As much of the history as one screen has scrolled through. */
+export class TripPager {
+  readonly state = createStore<TripPages>(() => ({
+    trips: null,
+    hasMore: false,
+    hasFailed: false,
+  }));
+  private readonly inTurn = createSerial();
+
+  constructor(
+    private readonly history: History,
+    private readonly device: DevicePort,
+  ) {}
+
+  /** Reads as many trips as before, so that the list keeps its place. */
+  refresh(): Promise<void> {
+    return this.load(({ trips }) => this.read([], Math.max(trips?.length ?? 0, TRIPS_PER_PAGE)));
+  }
+
+  loadMore(): Promise<void> {
+    return this.load(async (pages) =>
+      pages.trips && pages.hasMore ? this.read(pages.trips, TRIPS_PER_PAGE) : pages,
+    );
+  }
+
+  private async read(before: Trip[], count: number): Promise<TripPages> {
+    const found = await this.history.list(count + 1, before.at(-1));
+    return {
+      trips: [...before, ...found.slice(0, count)],
+      hasMore: found.length > count,
+      hasFailed: false,
+    };
+  }
+
+  private load(next: (pages: TripPages) => Promise<TripPages>): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        this.state.setState(await next(this.state.getState()));
+      } catch (error) {
+        this.device.log(error);
+        this.state.setState({ hasFailed: true });
+      }
+    });
+  }
+}
