@@ -1,0 +1,29 @@
+import { Command } from 'commander';
+
+import { buildBaseMap } from './base';
+import { FULL_MAP_FILE } from './files';
+import { buildFullMap, ensureFullMap } from './fullMap';
+import { buildGlyphs } from './glyphs';
+import { complain } from '../terminal';
+
+const EXTRACT_URL = 'https://download.geofabrik.de/europe/bulgaria-latest.osm.pbf';
+
+const program = new Command('map');
+
+const fullMapCommand = (name: string): Command =>
+  program
+    .command(name)
+    .option('--from <file>', 'a local .osm.pbf, or a .pmtiles in the OpenMapTiles schema')
+    .option('--url <address>', 'where to download the extract from', EXTRACT_URL)
+    .option('--output <file>', 'where to write the map', FULL_MAP_FILE);
+
+fullMapCommand('build').description('Build the full map.').action(buildFullMap);
+fullMapCommand('ensure')
+  .description('Build the full map if it is absent or damaged.')
+  .action(ensureFullMap);
+program.command('base').description('Rebuild the committed base map.').action(buildBaseMap);
+program.command('glyphs').description('Rebuild the committed glyphs.').action(buildGlyphs);
+
+program.parseAsync().catch((error: unknown) => {
+  complain(error instanceof Error ? error.message : String(error));
+});

@@ -1,0 +1,37 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+
+import { megabytes } from './files';
+
+const BYTES_PER_REPORT = 10e6;
+
+/** Saves a URL to a file, with a line of progress for every 10 MB. */
+export async function download(url: string, file: string): Promise<void> {
+  console.log(`Downloading ${url}`);
+  try {
+    const { ok, status, headers, body } = await fetch(url);
+    if (!ok || !body) throw new Error(`the server answered ${status}`);
+    const totalBytes = Number(headers.get('content-length'));
+    const ofTotal = totalBytes > 0 ? ` of ${megabytes(totalBytes)}` : '';
+
+    await pipeline(async function* () {
+      let bytes = 0;
+      let nextReport = BYTES_PER_REPORT;
+      for await (const chunk of body) {
+        bytes += chunk.length;
+        if (bytes >= nextReport || bytes === totalBytes) {
+          console.log(`  ${megabytes(bytes)}${ofTotal}`);
+          nextReport += BYTES_PER_REPORT;
+        }
+        yield chunk;
+      }
+    }, createWriteStream(file));
+  } catch (error) {
+    const cause = error instanceof Error ? (error.cause ?? error) : error;
+    const reason = cause instanceof Error ? cause.message : String(cause);
+    throw new Error(
+      `The download failed: ${reason}. Try again, or pass an extract with "npm run map:build -- --from FILE".`,
+      { cause: error },
+    );
+  }
+}

@@ -1,0 +1,47 @@
+import { drawable } from '@/ui/map/style/glyphs';
+
+import { toLatin } from '../zones/spelling';
+
+export type Properties = Record<string, string | number | boolean>;
+
+/** Letters of the neighbours' alphabets, which the Bulgarian system does not cover. */
+const NEIGHBOURS_LETTERS: Record<string, string> = {
+  ђ: 'dj',
+  ѓ: 'gj',
+  ѕ: 'dz',
+  ј: 'j',
+  љ: 'lj',
+  њ: 'nj',
+  ћ: 'c',
+  ќ: 'kj',
+  џ: 'dzh',
+  ы: 'y',
+  э: 'e',
+  ё: 'yo',
+  і: 'i',
+};
+
+const inLatin = (name: string): string =>
+  toLatin(
+    drawable(name).replace(
+      /\p{L}/gu,
+      (letter) => NEIGHBOURS_LETTERS[letter.toLowerCase()] ?? letter,
+    ),
+  ).replace(/\p{Script=Cyrillic}/gu, '');
+
+/** A name in both of the app's languages, under the keys that the style reads. */
+export const labelsFor = (bulgarian: string, english = bulgarian): Properties => ({
+  'name:bg': drawable(bulgarian),
+  'name:en': inLatin(english),
+});
+
+/** Where labels collide, the larger city's stays. */
+const LARGEST_CITIES = ['София', 'Пловдив', 'Варна', 'Бургас', 'Русе', 'Стара Загора', 'Плевен'];
+
+export function placeLabels(name: string): Properties {
+  const rank = LARGEST_CITIES.indexOf(name) + 1;
+  return { ...labelsFor(name), ...(rank > 0 && { rank }) };
+}
+
+/** A road's first number, in Latin letters: "А 1;E 80" becomes "A1". */
+export const roadNumber = (ref: string): string => inLatin(ref).replace(/;.*|\s/g, '');
