@@ -3,26 +3,32 @@
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
+import { oneAtATime } from './one-at-a-time.mjs';
+
 /** What an outer `npm install -g` or `npm pack` says of itself, which is not true of this one. */
 const OUTER_NPM = /^npm_(package_.*|config_(global|location|prefix|dry_run|json))$/i;
 
 const modifiedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-const installedAt = modifiedAt('node_modules/.package-lock.json');
+const installedAt = () => modifiedAt('node_modules/.package-lock.json');
+const isInstalled = () => installedAt() >= modifiedAt('package-lock.json');
 
-if (installedAt < modifiedAt('package-lock.json')) {
+function install() {
+  const isFirst = installedAt() === 0;
   console.error(
-    installedAt ? 'Updating packages…' : 'Installing packages. This can take a few minutes…',
+    isFirst ? 'Installing packages. This can take a few minutes…' : 'Updating packages…',
   );
-  const command = installedAt ? 'install --no-save' : 'ci';
-  const { status } = spawnSync(
-    `npm ${command} --include=dev --no-audit --no-fund --loglevel=error`,
-    {
-      env: Object.fromEntries(
-        Object.entries(process.env).filter(([name]) => !OUTER_NPM.test(name)),
-      ),
-      shell: true,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const command = isFirst ? 'npm ci' : 'npm install --no-save';
+  const { status } = spawnSync(`${command} --include=dev --no-audit --no-fund --loglevel=error`, {
+    env: Object.fromEntries(Object.entries(process.env).filter(([name]) => !OUTER_NPM.test(name))),
+    shell: true,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   process.exitCode = status ?? 1;
+}
+
+if (!isInstalled()) {
+  // Commands started together on a fresh clone would delete each other's node_modules.
+  await oneAtATime('.install.pid', () => {
+    if (!isInstalled()) install();
+  });
 }

@@ -1,10 +1,7 @@
-import { stripVTControlCharacters } from 'node:util';
-
 export const ExitStatus = { failed: 1, misused: 2 } as const;
 
 /** Text from a file stays on its line, and cannot steer the terminal. */
-export const printable = (text: string): string =>
-  stripVTControlCharacters(text).replace(/\p{Cc}+/gu, ' ');
+export const printable = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
 
 export function warn(message: string): void {
   console.error(printable(message));

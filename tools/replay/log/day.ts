@@ -53,6 +53,8 @@ export class DayReader {
     if (this.order) return match(text, YEAR_LAST[this.order]);
     // Wherever dates are written with dots, the day comes before the month.
     if (text.includes('.')) return match(text, YEAR_LAST.dmy);
+    // In 26-09-14 even the year could be at either end.
+    if (/^\d+-\d+-\d\d$/.test(text)) return null;
 
     const dayFirst = match(text, YEAR_LAST.dmy);
     const monthFirst = match(text, YEAR_LAST.mdy);

@@ -8,6 +8,9 @@ import { LINE_END } from './lines';
 import { SpeedUnitCheck } from './speedUnit';
 import type { FixListener, Stage, Warn } from './types';
 
+/** XML allows nothing before its declaration, but a tab before a CSV header is an empty cell. */
+const LEADING_BLANK_LINES = /^\s*([\r\n]|(?=<)|$)/;
+
 /** How files that are mistaken for logs begin, and what to say of each. */
 const OTHER_FORMATS: [opening: RegExp, message: string][] = [
   [/^PK\p{Cc}{2}/u, 'a ZIP archive or a workbook, not GPX or CSV: unpack it, or save it as CSV'],
@@ -58,7 +61,7 @@ export async function readLog(
       reader.write(piece);
       continue;
     }
-    const opening = piece.trimStart();
+    const opening = piece.replace(LEADING_BLANK_LINES, '');
     firstLine += piece.slice(0, piece.length - opening.length).split(LINE_END).length - 1;
     if (opening) {
       reader = readerFor(opening, firstLine, entries, warn);

@@ -11,7 +11,7 @@ const LATEST = Date.UTC(2100, 0);
 const UNIX_UNITS_MS = [1e3, 1, 1e-3, 1e-6];
 const MAX_TIME_LENGTH = 100;
 
-const CLOCK = String.raw`(\d\d?):([0-5]\d)(?::((?:[0-5]\d|60)(?:[.,]\d+)?))?(?: ?([AP])M)?`;
+const CLOCK = String.raw`(\d\d?):([0-5]\d)(?::((?:[0-5]\d|60)(?:[.,]\d+)?))?(?: ?([AP])M| ч\.)?`;
 const ZONE = String.raw`(Z|UTC|GMT)?(?:([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?)?`;
 const DATE_AND_TIME = new RegExp(String.raw`^([^:]+?)[T _]${CLOCK} ?${ZONE}(?: ?[[(].*)?$`, 'i');
 const COMPACT = /^(\d{8})[T _]?(\d\d)(\d\d)(\d\d)(?!\d)/;

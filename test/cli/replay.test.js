@@ -1,0 +1,229 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { truncateSync } from 'node:fs';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { installCommand, outcomeOf, ROOT } from './support';
+import { zoneById } from '../../dev/bundledZones';
+import { toCsv, toGpx } from '../../dev/driveLogs';
+import { simulate } from '../../dev/simulator/journey';
+import expected from '../fixtures/drives/expected.json';
+
+const DRIVES = path.join(ROOT, 'test/fixtures/drives');
+const CHAIN = path.join(DRIVES, 'chain.csv');
+const ISO_TIME = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
+
+const zone = zoneById('a3-balgarchevo-pokrovnik');
+const fixes = simulate({ zones: [zone], speedKmh: 108 }).fixes();
+
+const { run, start, write } = installCommand();
+const linesOf = (output) => output.split('\n').slice(0, -1);
+const reportsIn = ({ stdout }) => linesOf(stdout).map((line) => JSON.parse(line));
+const replay = async (args, env) => reportsIn(await run(['replay', '--json', ...args], env));
+
+beforeAll(() => {
+  write('drive.csv', toCsv(fixes));
+});
+
+describe('the sample drives, through npm from their own folder', () => {
+  let outcome;
+  beforeAll(async () => {
+    const files = expected.map(({ file }) => file).join(' ');
+    outcome = await outcomeOf(
+      spawn(`npm run -s replay -- --json --ticks ${files}`, { cwd: DRIVES, shell: true }),
+    );
+  });
+
+  test('are all read without a warning', () => {
+    expect(outcome.stderr).not.toContain('.csv');
+    expect(outcome.status).toBe(0);
+  });
+
+  test.each(expected)('$file: $about', ({ file, trips, neverWarned, neverEnters }) => {
+    const report = reportsIn(outcome).find((each) => each.file === file);
+    const inZone = report.ticks.filter(({ state }) => state === 'inZone');
+    expect(report.trips).toMatchObject(
+      trips.map(({ zoneId, avgKmh }) => ({ zoneId, avgKmh: expect.closeTo(avgKmh, 0) })),
+    );
+    expect(neverWarned && inZone.some(({ status }) => status !== 'safe')).toBe(false);
+    expect(neverEnters && inZone.length > 0).toBe(false);
+  });
+});
+
+describe('--json', () => {
+  test('gives the trips and the alerts, and nothing else', async () => {
+    const kmh = expect.closeTo(108, 0);
+    expect(await replay(['drive.csv'])).toEqual([
+      {
+        file: 'drive.csv',
+        trips: [
+          {
+            zoneId: zone.id,
+            entryAt: ISO_TIME,
+            exitAt: ISO_TIME,
+            lengthM: 2333,
+            limitKmh: 140,
+            avgKmh: kmh,
+            maxKmh: kmh,
+            minKmh: kmh,
+            result: 'under',
+          },
+        ],
+        alerts: [
+          { at: ISO_TIME, kind: 'approach', text: expect.stringContaining('limit 140') },
+          { at: ISO_TIME, kind: 'entry', text: expect.stringContaining('limit 140') },
+          { at: ISO_TIME, kind: 'exit', text: expect.stringContaining('108') },
+        ],
+      },
+    ]);
+  });
+
+  test('has a tick for each accepted fix, with null for what does not apply', async () => {
+    write('repeats.csv', toCsv(fixes.flatMap((fix) => [fix, fix])));
+    const [{ ticks }] = await replay(['--ticks', 'repeats.csv']);
+    expect(ticks.map(({ at }) => Date.parse(at))).toEqual(fixes.map(({ at }) => at));
+    expect(ticks[20]).toEqual({
+      at: ISO_TIME,
+      state: 'approaching',
+      zoneId: null,
+      status: null,
+      avgKmh: null,
+      maxToEndKmh: null,
+      remainingM: null,
+      gpsIntervalS: 1,
+    });
+    // 30 s in: 1,433 m are left, and 30 s of the least lawful time.
+    expect(ticks[80]).toEqual({
+      at: ISO_TIME,
+      state: 'inZone',
+      zoneId: zone.id,
+      status: 'safe',
+      avgKmh: expect.closeTo(108, 0),
+      maxToEndKmh: expect.closeTo(172, 0),
+      remainingM: expect.closeTo(1433, -1),
+      gpsIntervalS: 1,
+    });
+  });
+
+  test('gives an exit and a complete entry at a shared camera', async () => {
+    const [{ alerts }] = await replay([CHAIN]);
+    const [, firstEntry, exit, entry] = alerts;
+    expect(exit.kind).toBe('exit');
+    expect(entry).toEqual({ at: exit.at, kind: 'entry', text: firstEntry.text });
+  });
+
+  test('follows --vehicle and --lang', async () => {
+    const [{ trips, alerts }] = await replay(['--vehicle', 'truck', '--lang', 'bg', 'drive.csv']);
+    expect(trips).toMatchObject([{ limitKmh: 90, result: 'over' }]);
+    expect(alerts[0].text).toContain('ограничение 90');
+  });
+});
+
+test('--ticks without --json lists each fix with what was spoken', async () => {
+  const { stdout } = await run(['replay', '--ticks', 'drive.csv']);
+  expect(stdout.match(/^\d\d:\d\d:\d\d +(No zone|Approaching|Safe)/gm)).toHaveLength(fixes.length);
+  expect(stdout).toMatch(/Safe +108 .*limit 140/);
+});
+
+test('the same drive gives the same result in every format, encoding and time zone', async () => {
+  const marked = `\uFEFF${toCsv(fixes)}`;
+  const files = [
+    write('drive.gpx', toGpx(fixes)),
+    write('gpx by another name.txt', toGpx(fixes)),
+    write('marked.csv', marked),
+    write('little-endian.csv', Buffer.from(marked.replaceAll(',', '\t'), 'utf16le')),
+    write('big-endian.csv', Buffer.from(marked, 'utf16le').swap16()),
+    write('no-zone.csv', toCsv(fixes).replaceAll('Z', '')),
+  ];
+  const [clean] = await replay(['drive.csv'], { TZ: 'UTC' });
+  expect(await replay(files, { TZ: 'Pacific/Auckland' })).toEqual(
+    files.map((file) => ({ ...clean, file })),
+  );
+});
+
+test('reads standard input', async () => {
+  const child = start(['replay', '--json', '-']);
+  child.stdin.end(toGpx(fixes));
+  expect(reportsIn(await outcomeOf(child))).toMatchObject([{ trips: [{ zoneId: zone.id }] }]);
+});
+
+test('each unusable file gets one line, and the others are still processed', async () => {
+  write('cut.gpx', toGpx(fixes).slice(0, -100));
+  truncateSync(write('huge.csv', toCsv(fixes)), 200 * 2 ** 20 + 1);
+  const outcome = await run([
+    'replay',
+    '--json',
+    '--ticks',
+    'absent.csv',
+    'cut.gpx',
+    'drive.csv',
+    'huge.csv',
+    'dist',
+  ]);
+
+  expect(reportsIn(outcome).map(({ file }) => file)).toEqual(['drive.csv']);
+  expect(linesOf(outcome.stderr)).toEqual([
+    'absent.csv: no such file or directory',
+    expect.stringMatching(/^cut.gpx: the XML is cut short/),
+    'huge.csv: larger than the limit of 200 MB',
+    'dist: a folder, not a file',
+  ]);
+  expect(outcome.status).toBe(1);
+});
+
+test('a damaged row is a warning, with no control character of its own', async () => {
+  write('damaged.csv', `${toCsv(fixes)}\x1B[31mnoon\x07,42,23,,,`);
+  const { stderr, status } = await run(['replay', 'damaged.csv']);
+  expect(stderr).toMatch(
+    /^damaged.csv: warning: skipped 1 point, on line \d+: the time " \[31mnoon ".*\n$/,
+  );
+  expect(status).toBe(0);
+});
+
+test('ends quietly when its reader closes the pipe', async () => {
+  const child = start(['replay', '--json', '--ticks', CHAIN, CHAIN]);
+  child.stdout.once('data', () => child.stdout.destroy());
+  const [stderr, [status]] = await Promise.all([text(child.stderr), once(child, 'close')]);
+  expect({ stderr, status }).toEqual({ stderr: '', status: 0 });
+});
+
+describe('--zones', () => {
+  const list = (change) =>
+    JSON.stringify({ version: '1', dataDate: '2026-09-01', zones: [{ ...zone, ...change }] });
+
+  test('replaces the bundled list', async () => {
+    write('zones.json', `\uFEFF${list({ id: 'mine' })}`);
+    expect(await replay(['--zones', 'zones.json', 'drive.csv', CHAIN])).toMatchObject([
+      { trips: [{ zoneId: 'mine' }] },
+      { trips: [] },
+    ]);
+  });
+
+  test.each([
+    ['not valid JSON', list().slice(0, -1)],
+    [`zone ${zone.id}: limits.bus: missing limit`, list({ limits: { car: 140, truck: 90 } })],
+    ['larger than the limit of 5 MB', list().padEnd(5 * 2 ** 20 + 1)],
+  ])('stops before any drive, saying: %s', async (cause, content) => {
+    const outcome = await run(['replay', '--zones', write('bad.json', content), 'drive.csv']);
+    expect(outcome).toEqual({ stdout: '', stderr: expect.stringContaining(cause), status: 2 });
+  });
+
+  test('keeps to its limit on a pipe too', async () => {
+    const child = start(['replay', '--zones', '-', 'drive.csv']);
+    child.stdin.end(' '.repeat(5 * 2 ** 20 + 1));
+    expect((await outcomeOf(child)).stderr).toBe('-: larger than the limit of 5 MB\n');
+  });
+});
+
+test.each([
+  [['--vehicle', 'tractor', 'drive.csv'], 'car, bus, truck'],
+  [['--jsno', 'drive.csv'], 'Did you mean --json?'],
+  [[], "missing required argument 'file'"],
+])('wrong usage %j has status 2', async (args, hint) => {
+  expect(await run(['replay', ...args])).toEqual({
+    stdout: '',
+    stderr: expect.stringContaining(hint),
+    status: 2,
+  });
+});
