@@ -150,7 +150,7 @@ test('reads standard input', async () => {
 
 test('each unusable file gets one line, and the others are still processed', async () => {
   write('cut.gpx', toGpx(fixes).slice(0, -100));
-  truncateSync(write('huge.csv', toCsv(fixes)), 200 * 2 ** 20 + 1);
+  truncateSync(write('huge.csv', toCsv(fixes)), 200_000_001);
   const outcome = await run([
     'replay',
     '--json',
@@ -203,7 +203,7 @@ describe('--zones', () => {
   test.each([
     ['not valid JSON', list().slice(0, -1)],
     [`zone ${zone.id}: limits.bus: missing limit`, list({ limits: { car: 140, truck: 90 } })],
-    ['larger than the limit of 5 MB', list().padEnd(5 * 2 ** 20 + 1)],
+    ['larger than the limit of 5 MB', list().padEnd(5_000_001)],
   ])('stops before any drive, saying: %s', async (cause, content) => {
     const outcome = await run(['replay', '--zones', write('bad.json', content), 'drive.csv']);
     expect(outcome).toEqual({ stdout: '', stderr: expect.stringContaining(cause), status: 2 });
@@ -211,7 +211,7 @@ describe('--zones', () => {
 
   test('keeps to its limit on a pipe too', async () => {
     const child = start(['replay', '--zones', '-', 'drive.csv']);
-    child.stdin.end(' '.repeat(5 * 2 ** 20 + 1));
+    child.stdin.end(' '.repeat(5_000_001));
     expect((await outcomeOf(child)).stderr).toBe('-: larger than the limit of 5 MB\n');
   });
 });

@@ -6,7 +6,7 @@ import { DecodeStream } from 'encoding-sniffer';
 
 import { InputError } from './errors';
 
-const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1_000_000;
 const STANDARD_INPUT = '-';
 
 async function* readBytes(file: string, limitMb: number): AsyncGenerator<Buffer> {
