@@ -87,14 +87,15 @@ export class Drive {
   }
 
   /** Never rejects. If nothing starts, `state` or the permissions' state says why. */
-  async start(): Promise<void> {
+  start(): Promise<void> {
     const { permissions, tracking, device } = this.parts;
-    // If the check itself fails, the system's answer to tracking decides.
-    if (await permissions.obtain().catch(device.log)) return;
-
-    await this.inTurn(async () => {
+    return this.inTurn(async () => {
       await this.reconcile();
-      if (this.isRunning || !(await tracking.begin())) return;
+      if (this.isRunning) return;
+      // If the check itself fails, the system's answer to tracking decides.
+      const problem = await permissions.obtain().catch(device.log);
+      if (problem || !(await tracking.begin())) return;
+
       this.held = null;
       await this.publish(this.send({ type: 'start', at: this.now, options: this.options }));
     });

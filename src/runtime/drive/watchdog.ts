@@ -36,8 +36,8 @@ export class Watchdog implements DriveObserver {
     this.isRunning = view.state !== 'off';
     if (this.isRunning !== wasRunning) this.review();
 
-    const isStale = view.state !== 'off' && view.signal === 'stale';
-    if (isStale && Math.abs(now - this.lookedAt) >= LOOK_EVERY_MS) this.look();
+    const isInDoubt = view.state !== 'off' && (view.signal === 'stale' || this.standing !== null);
+    if (isInDoubt && Math.abs(now - this.lookedAt) >= LOOK_EVERY_MS) this.look();
   }
 
   /** Finds out whether location is still allowed, precise and switched on. */

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -18,12 +18,15 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { ZonesScreen } from '../screens/zones/ZonesScreen';
 import { fonts, useTheme } from '../theme';
 import type { Routes } from './routes';
+import { useDriveLinks } from './useDriveLinks';
 
 const Stack = createNativeStackNavigator<Routes>();
 const FULL_SCREEN = { headerShown: false };
 
 export function Navigator(): ReactElement {
   useDocumentLanguage();
+  const navigation = useNavigationContainerRef<Routes>();
+  useDriveLinks(navigation);
   const [hasFinishedWelcome] = useSetting('hasFinishedWelcome');
   const { appName, screens } = useMessages(commonMessages);
   const { isDark, tones, marks } = useTheme();
@@ -39,6 +42,7 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={{ ...DefaultTheme, dark: isDark, colors }}
       documentTitle={{ formatter: () => appName }}
     >

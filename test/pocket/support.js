@@ -1,0 +1,43 @@
+import { Platform } from 'react-native';
+
+import { zoneById } from '../../dev/bundledZones';
+import { openNodeDatabase } from '../../dev/nodeDatabase';
+import { simulate } from '../../dev/simulator/journey';
+
+export { parked, startedPhone } from '../liveDisplay/drives';
+
+export const isAndroid = Platform.OS === 'android';
+
+/** 2.3 km, and a pair that share a camera. The limit is 140, and 90 for a truck. */
+export const short = zoneById('a3-balgarchevo-pokrovnik');
+export const chain = ['a4-lyubimets-momkovo', 'a4-momkovo-svilengrad'].map(zoneById);
+
+export const APPROACH = 'Average-speed zone ahead, limit 140.';
+export const ENTRY = 'Average-speed zone, limit 140.';
+export const EXIT = 'Zone ended. Average 120 kilometres per hour.';
+export const NOT_MEASURED = 'Not measured. You are inside an average-speed zone, limit 140.';
+export const INTERRUPTED = 'Average speed is not being measured. Open the app when it is safe.';
+
+/** Starting a second from now. Left as it is, it meets the cameras after 45 s and 115 s. */
+export const journey = (plan) =>
+  simulate({ zones: [short], speedKmh: 120, startAt: Date.now() + 1000, ...plan });
+export const MID_ZONE = 80;
+
+export const query = ({ runtime }, sql) =>
+  runtime.storage.read((database) => database.getAllAsync(sql, []));
+
+export const storedAverages = async (phone) =>
+  (await query(phone, 'SELECT avgKmh FROM trips')).map(({ avgKmh }) => Math.round(avgKmh));
+
+export const stateOf = ({ runtime }) => runtime.drive.session.view.state;
+
+/** Returns the function that takes a real lock on the app's database, which returns its release. */
+export async function lockFor(phone) {
+  const [{ file }] = await query(phone, 'PRAGMA database_list');
+  return async ({ againstReading = false } = {}) => {
+    const other = openNodeDatabase(file);
+    if (againstReading) await other.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    await other.execAsync('BEGIN EXCLUSIVE');
+    return other.closeAsync;
+  };
+}
