@@ -36,6 +36,7 @@ const setupFilesAfterEnv = ['<rootDir>/test/support/cleanDisk.js'];
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { '\\.mjs$': 'babel-jest' },
   testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
   moduleNameMapper: { ...moduleNameMapper, ...doubles },
   setupFilesAfterEnv,

@@ -101,12 +101,12 @@ describe('at launch', () => {
 
 describe('a database that cannot be read at launch', () => {
   async function relaunchedLocked(settings) {
-    const { phone, rest, lock } = await inMidZone(settings);
+    const { phone, rest } = await inMidZone(settings);
     phone.kill();
-    await phone.settle();
-    const release = await lock({ againstReading: true });
+    const open = jest.spyOn(require('expo-sqlite'), 'openDatabaseAsync');
+    open.mockRejectedValue(new Error('database is locked'));
     await phone.launch({ headless: true });
-    return { phone, rest, release };
+    return { phone, rest, release: () => open.mockRestore() };
   }
 
   test('loses nothing, even if the exit is passed meanwhile', async () => {
@@ -139,7 +139,7 @@ describe('a database that cannot be read at launch', () => {
   });
 
   test('is given up after a minute, with a word to the driver, and Start still works', async () => {
-    const { phone, rest, release } = await relaunchedLocked();
+    const { phone, rest } = await relaunchedLocked();
     await phone.drive(rest);
     expect(phone.speech.phrases.at(-1).text).toBe(INTERRUPTED);
     expect(phone.tracking).toBeNull();
@@ -148,7 +148,6 @@ describe('a database that cannot be read at launch', () => {
     await phone.runtime.drive.start();
     await phone.drive(journey().fixes());
     expect(phone.runtime.history.recent.trip.avgKmh).toBeCloseTo(120, 0);
-    await release();
   });
 });
 

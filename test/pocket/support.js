@@ -34,9 +34,8 @@ export const stateOf = ({ runtime }) => runtime.drive.session.view.state;
 /** Returns the function that takes a real lock on the app's database, which returns its release. */
 export async function lockFor(phone) {
   const [{ file }] = await query(phone, 'PRAGMA database_list');
-  return async ({ againstReading = false } = {}) => {
+  return async () => {
     const other = openNodeDatabase(file);
-    if (againstReading) await other.execAsync('PRAGMA locking_mode = EXCLUSIVE');
     await other.execAsync('BEGIN EXCLUSIVE');
     return other.closeAsync;
   };

@@ -108,11 +108,17 @@ export class Voice implements DriveObserver {
 
     const { notice } = this;
     this.notice = null;
-    if (notice) { this.say(this.drive, (language) => voiceMessages[language][notice]); return; }
+    if (notice) {
+      this.say(this.drive, (language) => voiceMessages[language][notice]);
+      return;
+    }
 
     for (const channel of [this.drive, this.practice]) {
       const alerts = worthSaying(channel.waiting.splice(0), channel.view);
-      if (alerts.length > 0) { this.say(channel, (language) => phraseFor(alerts, language)); return; }
+      if (alerts.length > 0) {
+        this.say(channel, (language) => phraseFor(alerts, language));
+        return;
+      }
     }
   }
 
