@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     blockedPermissions: permissions(
       'ACCESS_NOTIFICATION_POLICY',
       'ACCESS_WIFI_STATE',
+      'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'SCHEDULE_EXACT_ALARM',
       'SYSTEM_ALERT_WINDOW',
@@ -81,6 +82,7 @@ const config: ExpoConfig = {
     // Plugins' edits run from last to first, so these have the last word.
     './plugins/withoutPushOrFetch',
     './plugins/withoutBackup',
+    './plugins/withoutStaleLinks',
     '@maplibre/maplibre-react-native',
     'expo-asset',
     [

@@ -14,5 +14,7 @@ export const device: DevicePort = {
       if (state === 'active') listener();
     });
   },
-  log: (error) => console.warn(error),
+  log: (error) => {
+    console.warn(error);
+  },
 };

@@ -41,9 +41,10 @@ describe('Android', () => {
   /** The app's manifest, and those that Gradle merges into it from node_modules. */
   let manifests;
 
+  const linked = (command) =>
+    JSON.parse(run('expo/bin/autolinking', [command, '--platform', 'android', '--json']));
+
   beforeAll(async () => {
-    const linked = (command) =>
-      JSON.parse(run('expo/bin/autolinking', [command, '--platform', 'android', '--json']));
     const files = [
       ...linked('resolve').modules.flatMap(({ projects }) => projects),
       ...Object.values(linked('react-native-config').dependencies).map(
@@ -117,6 +118,17 @@ describe('Android', () => {
     expect(activity['intent-filter'].flatMap(({ data }) => data ?? [])).toEqual([
       { $: { 'android:scheme': 'averagespeed' } },
     ]);
+  });
+
+  test('forgets the link that launched an activity before it reopens that activity', () => {
+    expect(read(`${ANDROID}/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`)).toMatch(
+      /fun onCreate\(savedInstanceState.*LAUNCHED_FROM_HISTORY.*intent.data = null.*super.onCreate/s,
+    );
+  });
+
+  test('builds each patched module from source, since a precompiled one ignores its patch', () => {
+    const patched = readdirSync(projectPath('patches')).map((file) => file.split('+')[0]);
+    expect(linked('resolve').configuration.buildFromSource).toEqual(patched);
   });
 
   test('has its name in Bulgarian', () => {
