@@ -12,16 +12,19 @@ import { drawableOf, LOOKS } from './src/platform/liveDisplay/looks';
 
 /** The iOS bundle identifier and the Android package. A store needs one of your own. */
 const appId = process.env.APP_ID ?? 'org.example.averagespeed';
+/** The App Store demands a text for the motion code that expo-location links, used or not. */
+const isForAppStore = process.env.APP_STORE === '1';
 
 const icon = (name: string): string => `./assets/icons/${name}.png`;
 const permissions = (...names: string[]): string[] =>
   names.map((name) => `android.permission.${name}`);
 
 function localeOf(language: Language): Record<'ios' | 'android', Record<string, string>> {
-  const { launcherName, locationWhileUsing, locationAlways } = systemMessages[language];
+  const { launcherName, locationWhileUsing, locationAlways, motion } = systemMessages[language];
   return {
     ios: {
       CFBundleDisplayName: launcherName,
+      ...(isForAppStore && { NSMotionUsageDescription: motion }),
       NSLocationWhenInUseUsageDescription: locationWhileUsing,
       NSLocationAlwaysAndWhenInUseUsageDescription: locationAlways,
     },
@@ -97,7 +100,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: systemMessages.en.locationWhileUsing,
         locationAlwaysAndWhenInUsePermission: systemMessages.en.locationAlways,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: isForAppStore && systemMessages.en.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -33,7 +33,7 @@ beforeAll(() => {
     cpSync(projectPath(entry), path.join(copy, entry), { recursive: true });
   }
   symlinkSync(projectPath('node_modules'), path.join(copy, 'node_modules'), 'junction');
-  expo(['prebuild', '--no-install'], { cwd: copy, env: { APP_ID } });
+  expo(['prebuild', '--no-install'], { cwd: copy, env: { APP_ID, APP_STORE: '' } });
 });
 
 describe('Android', () => {
@@ -199,6 +199,14 @@ describe('iOS', () => {
     expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
       /didFinishLaunching.*"SQLite".*isExcludedFromBackup = true.*startReactNative/s,
     );
+  });
+
+  test('has a motion text only for the App Store, which refuses an upload without one', () => {
+    const { env } = JSON.parse(read(projectPath('eas.json'))).build.production;
+    const { ios } = JSON.parse(
+      expo(['config', '--type', 'introspect', '--json'], { cwd: copy, env }),
+    );
+    expect(ios.infoPlist.NSMotionUsageDescription).toContain('never asks');
   });
 
   test('links MapLibre', () => {
