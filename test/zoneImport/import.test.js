@@ -211,6 +211,20 @@ test('all 38 sections, imported as new, get the ids, names, ends and lengths tha
   expect(project.dataset().zones).toHaveLength(78);
 });
 
+test('a shared camera that moves stays shared', async () => {
+  const [, ...rest] = drawing('Сопот - Голец').line;
+  const shorter = changing('Сопот - Голец', () => ({ line: rest }));
+  const map = changing(
+    'Български извор - Сопот',
+    ({ line }) => ({ line: [...line, shifted(rest[0], 0, 10)] }),
+    shorter,
+  );
+  const project = await imported(map);
+  const { exit } = project.zone('i-4-balgarski-izvor-sopot');
+  expect(project.zone('i-4-sopot-golets').entry).toEqual(exit);
+  expect(exit.lon).toBe(rest[0][1]);
+});
+
 describe('ids are kept', () => {
   const moved = ({ line }) => ({ line: extended(line, 300).reverse(), statedLengthM: 19500 });
 
@@ -299,6 +313,18 @@ describe('nothing is written', () => {
     expect(errors[0]).toMatch(/Вакарел – Ихтиман.*a test drive was measured as a1-nova-zagora/);
     expect(status).toBe(2);
     expect(project.files()).toEqual(before);
+  });
+
+  test('for a section that runs on into the next', async () => {
+    const map = changing('Български извор - Сопот', ({ line }) => ({
+      line: [...line, ...drawing('Сопот - Голец').line.slice(1, 6)],
+      statedLengthM: null,
+    }));
+    const { status, errors } = await createProject().import(map);
+    expect(errors.join()).toContain(
+      'gave no trip; see whether it overlaps i-4-balgarski-izvor-sopot',
+    );
+    expect(status).toBe(2);
   });
 
   test('if the second file cannot be written', async () => {

@@ -47,6 +47,15 @@ describe('a map that cannot be used gets one line and status 2', () => {
     [/the bus limit .* as both 90 and 100/, kml.replace('BE,C1,C1E,', 'BE - 90<br>Категория ')],
     [/"Вакарел": its name is not two cameras/, kml.replace(`<name>${VAKAREL}`, '<name>Вакарел')],
     [/"Вакарел - Ихтиман": it has no line/, withLines()],
+    [/over 500000 XML elements/, `<kml>${'<a/>'.repeat(500_000)}</kml>`],
+    [
+      /name or its description is too long/,
+      kml.replace('<name>Вакарел', `<name>${'я'.repeat(201)}`),
+    ],
+    [
+      /over 10000 bends/,
+      withLines(Array.from({ length: 10_500 }, (_, at) => [42 + (at % 2) * 5e-5, 25 + at * 1e-4])),
+    ],
     [/a line of 0 m/, withLines([line[0]])],
     [/a gap of \d+ m/, withLines(line.slice(0, 40), line.slice(50))],
     [/outside Bulgaria/, withLines(line.map(([lat, lon]) => [lon, lat]))],

@@ -1,11 +1,15 @@
+import { types } from 'node:util';
+
 /** Input that cannot be used. Its message is one line, and is all that the maintainer sees. */
 export class InputError extends Error {
   override readonly name = 'InputError';
 }
 
-/** Reads by shape, since Node's own errors are not instances of Error in every realm. */
-export const messageOf = (error: unknown): string =>
-  String(error && typeof error === 'object' && 'message' in error ? error.message : error);
+/** The innermost cause, which says more than "fetch failed". */
+export function messageOf(error: unknown): string {
+  if (!types.isNativeError(error)) return String(error);
+  return error.cause ? messageOf(error.cause) || error.message : error.message;
+}
 
 /** Runs `read`, and says in which file or section its input failed. */
 export function within<T>(place: string, read: () => T): T {

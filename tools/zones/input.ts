@@ -4,10 +4,11 @@ import type * as z from 'zod';
 
 import { SECOND_MS } from '@/engine';
 
+import { describeSystemError, isSystemError } from '../systemError';
 import { InputError, messageOf, within } from './errors';
 
 const MEGABYTE = 1_000_000;
-/** For every file, download and unzipped KML. A hundred sections take about 2 MB. */
+/** For every file, download and unzipped KML. The agency's map is a small fraction of this. */
 export const MAX_INPUT_BYTES = 50 * MEGABYTE;
 export const TOO_LARGE = `larger than the limit of ${MAX_INPUT_BYTES / MEGABYTE} MB`;
 
@@ -26,7 +27,8 @@ export async function readBytes(file: string): Promise<Uint8Array> {
   try {
     return await collect(createReadStream(file));
   } catch (error) {
-    throw new InputError(`${file}: cannot be read: ${messageOf(error)}`);
+    const cause = isSystemError(error) ? describeSystemError(error) : messageOf(error);
+    throw new InputError(`${file}: cannot be read: ${cause}`);
   }
 }
 
@@ -38,9 +40,7 @@ export async function download(url: string, deadlineS: number): Promise<Uint8Arr
     await body?.cancel();
     throw new InputError(`the server answered with status ${status}`);
   } catch (error) {
-    const cause = signal.aborted
-      ? `no whole answer within ${deadlineS} s`
-      : messageOf((error instanceof Error && error.cause) || error);
+    const cause = signal.aborted ? `no whole answer within ${deadlineS} s` : messageOf(error);
     throw new InputError(`${url}: cannot be downloaded: ${cause}`);
   }
 }

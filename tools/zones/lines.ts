@@ -20,6 +20,8 @@ export const SAME_PLACE_M = 15;
 /** Points this close are on one road: a motorway with both its carriageways is narrower. */
 export const ROAD_WIDTH_M = 50;
 const SIMPLIFY_M = 1;
+/** On a ragged line the simplifier takes quadratic time, and a level of stack for each point. */
+const SIMPLIFY_BATCH_POINTS = 2000;
 /** No road turns this sharply at one point, unless it is a hairpin. */
 const REVERSAL_DEG = 120;
 /** A step back that strays less than this share of its length follows the road that it came by. */
@@ -62,6 +64,11 @@ export function separationM(a: Polyline, b: Polyline): number {
 }
 
 export function simplified(line: Polyline): Polyline {
+  if (line.length > SIMPLIFY_BATCH_POINTS) {
+    const middle = line.length >> 1;
+    return [...simplified(line.slice(0, middle + 1)), ...simplified(line.slice(middle)).slice(1)];
+  }
+
   const origin = endOf(line, 'from');
   const flat = line.map(toPoint).map((point) => {
     const { east, north } = vectorBetween(origin, point);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import { projectPath } from '../paths';
+import { printable } from '../terminal';
 import {
   build,
   check,
@@ -91,7 +92,7 @@ export async function runZones(args: readonly string[], caller: Caller): Promise
     return status;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode === 0 ? EXIT.ok : EXIT.unusable;
-    const line = messageOf(error).replace(/[\s\p{Cc}]+/gu, ' ');
+    const line = printable(messageOf(error));
     caller.error(error instanceof InputError ? line : `Failed: ${line}`);
     return EXIT.unusable;
   }

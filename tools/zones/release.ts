@@ -12,7 +12,7 @@ import { testDrive } from './testDrive';
 import type { Revision } from './update/merge';
 import type { Update } from './update/update';
 
-/** The agency has withdrawn few sections, so a map that lacks more than this is likely partial. */
+/** A map that lacks more than this is more likely partial than true. */
 const MAX_SHARE_REMOVED = 0.1;
 
 export interface ReleaseOptions {

@@ -27,7 +27,10 @@ const geometry = z.discriminatedUnion('type', [
 
 const feature = z.object({
   type: z.literal('Feature'),
-  properties: z.object({ name: z.string() }).nullable().catch(null),
+  properties: z
+    .object({ name: z.string().min(1) })
+    .nullable()
+    .catch(null),
   geometry: geometry.nullable(),
 });
 

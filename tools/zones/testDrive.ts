@@ -15,13 +15,18 @@ function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
     fromM: -MARGIN_M,
     toM: new Line(zone.polyline).lengthM + MARGIN_M,
   });
-  const trips = fixes()
-    .map(createPlayback(index, 'car'))
+  const steps = fixes().map(createPlayback(index, 'car'));
+  const trips = steps
     .flatMap(({ effects }) => effects)
     .flatMap((effect) => (effect.type === 'trip' ? effect.trip : []));
 
   const [trip] = trips;
-  if (!trip) return 'gave no trip';
+  if (!trip) {
+    const rivalId = steps
+      .flatMap(({ view }) => (view && 'zone' in view ? view.zone.id : []))
+      .find((id) => id !== zone.id);
+    return `gave no trip${rivalId ? `; see whether it overlaps ${rivalId}` : ''}`;
+  }
   if (trips.length > 1 || trip.zoneId !== zone.id) {
     return `was measured as ${trips.map(({ zoneId }) => zoneId).join(' and ')}`;
   }

@@ -13,6 +13,8 @@ import {
 
 /** Four times a point for each metre of the longest section. */
 const MAX_POINTS = 100_000;
+/** The most winding section has 212. */
+const MAX_BENDS = 10_000;
 const MAX_PIECES = 500;
 /** Eight times the longest section. */
 const MAX_LINE_M = 200_000;
@@ -75,5 +77,7 @@ export function parseLine(pieces: readonly string[]): Polyline {
   if (lengthM < ROAD_WIDTH_M || lengthM > MAX_LINE_M) {
     throw new InputError(`a line of ${Math.round(lengthM)} m cannot be a section`);
   }
-  return simplified(line);
+  const simple = simplified(line);
+  if (simple.length > MAX_BENDS) throw new InputError(`a line with over ${MAX_BENDS} bends`);
+  return simple;
 }

@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { SaxesParser } from 'saxes';
 
-import { InputError, messageOf } from '../errors';
+import { InputError, messageOf, quote } from '../errors';
 import { decodeText, MAX_INPUT_BYTES, TOO_LARGE } from '../input';
 import { plain } from '../spelling';
 
@@ -24,6 +24,10 @@ interface Element {
 }
 
 const MAX_DEPTH = 100;
+/** A section with its two cameras takes under a hundred. */
+const MAX_ELEMENTS = 500_000;
+const MAX_NAME_CHARACTERS = 200;
+const MAX_DESCRIPTION_CHARACTERS = 100_000;
 const ZIP_SIGNATURE = Buffer.from('PK');
 const ZIP_STEP_BYTES = 16_384;
 /** macOS adds a hidden twin of each file that it zips. */
@@ -64,6 +68,7 @@ function unzipKml(bytes: Uint8Array): Uint8Array {
 function parseKml(xml: string): Element {
   const document: Element = { tag: '', attributes: {}, children: [] };
   const open = [document];
+  let elements = 0;
   const append = (child: Element | string): void => void open.at(-1)?.children.push(child);
 
   const parser = new SaxesParser({ xmlns: false });
@@ -72,6 +77,7 @@ function parseKml(xml: string): Element {
   parser.on('opentag', ({ name, attributes }) => {
     const element = { tag: name.slice(name.indexOf(':') + 1), attributes, children: [] };
     append(element);
+    if (++elements > MAX_ELEMENTS) throw new InputError(`over ${MAX_ELEMENTS} XML elements`);
     if (open.push(element) > MAX_DEPTH) throw new InputError(`nested over ${MAX_DEPTH} deep`);
   });
   parser.on('closetag', () => open.pop());
@@ -111,13 +117,18 @@ function placemarksIn(element: Element, folders: string[]): Placemark[] {
   const rows = findAll(element, 'Data').map(
     (row) => `${row.attributes.name ?? ''} ${fieldOf(row, 'value')}`,
   );
+  const description = [fieldOf(element, 'description'), ...rows].join('<br>');
+  if (name.length > MAX_NAME_CHARACTERS || description.length > MAX_DESCRIPTION_CHARACTERS) {
+    throw new InputError(`${quote(name)}: its name or its description is too long`);
+  }
+
   const coordinatesOf = (tag: string): string[] =>
     findAll(element, tag).map((shape) => fieldOf(shape, 'coordinates'));
   return [
     {
       name,
       folders,
-      description: [fieldOf(element, 'description'), ...rows].join('<br>'),
+      description,
       points: coordinatesOf('Point'),
       lines: coordinatesOf('LineString'),
     },
@@ -128,7 +139,7 @@ function placemarksIn(element: Element, folders: string[]): Placemark[] {
 export function readPlacemarks(bytes: Uint8Array): Placemark[] {
   const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
   const xml = decodeText(isZip ? unzipKml(bytes) : bytes).trim();
-  if (xml === '') throw new InputError('empty');
+  if (xml === '') throw new InputError('it is empty');
   if (!/<(\w{1,20}:)?(kml|Placemark)\b/.test(xml)) {
     throw new InputError(/<html\b/i.test(xml) ? 'a web page, not a map' : 'not a KML or a KMZ');
   }

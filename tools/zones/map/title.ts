@@ -2,18 +2,12 @@ import { InputError } from '../errors';
 import type { Side } from '../lines';
 import { nameKey, toCyrillic } from '../spelling';
 
-const MAX_TITLE_CHARACTERS = 200;
-
 /**
  * Splits "Вакарел - Ихтиман" into its two cameras. A place name may hold a hyphen of its own, so
  * the dash between the two is the one that stands out most.
  * @param knownNames the `nameKey` of every camera that is already known
  */
 export function splitTitle(title: string, knownNames: ReadonlySet<string>): Record<Side, string> {
-  if (title.length > MAX_TITLE_CHARACTERS) {
-    throw new InputError(`its name is over ${MAX_TITLE_CHARACTERS} characters long`);
-  }
-
   const [best, second] = [...title.matchAll(/( ?)(\p{Dash}+)( ?)/gu)]
     .map(({ 0: whole, 1: before, 2: dash = '', 3: after, index }) => {
       const names = [title.slice(0, index), title.slice(index + whole.length)] as const;

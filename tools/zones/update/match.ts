@@ -1,4 +1,4 @@
-import { endsOf, namesOf, swapped } from './ends';
+import { endsOf, swapped } from './ends';
 import type { OrientedSection } from './orient';
 import { alignedWith, endOf, endsGapM, runsAgainst, SIDES } from '../lines';
 import { keyOf, sectionKey, type MapSection } from '../map/officialMap';
@@ -15,6 +15,9 @@ export interface Match {
 /** A section under other names is the same one while neither end has moved further than this. */
 const RENAMED_REACH_M = 500;
 
+const listedKey = ({ road, from, to }: Section): string =>
+  sectionKey(road, [from.nameBg, to.nameBg]);
+
 function align(drawn: OrientedSection, listed: Section): OrientedSection {
   const keptNames = (names: MapSection['names']): number =>
     SIDES.filter((side) => isSameName(names[side], listed[side].nameBg)).length;
@@ -30,18 +33,21 @@ function align(drawn: OrientedSection, listed: Section): OrientedSection {
 
 /** Finds each section in the list by its road and names, or failing that by where it lies. */
 export function match(sections: readonly OrientedSection[], list: readonly Section[]): Match[] {
-  const byKey = new Map(
-    list.map((each) => [sectionKey(each.road, Object.values(namesOf(each))), each]),
-  );
+  const byKey = new Map(list.map((each) => [listedKey(each), each]));
   const namesakes = sections.map((drawn) => byKey.get(keyOf(drawn)));
   const taken = new Set(namesakes);
   const ends = new Nearby(endsOf(list));
 
-  const findByPlace = ({ line }: MapSection): Section | undefined =>
+  const findByPlace = ({ road, names, line }: MapSection): Section | undefined =>
     ends
       .around(endOf(line, 'from'), RENAMED_REACH_M)
       .map(({ section }) => section)
       .filter((section) => !taken.has(section))
+      // With both another road and other names, it is a different section on a parallel road.
+      .filter(
+        (each) =>
+          each.road === road || listedKey(each) === sectionKey(each.road, Object.values(names)),
+      )
       .find((each) => endsGapM(alignedWith(line, each.line), each.line) <= RENAMED_REACH_M);
 
   return sections.map((drawn, index) => {
