@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     // Plugins' edits run from last to first, so these have the last word.
     './plugins/withoutPushOrFetch',
     './plugins/withoutBackup',
+    './plugins/withSourceMap',
     './plugins/withoutStaleLinks',
     '@maplibre/maplibre-react-native',
     'expo-asset',
