@@ -209,6 +209,10 @@ describe('iOS', () => {
     expect(ios.infoPlist.NSMotionUsageDescription).toContain('never asks');
   });
 
+  test('writes a source map, as the check of its size assumes', () => {
+    expect(read('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   test('links MapLibre', () => {
     expect(read('ios/Podfile')).toContain('$MLRN.post_install(installer)');
   });
