@@ -77,6 +77,12 @@ test('a clock set back during a stop loses none of the time', () => {
   expect(feed(startSession(), set).trips[0].avgKmh).toBeCloseTo(36_000 / (10_000 / 30 + 312.5), 1);
 });
 
+test('a clock set back in a tunnel locks no fixes out', () => {
+  const fixes = clockSet(-600_000)(without(steady(), 4500, 5500));
+
+  expect(feed(startSession(), fixes).trips).toMatchObject([{ avgKmh: expect.closeTo(126, 1) }]);
+});
+
 test("a receiver's cached opening fix is not taken for the car's place", () => {
   const session = startSession();
   const [fix] = steady();

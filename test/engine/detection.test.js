@@ -57,6 +57,12 @@ describe('an entry', () => {
     expect(trips[0].avgKmh).toBeCloseTo(36_000 / (10_000 / 30 + 7.5), 0);
   });
 
+  test('is seen from inside another zone that is not measured', () => {
+    const around = straightZone('around', -5000, 15_000);
+
+    expect(play(steady(), [ZONE, around]).trips).toMatchObject(STEADY_TRIP);
+  });
+
   test('is ignored where the zone is not active', () => {
     expect(play(steady(), [{ ...ZONE, active: false }]).states).toEqual(['idle']);
   });

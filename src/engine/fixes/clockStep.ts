@@ -1,4 +1,10 @@
-import { angleBetween, bearingOf, lengthOf, vectorBetween } from '../geometry/plane';
+import {
+  angleBetween,
+  bearingOf,
+  distanceBetween,
+  lengthOf,
+  vectorBetween,
+} from '../geometry/plane';
 import type { Fix } from '../types';
 import { SECOND_MS } from '../units';
 import { CRAWL_MPS, MAX_ACCELERATION_MPS2, type Reading } from './trail';
@@ -30,8 +36,11 @@ export function clockStepMs(last: Reading, fix: Fix): number {
   return isStraightOn && stepM <= stopAndGoM ? slipMs : 0;
 }
 
-/** The same for a car at rest, where only a device clock that has run backwards gives it away. */
+/** The same at rest or across a gap, where only a device clock that ran backwards gives it away. */
 export function clockSetBackMs(last: Reading, fix: Fix, deviceElapsedMs: number): number {
-  const hasFollowed = deviceElapsedMs < 0 && fix.at < last.at;
-  return hasFollowed ? fix.at - last.at - SECOND_MS : 0;
+  if (deviceElapsedMs >= 0 || fix.at >= last.at) return 0;
+  // The shortest likely time, which cannot flatter the average.
+  const speedMps = Math.max(last.speedMps ?? 0, fix.speedMps ?? 0, CRAWL_MPS);
+  const travelS = Math.max(1, distanceBetween(last, fix) / speedMps);
+  return Math.round(fix.at - last.at - travelS * SECOND_MS);
 }

@@ -59,7 +59,7 @@ function stayOrLeave(visit: Visit, { zones, vehicleClass, move }: Journey): Visi
 }
 
 function arrive(visit: Visit | null, { zones, vehicleClass, move }: Journey): VisitStep | null {
-  const isSettled = visit && !visit.trial && !visit.progress.astray;
+  const isSettled = visit?.pass && !visit.trial && !visit.progress.astray;
   if (isSettled) return null;
 
   const entry = findEntry(zones, move);
