@@ -1,4 +1,4 @@
-import { journey, parked, startedPhone, storedAverages } from './support';
+import { INTERRUPTED, journey, parked, startedPhone, storedAverages } from './support';
 import { zoneById } from '../../dev/bundledZones';
 
 /** No other zone lies on the 14 km before this one. */
@@ -51,6 +51,16 @@ test('relaunched with no screen, it asks for the rate that keeps such a process 
   phone.kill();
   await phone.launch({ headless: true });
   expect(ratesOf(phone)).toEqual([1, 30, 1]);
+});
+
+test('relaunched with no screen and without "always", it says that it cannot track', async () => {
+  const phone = await startedPhone({}, ({ location }) => (location.permission = 'whileUsing'));
+  phone.kill();
+  const { drive } = await phone.launch({ headless: true });
+  expect(phone.speech.phrases).toMatchObject([{ text: INTERRUPTED }]);
+
+  await phone.toForeground();
+  expect([drive.state.getState().problem, phone.location.hasService]).toEqual([null, true]);
 });
 
 test('a refusal to speed up is said once and shown, and the request is repeated', async () => {

@@ -42,7 +42,7 @@ const isTracking = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsy
 async function trackOnAndroid(intervalS: GpsIntervalS, notice: TrackingNotice): Promise<void> {
   const { granted: hasAlways } = await Location.getBackgroundPermissionsAsync();
   const isOnScreen = AppState.currentState === 'active';
-  if (!isOnScreen && !hasAlways && (await isTracking())) return;
+  if (!isOnScreen && !hasAlways && hasStartedService) return;
 
   // Without "always" a slow rate could not be left again in the background. And a process that was
   // launched without a screen is torn down whenever two seconds pass with no fix.
@@ -71,6 +71,7 @@ export const location: LocationPort = {
       ? trackOnAndroid
       : () => Location.startLocationUpdatesAsync(TASK, IOS_OPTIONS),
   stop: async () => {
+    hasStartedService = false;
     if (await isTracking()) await Location.stopLocationUpdatesAsync(TASK);
   },
   isTracking,
