@@ -10,6 +10,7 @@ import {
   stateOf,
   storedAverages,
 } from './support';
+import { createPhone } from '../support/phone';
 
 /** A phone in the middle of a zone, and the fixes that are still to come. */
 async function inMidZone(settings) {
@@ -18,6 +19,29 @@ async function inMidZone(settings) {
   await phone.drive(fixes.slice(0, MID_ZONE));
   return { phone, rest: fixes.slice(MID_ZONE), lock: await lockFor(phone) };
 }
+
+/** Returns the function that lets the write go on. */
+function stallOneWrite({ runtime: { storage } }) {
+  let finish;
+  const stalled = new Promise((resolve) => (finish = resolve));
+  jest
+    .spyOn(storage, 'write')
+    .mockImplementationOnce((task) => stalled.then(() => storage.write(task)));
+  return finish;
+}
+
+test('Stop does not wait for a write that hangs', async () => {
+  const phone = createPhone();
+  const { drive } = await phone.launch();
+  stallOneWrite(phone);
+  void drive.start();
+  await phone.settle();
+  expect(stateOf(phone)).toBe('idle');
+
+  void drive.stop();
+  await phone.settle();
+  expect([stateOf(phone), phone.tracking]).toEqual(['off', null]);
+});
 
 describe('at launch', () => {
   test('a pass resumes after half a minute without the app', async () => {
@@ -40,6 +64,24 @@ describe('at launch', () => {
 
     await phone.toForeground();
     expect(phone.location.hasService).toBe(isAndroid);
+  });
+
+  test('the fix that woke the app is not overtaken by later ones while the disk is slow', async () => {
+    const { phone, rest } = await inMidZone();
+    phone.kill();
+    await phone.wait(1000);
+    const deliveries = [phone.launch({ headless: true })];
+    const finishWrite = stallOneWrite(phone);
+    const send = jest.spyOn(phone.runtime.drive.session, 'send');
+    for (const fix of rest.slice(0, 3)) {
+      deliveries.push(phone.deliver(fix));
+      await phone.wait(1000);
+    }
+    finishWrite();
+    await Promise.all(deliveries);
+
+    const sent = send.mock.calls.flatMap(([{ fix }]) => fix?.at ?? []);
+    expect(sent).toEqual(rest.slice(0, 3).map(({ at }) => at));
   });
 
   test("yesterday's session is cleared away, with its last position", async () => {

@@ -50,8 +50,10 @@ export class Drive {
   private readonly watchdog: Watchdog;
   private readonly observers: readonly DriveObserver[];
   private readonly inTurn = createSerial();
-  /** Fixes that came before the checkpoint could be read. Null once it is read or superseded. */
-  private held: SessionEvent[] | null = [];
+  /** What an earlier process left has been read, or superseded by Start or Stop. */
+  private isReconciled = false;
+  /** Fixes that came while a session may have been about to start or resume. */
+  private held: SessionEvent[] = [];
   /** Only a prompt to look at the clock. Nothing is lost when the system freezes it. */
   private heartbeat: ReturnType<typeof setTimeout> | undefined;
 
@@ -96,17 +98,19 @@ export class Drive {
       const problem = await permissions.obtain().catch(device.log);
       if (problem || !(await tracking.begin())) return;
 
-      this.held = null;
-      await this.publish(this.send({ type: 'start', at: this.now, options: this.options }));
+      this.isReconciled = true;
+      this.send({ type: 'start', at: this.now, options: this.options });
+      await this.feedHeld();
     });
   }
 
   stop(): Promise<void> {
-    return this.inTurn(() => {
-      this.held = null;
+    const stop = (): Promise<void> => {
+      this.isReconciled = true;
       this.parts.journal.discard();
       return this.publish(this.send({ type: 'stop', at: this.now }));
-    });
+    };
+    return this.isRunning ? stop() : this.inTurn(stop);
   }
 
   /** Takes one delivery from the device, which may be a batch in any order, or empty. */
@@ -132,13 +136,13 @@ export class Drive {
 
   private take(events: SessionEvent[]): Promise<void> {
     if (this.isRunning) return this.feed(events);
+    this.held = this.held.concat(events);
+    return this.inTurn(() => (this.isReconciled ? this.feedHeld() : this.reconcile()));
+  }
 
-    // A session may be about to start or resume, and these would be its first fixes.
-    return this.inTurn(() => {
-      if (!this.held) return this.feed(events);
-      this.held = this.held.concat(events);
-      return this.reconcile();
-    });
+  /** Call it as the session begins, so that no later fix overtakes these. */
+  private feedHeld(): Promise<void> {
+    return this.feed(this.held.splice(0));
   }
 
   private feed(events: SessionEvent[]): Promise<void> {
@@ -148,8 +152,7 @@ export class Drive {
 
   private async reconcile(): Promise<void> {
     const { journal, tracking, settings, zones, device } = this.parts;
-    const { held } = this;
-    if (!held) return;
+    if (this.isReconciled) return;
 
     const [left, wasStopped] = await Promise.all([
       journal.read().catch(device.log),
@@ -157,8 +160,8 @@ export class Drive {
     ]);
     if (!left) return this.waitForCheckpoint(wasStopped);
 
-    this.held = null;
-    const at = held[0]?.at ?? this.now;
+    this.isReconciled = true;
+    const at = this.held[0]?.at ?? this.now;
     let effects: SessionEffect[] = [];
     if (left.checkpoint !== null) journal.discard();
     if (!wasStopped && isRecent(left.checkpoint, at)) {
@@ -170,13 +173,13 @@ export class Drive {
         this.send({ type: 'start', at, options: this.options });
       }
     }
-    return this.publish([...effects, ...held.flatMap(this.send)]);
+    return this.publish([...effects, ...this.held.splice(0).flatMap(this.send)]);
   }
 
   /** While there may be a session to resume, its tracking and its live display are left running. */
   private async waitForCheckpoint(wasStopped: boolean): Promise<void> {
     const { voice } = this.parts;
-    const isOverdue = this.now - (this.held?.[0]?.at ?? Infinity) >= MAX_HOLD_MS;
+    const isOverdue = this.now - (this.held[0]?.at ?? Infinity) >= MAX_HOLD_MS;
     if (!wasStopped && !isOverdue) return;
 
     this.held = [];
