@@ -9,6 +9,7 @@ export {
   type Point,
 } from './geometry/plane';
 export { clamp, lerp } from './math';
+export { isWithinLimit } from './pass/figures';
 export type * from './types';
 export * from './units';
 export { COVERAGE, isInCoverage } from './zones/coverage';

@@ -49,7 +49,11 @@ export class History {
     private readonly storage: Storage,
     private readonly sharing: SharingPort,
     private readonly device: DevicePort,
-  ) {}
+  ) {
+    storage.state.subscribe(({ wasSetAside }, before) => {
+      if (wasSetAside !== before.wasSetAside) this.noteChange();
+    });
+  }
 
   noteChange(): void {
     this.state.setState(({ revision }) => ({ revision: revision + 1 }));

@@ -7,8 +7,9 @@ import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 
 export interface TripPages {
-  /** Newest first. Null until the first page is read. */
-  trips: Trip[] | null;
+  /** Newest first. */
+  trips: Trip[];
+  /** Also true until the first page is read. */
   hasMore: boolean;
   hasFailed: boolean;
 }
@@ -18,8 +19,8 @@ export const TRIPS_PER_PAGE = 30;
 /** As much of the history as one screen has scrolled through. */
 export class TripPager {
   readonly state = createStore<TripPages>(() => ({
-    trips: null,
-    hasMore: false,
+    trips: [],
+    hasMore: true,
     hasFailed: false,
   }));
   private readonly inTurn = createSerial();
@@ -31,12 +32,12 @@ export class TripPager {
 
   /** Reads as many trips as before, so that the list keeps its place. */
   refresh(): Promise<void> {
-    return this.load(({ trips }) => this.read([], Math.max(trips?.length ?? 0, TRIPS_PER_PAGE)));
+    return this.load(({ trips }) => this.read([], Math.max(trips.length, TRIPS_PER_PAGE)));
   }
 
   loadMore(): Promise<void> {
     return this.load(async (pages) =>
-      pages.trips && pages.hasMore ? this.read(pages.trips, TRIPS_PER_PAGE) : pages,
+      pages.hasMore ? this.read(pages.trips, TRIPS_PER_PAGE) : pages,
     );
   }
 

@@ -5,6 +5,7 @@
 import { openDrive, startDrive, stopDrive } from './app';
 import { expect } from './fixtures';
 import { createReceiver, denyLocation } from './geolocation';
+import { history } from './historyTour';
 import { zoneById } from '../../../dev/bundledZones';
 import { simulate } from '../../../dev/simulator/journey';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine';
@@ -125,4 +126,4 @@ async function practice(page, visit) {
   await visit('finished');
 }
 
-export const TOURS = { welcome, denied, road, approach, zone, practice };
+export const TOURS = { welcome, denied, road, approach, zone, practice, history };

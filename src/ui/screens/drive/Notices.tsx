@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { driveMessages } from '@/i18n/messages/drive';
+import { storageMessages } from '@/i18n/messages/storage';
 import { usePalette } from '@/ui/components/Field';
 import { Icon, type IconName } from '@/ui/components/Icon';
 import { IconButton } from '@/ui/components/IconButton';
@@ -15,17 +16,18 @@ import { space } from '@/ui/theme';
 export function Notices(): ReactElement {
   const { settings, voice, storage, liveDisplay } = useRuntime();
   const { notices } = useMessages(driveMessages);
+  const { problems, setAside } = useMessages(storageMessages);
   const wantsBulgarian = useStore(
     settings.state,
     ({ voiceOn }) => voiceOn && settings.voiceLanguage === 'bg',
   );
   const lacksBulgarian = useStore(voice.state, ({ missing }) => missing.includes('bg'));
-  const { isFailing, wasSetAside } = useStore(storage.state);
+  const { problem, wasSetAside } = useStore(storage.state);
   const { problem: displayProblem } = useStore(liveDisplay.state);
   return (
     <>
-      {isFailing && <Notice icon="sd-card-alert" text={notices.writeFailing} />}
-      {wasSetAside && <Notice icon="sd-card-alert" text={notices.setAside} />}
+      {problem && <Notice icon="sd-card-alert" text={problems[problem]} />}
+      {wasSetAside && <Notice icon="sd-card-alert" text={setAside} />}
       {displayProblem && (
         <Notice icon="screen-lock-portrait" text={notices.liveDisplay[displayProblem]} />
       )}

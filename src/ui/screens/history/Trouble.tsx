@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+
+import { commonMessages } from '@/i18n/messages/common';
+import { historyMessages } from '@/i18n/messages/history';
+import { storageMessages } from '@/i18n/messages/storage';
+import { Banner } from '@/ui/components/Banner';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { usePalette } from '@/ui/components/Field';
+import { Section } from '@/ui/components/Page';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+
+import type { Action } from './useAttempt';
+
+/** Stands in for trips that are still being read, or that could not be. */
+export function Unread(props: { hasFailed: boolean; onRetry: () => void }): ReactElement {
+  const { loading, unreadable } = useMessages(historyMessages);
+  const { problems } = useMessages(storageMessages);
+  const { tryAgain } = useMessages(commonMessages);
+  const { problem } = useStore(useRuntime().storage.state);
+  const { softInk } = usePalette();
+  return (
+    <Section>
+      {props.hasFailed ? (
+        <EmptyState
+          icon="sd-card-alert"
+          title={unreadable.title}
+          detail={problem ? problems[problem] : unreadable.detail}
+          action={{ label: tryAgain, onPress: props.onRetry }}
+        />
+      ) : (
+        <ActivityIndicator aria-label={loading} color={softInk} />
+      )}
+    </Section>
+  );
+}
+
+export function FailedAction({ action }: { action: Action | null }): ReactElement | null {
+  const { failed, failedDetail } = useMessages(historyMessages);
+  return (
+    action && <Banner tone="watch" icon="warning" title={failed[action]} detail={failedDetail} />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { historyMessages } from '@/i18n/messages/history';
+import { tripMessages } from '@/i18n/messages/trip';
+import type { FoundTrip } from '@/runtime/history/history';
+import { Button } from '@/ui/components/Button';
+import { Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
+import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useZones } from '@/ui/hooks/useZones';
+
+import { FailedAction } from '../history/Trouble';
+import { useAttempt } from '../history/useAttempt';
+
+interface Props {
+  found: FoundTrip;
+  onShowOnMap: () => void;
+  onDeleted: () => void;
+}
+
+export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElement {
+  const { history } = useRuntime();
+  const language = useLanguage();
+  const words = { ...useMessages(historyMessages), ...useMessages(tripMessages) };
+  const { trip, origin } = found;
+  const isListed = useZones().zones.some(({ id }) => id === trip.zoneId);
+  const { isBusy, failed, attempt } = useAttempt();
+  return (
+    <>
+      <FailedAction action={failed} />
+      <Section>
+        {!isListed && <Text isSoft>{words.zoneGone}</Text>}
+        <Button
+          kind="primary"
+          icon="map"
+          label={words.showOnMap}
+          disabled={!isListed}
+          onPress={onShowOnMap}
+        />
+        {/* A file made from a practice drive could pass for the record of a real one. */}
+        {origin !== 'practice' && (
+          <Button
+            icon="ios-share"
+            label={words.export}
+            disabled={isBusy}
+            onPress={() => void attempt('export', () => history.exportTrip(found, language))}
+          />
+        )}
+        {origin === 'stored' && (
+          <Button
+            testID="delete-trip"
+            icon="delete-outline"
+            label={words.delete}
+            disabled={isBusy}
+            onPress={() => void attempt('delete', () => history.delete(trip.id).then(onDeleted))}
+          />
+        )}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { SkiaPlot as Plot } from './SkiaPlot';

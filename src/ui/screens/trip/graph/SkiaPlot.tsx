@@ -1,0 +1,27 @@
+import { Canvas, DashPathEffect, Group, Path } from '@shopify/react-native-skia';
+import { memo, type ReactElement } from 'react';
+
+import type { GraphLayout } from './layout';
+import { DASH_LENGTH, LINE_WIDTH, useInks } from './useInks';
+
+/** Scrubbing moves views above the canvas, which is drawn once. */
+export const SkiaPlot = memo(function SkiaPlot({ layout }: { layout: GraphLayout }): ReactElement {
+  const { width, height, limitY, paths } = layout;
+  const inks = useInks();
+  return (
+    <Canvas style={{ width, height }}>
+      <Path path={paths.gaps} color={inks.gaps} />
+      <Path path={paths.grid} color={inks.grid} style="stroke" strokeWidth={1} />
+      <Group clip={{ x: 0, y: 0, width, height: limitY }}>
+        <Path path={paths.excess} color={inks.excess} />
+      </Group>
+      <Group style="stroke" strokeWidth={LINE_WIDTH} strokeJoin="round">
+        <Path path={paths.limit} color={inks.limit} />
+        <Path path={paths.average} color={inks.average}>
+          <DashPathEffect intervals={[DASH_LENGTH, DASH_LENGTH]} />
+        </Path>
+        <Path path={paths.speed} color={inks.speed} strokeCap="round" />
+      </Group>
+    </Canvas>
+  );
+});

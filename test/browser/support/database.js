@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+
+import { test } from './fixtures';
+import { nodeDatabase } from '../../../dev/nodeDatabase';
+import { insertTrip } from '../../../src/runtime/history/tripTable';
+import { writeSettings } from '../../../src/runtime/settings/settingsTable';
+import { Storage } from '../../../src/runtime/storage/storage';
+
+/** The bytes of a database that is past the welcome and holds these trips. */
+export async function databaseWith(records, settings = {}) {
+  const file = test.info().outputPath('tracker.db');
+  const storage = new Storage(nodeDatabase());
+  await storage.write(async (database) => {
+    await writeSettings(database, { hasFinishedWelcome: true, ...settings });
+    for (const record of records) await insertTrip(database, record, record.trip.exitAt);
+  });
+  await storage.read((database) => database.runAsync('VACUUM INTO ?', [file]));
+  return readFileSync(file);
+}
+
+/** Opens the app on these bytes. expo-sqlite keeps a database behind a header that names it. */
+export async function openOnDatabase(page, bytes) {
+  await page.goto('/');
+  await page.getByTestId('welcome-next').waitFor();
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  await page.evaluate(async (base64) => {
+    const HEADER_BYTES = 4096;
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for (const handle of await Array.fromAsync(folder.values())) {
+      const header = await (await handle.getFile()).slice(0, HEADER_BYTES).arrayBuffer();
+      const isDatabase = new TextDecoder().decode(header).includes('.db\0');
+      const content = Uint8Array.from(atob(isDatabase ? base64 : ''), (byte) => byte.charCodeAt(0));
+      await new Blob([header, content]).stream().pipeTo(await handle.createWritable());
+    }
+  }, bytes.toString('base64'));
+  await page.goto('/');
+}
