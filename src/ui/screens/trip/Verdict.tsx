@@ -32,9 +32,12 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
           <Text variant="heading" role="heading">
             {format.name(trip.zoneNameSnapshot)}
           </Text>
-          <Text>
-            {format.date(trip.entryAt)}, {format.time(trip.entryAt)}–{format.time(trip.exitAt)}
-          </Text>
+          <View style={styles.when}>
+            <Text>{format.date(trip.entryAt)},</Text>
+            <Text>
+              {format.time(trip.entryAt)}–{format.time(trip.exitAt)}
+            </Text>
+          </View>
         </View>
         <View style={styles.row}>
           <View accessible style={styles.wide}>
@@ -61,6 +64,7 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  when: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   wide: { flex: 1 },
   average: { fontSize: 72, lineHeight: 76 },
 });

@@ -28,7 +28,7 @@ export function Readout({ cells, isShown }: { cells: Cell[]; isShown: boolean })
   return (
     <View aria-hidden testID="readout" style={styles.row}>
       {cells.map(([caption, value], index) => (
-        <View key={index} style={[styles.cell, !isShown && styles.hidden]}>
+        <View key={index} style={[index === 0 ? styles.time : styles.cell, !isShown && styles.hidden]}>
           <Text variant="caption" isSoft maxFontSizeMultiplier={1.2} style={styles.digits}>
             {caption}
           </Text>
@@ -47,7 +47,8 @@ export function Readout({ cells, isShown }: { cells: Cell[]; isShown: boolean })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, paddingBottom: space.s },
+  time: { flex: 1.4 },
   cell: { flex: 1 },
   hidden: { opacity: 0 },
   digits: { fontVariant: ['tabular-nums'] },
