@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,10 +12,12 @@ const SLOP = 12;
 const DELETE_BEYOND = 120;
 const SLIDE_MS = 150;
 
-interface Props extends PropsWithChildren {
+interface Props {
   label: string;
   /** Gives whether the row is gone. If it is not, it slides back. */
   onDelete: () => Promise<boolean>;
+  /** A row that is moved must ignore a press: a browser ends a mouse's drag with a click. */
+  children: (isMoved: boolean) => ReactElement;
 }
 
 export function SwipeToDelete({ label, onDelete, children }: Props): ReactElement {
@@ -56,15 +58,8 @@ export function SwipeToDelete({ label, onDelete, children }: Props): ReactElemen
             <Text variant="label">{label}</Text>
           </Field>
         )}
-        <Animated.View
-          style={{
-            backgroundColor: ground,
-            transform: [{ translateX }],
-            // A mouse that is let go over the row would otherwise click it.
-            pointerEvents: isMoved ? 'none' : 'auto',
-          }}
-        >
-          {children}
+        <Animated.View style={{ backgroundColor: ground, transform: [{ translateX }] }}>
+          {children(isMoved)}
         </Animated.View>
       </View>
     </GestureDetector>

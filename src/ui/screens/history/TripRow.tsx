@@ -27,6 +27,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props):
   const common = useMessages(commonMessages);
   const deleteLabel = useMessages(historyMessages).delete;
   const { line } = usePalette();
+  const gutters = useGutters();
   const name = format.name(trip.zoneNameSnapshot);
   const time = format.time(trip.entryAt);
   const spoken = [
@@ -39,37 +40,39 @@ export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props):
 
   return (
     <SwipeToDelete label={deleteLabel} onDelete={() => onDelete(trip.id)}>
-      <Touchable
-        testID="trip-row"
-        aria-label={spoken.join(', ')}
-        accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') void onDelete(trip.id);
-        }}
-        onPress={() => onOpen(trip.id)}
-        style={useGutters()}
-      >
-        <View style={[styles.row, { borderColor: line }]}>
-          <View style={styles.words}>
-            <Text variant="label">{name}</Text>
-            <View style={styles.facts}>
-              <Text variant="caption" isSoft style={styles.digits}>
-                {time}
-              </Text>
-              <ResultChip result={trip.result} />
+      {(isMoved) => (
+        <Touchable
+          testID="trip-row"
+          aria-label={spoken.join(', ')}
+          accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'delete') void onDelete(trip.id);
+          }}
+          onPress={isMoved ? null : () => onOpen(trip.id)}
+          style={gutters}
+        >
+          <View style={[styles.row, { borderColor: line }]}>
+            <View style={styles.words}>
+              <Text variant="label">{name}</Text>
+              <View style={styles.facts}>
+                <Text variant="caption" isSoft style={styles.digits}>
+                  {time}
+                </Text>
+                <ResultChip result={trip.result} />
+              </View>
             </View>
+            <View style={styles.average}>
+              <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.digits}>
+                {Math.round(trip.avgKmh)}
+              </Text>
+              <Text variant="caption" isSoft maxFontSizeMultiplier={1.3}>
+                {format.kmh}
+              </Text>
+            </View>
+            <LimitSign limitKmh={trip.limitKmh} size={40} />
           </View>
-          <View style={styles.average}>
-            <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.digits}>
-              {Math.round(trip.avgKmh)}
-            </Text>
-            <Text variant="caption" isSoft maxFontSizeMultiplier={1.3}>
-              {format.kmh}
-            </Text>
-          </View>
-          <LimitSign limitKmh={trip.limitKmh} size={40} />
-        </View>
-      </Touchable>
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 });

@@ -17,7 +17,8 @@ export function OriginBanner({ origin }: Pick<FoundTrip, 'origin'>): ReactElemen
   const [retentionMonths] = useSetting('retentionMonths');
 
   if (origin === 'stored') return null;
-  if (origin === 'practice') return <Banner tone="practice" icon="school" title={words.practice} />;
+  if (origin === 'practice')
+    return <Banner tone="practice" icon="play-arrow" title={words.practice} />;
   if (retentionMonths === 0) {
     return <Banner tone="quiet" icon="history-toggle-off" title={words.historyOff} />;
   }

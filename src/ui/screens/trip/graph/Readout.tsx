@@ -28,7 +28,10 @@ export function Readout({ cells, isShown }: { cells: Cell[]; isShown: boolean })
   return (
     <View aria-hidden testID="readout" style={styles.row}>
       {cells.map(([caption, value], index) => (
-        <View key={index} style={[index === 0 ? styles.time : styles.cell, !isShown && styles.hidden]}>
+        <View
+          key={index}
+          style={[index === 0 ? styles.time : styles.cell, !isShown && styles.hidden]}
+        >
           <Text variant="caption" isSoft maxFontSizeMultiplier={1.2} style={styles.digits}>
             {caption}
           </Text>
