@@ -11,7 +11,7 @@ import type { GraphLayout } from './layout';
 import { useInks } from './useInks';
 
 /** Around the plot, for the labels. */
-export const AXIS_MARGINS = { marginLeft: 36, marginTop: 28, marginBottom: 24, marginRight: 8 };
+export const AXIS_MARGINS = { marginLeft: 36, marginTop: 28, marginBottom: 24, marginRight: 12 };
 const LABEL = { width: 56, height: textStyles.caption.lineHeight };
 
 export function Axes({
