@@ -21,7 +21,7 @@ const readXml = (file) => XML.parseXMLAsync(read(file));
 const nameOf = ({ $ }) => $['android:name'].replace('android.permission.', '');
 const namesOf = (elements) => [...new Set(elements.map(nameOf))].sort();
 
-beforeAll(() => {
+function prebuild(folder, platform, env) {
   for (const entry of [
     'app.config.ts',
     'package.json',
@@ -30,11 +30,13 @@ beforeAll(() => {
     'plugins',
     'src',
   ]) {
-    cpSync(projectPath(entry), path.join(copy, entry), { recursive: true });
+    cpSync(projectPath(entry), path.join(folder, entry), { recursive: true });
   }
-  symlinkSync(projectPath('node_modules'), path.join(copy, 'node_modules'), 'junction');
-  expo(['prebuild', '--no-install'], { cwd: copy, env: { APP_ID, APP_STORE: '' } });
-});
+  symlinkSync(projectPath('node_modules'), path.join(folder, 'node_modules'), 'junction');
+  expo(['prebuild', '--no-install', '--platform', platform], { cwd: folder, env });
+}
+
+beforeAll(() => prebuild(copy, 'all', { APP_ID, APP_STORE: '' }));
 
 describe('Android', () => {
   let app;
@@ -203,10 +205,10 @@ describe('iOS', () => {
 
   test('has a motion text only for the App Store, which refuses an upload without one', () => {
     const { env } = JSON.parse(read(projectPath('eas.json'))).build.production;
-    const { ios } = JSON.parse(
-      expo(['config', '--type', 'introspect', '--json'], { cwd: copy, env }),
-    );
-    expect(ios.infoPlist.NSMotionUsageDescription).toContain('never asks');
+    const folder = path.join(copy, 'store');
+    prebuild(folder, 'ios', env);
+    const info = readPlist(path.join(folder, IOS, 'Info.plist'));
+    expect(info.NSMotionUsageDescription).toContain('never asks');
   });
 
   test('writes a source map, as the check of its size assumes', () => {
