@@ -13,6 +13,7 @@ const untranspiled = [
   '@react-navigation',
   'expo',
   '@expo',
+  '@mapbox',
   '@maplibre',
   '@shopify/react-native-skia',
   '@exodus/bytes',
@@ -20,6 +21,7 @@ const untranspiled = [
   'encoding-sniffer',
   'flatbush',
   'flatqueue',
+  'pbf',
   'uuid',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
@@ -39,6 +41,7 @@ const phone = (platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
   moduleNameMapper: { ...moduleNameMapper, ...doubles },
+  transform: { '\\.(pmtiles|pbf)$': '<rootDir>/test/support/assetPath.js' },
   setupFilesAfterEnv,
   transformIgnorePatterns,
 });

@@ -10,9 +10,10 @@ import { PbfWriter } from 'pbf';
 import { Compression, tileIdToZxy, TileType, zxyToTileId, type Entry } from 'pmtiles';
 
 import {
-  directoriesCrc32,
+  indexCrc32,
   HEADER_BYTES,
   SECTIONS,
+  SECTIONS_END,
   SIGNATURE,
   type Checksums,
 } from '@/ui/map/archive';
@@ -60,7 +61,7 @@ function encodeHeader(tiles: Section): Buffer {
   const header = Buffer.alloc(HEADER_BYTES);
   header.write(SIGNATURE);
 
-  let at = SECTIONS.tiles + 16;
+  let at = SECTIONS_END;
   const writeBytes = (...bytes: number[]): void => {
     for (const byte of bytes) at = header.writeUInt8(byte, at);
   };
@@ -101,11 +102,12 @@ export async function encodeArchive(source: TileSet, metadata: Metadata): Promis
     leaves.add(tileId, encodeDirectory(entries.slice(index, index + ENTRIES_PER_LEAF)), 0);
   });
 
+  const header = encodeHeader(tiles);
   const root = encodeDirectory(leaves.entries);
   const leafData = Buffer.concat(leaves.blobs);
   const tileData = Buffer.concat(tiles.blobs);
   const checksums: Checksums = {
-    directoriesCrc32: directoriesCrc32(root, leafData),
+    indexCrc32: indexCrc32(header, root, leafData),
     tilesCrc32: crc32(tileData),
   };
   const sections = new Map([
@@ -115,7 +117,6 @@ export async function encodeArchive(source: TileSet, metadata: Metadata): Promis
     [SECTIONS.tiles, tileData],
   ]);
 
-  const header = encodeHeader(tiles);
   let offset = HEADER_BYTES;
   for (const [at, { length }] of sections) {
     header.writeBigUInt64LE(BigInt(offset), at);

@@ -1,18 +1,86 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
-import type { Position, Status } from '@/engine';
+import { isInCoverage, type Position } from '@/engine';
+import { mapMessages } from '@/i18n/messages/map';
 
-import { Field } from '../components/Field';
+import { useLanguage, useMessages } from '../hooks/useMessages';
+import { useZones } from '../hooks/useZones';
+import { useTheme } from '../theme';
+import { CentreArrow } from './CentreArrow';
+import { MapFrame } from './MapFrame';
+import { MapView } from './MapView';
+import { zonesOverlay, driverOverlay, markedZoneOverlay, type ZoneTone } from './overlays';
+import { wholeCountry, type Size } from './viewpoint';
 
 export interface DriveMapProps {
   /** Null before the first fix, when the map shows the whole country. */
   position: Position | null;
   /** The zone that the car is in, and its colour. */
-  current: { zoneId: string; tone: Status | 'neutral' } | null;
+  current: { zoneId: string; tone: ZoneTone } | null;
 }
 
+/**
+ * A phone shows about 4 km each way. At 140 km/h the map moves two points a second, so one frame
+ * for each fix looks smooth, and nothing needs animating.
+ */
+const DRIVING_ZOOM = 11.5;
+
+type Props = DriveMapProps & { size: Size; isFocused: boolean };
+
+function FollowingMap({ position, current, size }: Props): ReactElement {
+  const theme = useTheme();
+  const language = useLanguage();
+  const { zones } = useZones();
+  const [isFree, setIsFree] = useState(false);
+
+  // A new session starts by following, wherever the map was left before it.
+  const [hadPosition, setHadPosition] = useState(position !== null);
+  if (hadPosition !== (position !== null)) {
+    setHadPosition(position !== null);
+    setIsFree(false);
+  }
+
+  const followed = !isFree && position && isInCoverage(position) ? position : null;
+  const unfollowed = followed ? null : position;
+  const { zoneId, tone = 'neutral' } = current ?? {};
+  const overlays = [
+    useMemo(() => zonesOverlay(zones, theme, language), [zones, theme, language]),
+    useMemo(
+      () =>
+        markedZoneOverlay(
+          zones.find(({ id }) => id === zoneId),
+          tone,
+          theme,
+        ),
+      [zones, zoneId, tone, theme],
+    ),
+    useMemo(() => driverOverlay(unfollowed, theme), [unfollowed, theme]),
+  ];
+  const home = followed ? { ...followed, zoom: DRIVING_ZOOM } : wholeCountry(size);
+
+  return (
+    <MapView
+      label={useMessages(mapMessages).driveMap}
+      size={size}
+      overlays={overlays}
+      viewpoint={isFree ? null : home}
+      onGesture={() => setIsFree(true)}
+      onRecentre={() => setIsFree(false)}
+    >
+      {followed && <CentreArrow headingDeg={followed.headingDeg} />}
+    </MapView>
+  );
+}
+
+const StillWhileCovered = memo(FollowingMap, (_, next) => !next.isFocused);
+
 /** Fills its parent. */
-export const DriveMap: (props: DriveMapProps) => ReactElement = () => (
-  <Field tone="quiet" style={StyleSheet.absoluteFill} />
-);
+export function DriveMap(props: DriveMapProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <MapFrame>
+      {(size) => <StillWhileCovered {...props} size={size} isFocused={isFocused} />}
+    </MapFrame>
+  );
+}

@@ -1,6 +1,6 @@
 /**
  * Checks a PMTiles file before MapLibre sees it: on a phone, a damaged one can abort the process.
- * The map tools put a CRC-32 of the directories and one of the tiles into the file's metadata.
+ * The map tools put a CRC-32 of the index and one of the tiles into the file's metadata.
  */
 
 import { buf as crc32 } from 'crc-32';
@@ -11,8 +11,9 @@ export const HEADER_BYTES = 127;
 export const SIGNATURE = 'PMTiles\u0003';
 /** Where the header holds each section's 64-bit offset, which its length follows. */
 export const SECTIONS = { root: 8, metadata: 24, leaves: 40, tiles: 56 } as const;
+export const SECTIONS_END = 72;
 
-const checksumsSchema = z.object({ directoriesCrc32: z.number(), tilesCrc32: z.number() });
+const checksumsSchema = z.object({ indexCrc32: z.number(), tilesCrc32: z.number() });
 export type Checksums = z.infer<typeof checksumsSchema>;
 
 export interface ByteSource {
@@ -28,8 +29,9 @@ export class DamagedMapError extends Error {
   }
 }
 
-export const directoriesCrc32 = (root: Uint8Array, leaves: Uint8Array): number =>
-  crc32(leaves, crc32(root));
+/** The header's offsets are left out: they depend on the length of this very number. */
+export const indexCrc32 = (header: Uint8Array, root: Uint8Array, leaves: Uint8Array): number =>
+  crc32(leaves, crc32(root, crc32(header.subarray(SECTIONS_END))));
 
 function parseChecksums(metadata: Uint8Array): Checksums {
   try {
@@ -61,8 +63,11 @@ function open({ size, read }: ByteSource): (section: keyof typeof SECTIONS) => U
 export function checkIndex(source: ByteSource): Checksums {
   const section = open(source);
   const checksums = parseChecksums(section('metadata'));
-  if (directoriesCrc32(section('root'), section('leaves')) !== checksums.directoriesCrc32) {
-    throw new DamagedMapError('has a corrupt directory');
+  if (
+    indexCrc32(source.read(0, HEADER_BYTES), section('root'), section('leaves')) !==
+    checksums.indexCrc32
+  ) {
+    throw new DamagedMapError('has a corrupt index');
   }
   return checksums;
 }

@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import { mapMessages } from '@/i18n/messages/map';
+
+import { Field } from '../components/Field';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useMessages } from '../hooks/useMessages';
+import { useRuntime } from '../hooks/useRuntime';
+import { space } from '../theme';
+import type { Size } from './viewpoint';
+
+/** Fills its parent, and keeps any failure of the map inside it. */
+export function MapFrame({ children }: { children: (size: Size) => ReactNode }): ReactElement {
+  const { device } = useRuntime();
+  const [size, setSize] = useState<Size | null>(null);
+  const unavailable = (
+    <View role="status" style={styles.unavailable}>
+      <Icon name="layers-clear" />
+      <Text variant="label">{useMessages(mapMessages).unavailable}</Text>
+    </View>
+  );
+
+  return (
+    <Field
+      testID="map"
+      tone="quiet"
+      style={[StyleSheet.absoluteFill, styles.frame]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // In a browser, a screen that another covers has no size.
+        if (layout.width > 0 && layout.height > 0) setSize(layout);
+      }}
+    >
+      <ErrorBoundary fallback={unavailable} onError={(error) => device.log(error)}>
+        {size && children(size)}
+      </ErrorBoundary>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  unavailable: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    padding: space.l,
+  },
+});

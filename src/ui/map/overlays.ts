@@ -1,0 +1,113 @@
+/** What the app draws on the map: zones, cameras and arrows, described once for both renderers. */
+
+import type { LayerSpecification } from '@maplibre/maplibre-react-native';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import { bearingOf, Line, vectorBetween, type Position, type Status, type Zone } from '@/engine';
+import { formats } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+
+import type { Theme } from '../theme';
+import { lineFeature, pointFeature } from './features';
+import { drawable } from './style/glyphs';
+import { badgeLayers, badgeNameLayer, zoneLineLayers } from './style/marks';
+
+export type ZoneTone = Status | 'neutral';
+
+/** A GeoJSON source and the layers that draw it. */
+export interface Overlay {
+  id: string;
+  data: FeatureCollection;
+  underLabels: LayerSpecification[];
+  overLabels: LayerSpecification[];
+}
+
+export const ARROW_RADIUS = 17;
+/** An arrow covers some hundred metres of road, so it points along them and not at the first bend. */
+const ENTRY_ARROW_REACH_M = 400;
+
+const collect = (features: Feature[]): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features,
+});
+
+/** A zone is usually named after its two cameras: "Vakarel – Ihtiman". */
+function cameraNames(zone: Zone, language: Language): { name: string }[] {
+  const names = drawable(formats[language].name(zone)).split(' - ');
+  return names.length === 2 ? names.map((name) => ({ name })) : [];
+}
+
+const zoneFeatures = (
+  { polyline, entry, exit }: Zone,
+  names: { name: string }[] = [],
+): Feature[] => [
+  lineFeature(polyline),
+  pointFeature(entry, names[0]),
+  pointFeature(exit, names[1]),
+];
+
+/** Up to four zones share a camera, and each would print its name. */
+const withoutRepeats = (features: Feature[]): Feature[] => [
+  ...new Map(
+    features.map((feature) => {
+      const { geometry } = feature;
+      return [geometry.type === 'Point' ? geometry.coordinates.join() : geometry, feature];
+    }),
+  ).values(),
+];
+
+const arrowFeature = ({ headingDeg, ...point }: Position): Feature =>
+  pointFeature(point, headingDeg === null ? {} : { headingDeg });
+
+export function zonesOverlay(zones: readonly Zone[], theme: Theme, language: Language): Overlay {
+  const id = 'zones';
+  const { ink, softInk: colour, ground: rim } = theme.tones.plain;
+  const [disc, icon] = badgeLayers(id, {
+    colour,
+    rim,
+    icon: 'camera',
+    radius: 11,
+    isDotFromAfar: true,
+  });
+  return {
+    id,
+    data: collect(
+      withoutRepeats(zones.flatMap((zone) => zoneFeatures(zone, cameraNames(zone, language)))),
+    ),
+    underLabels: [...zoneLineLayers(id, { colour, rim, widths: { 4: 2.5, 8: 3.5, 12: 6 } }), disc],
+    overLabels: [badgeNameLayer(id, { colour: ink, rim }), icon],
+  };
+}
+
+/** One zone in the colour of its status. */
+export function markedZoneOverlay(zone: Zone | undefined, tone: ZoneTone, theme: Theme): Overlay {
+  const id = 'marked-zone';
+  const colour = theme.marks[tone];
+  const rim = theme.tones.plain.ground;
+  return {
+    id,
+    data: collect(zone ? zoneFeatures(zone) : []),
+    underLabels: zoneLineLayers(id, { colour, rim, widths: { 4: 4, 8: 6, 12: 10 } }),
+    overLabels: badgeLayers(id, { colour, rim, icon: 'camera', radius: 13 }),
+  };
+}
+
+export function entryArrowOverlay(zone: Zone, tone: ZoneTone, theme: Theme): Overlay {
+  const line = new Line(zone.polyline);
+  const ahead = line.pointAt(Math.min(ENTRY_ARROW_REACH_M, line.lengthM));
+  const headingDeg = bearingOf(vectorBetween(line.pointAt(0), ahead));
+  return arrowOverlay('entry', { ...zone.entry, headingDeg }, theme.marks[tone], theme);
+}
+
+export const driverOverlay = (position: Position | null, theme: Theme): Overlay =>
+  arrowOverlay('driver', position, theme.marks.practice, theme);
+
+function arrowOverlay(id: string, at: Position | null, colour: string, theme: Theme): Overlay {
+  const rim = theme.tones.plain.ground;
+  return {
+    id,
+    data: collect(at ? [arrowFeature(at)] : []),
+    underLabels: [],
+    overLabels: badgeLayers(id, { colour, rim, icon: 'arrow', radius: ARROW_RADIUS }),
+  };
+}

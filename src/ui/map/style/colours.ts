@@ -1,0 +1,37 @@
+import type { Theme } from '../../theme';
+
+const light = {
+  land: '#F5F6F7',
+  abroad: '#E7E9EC',
+  wood: '#EAEEEB',
+  builtUp: '#E6E7EA',
+  water: '#C6D3DE',
+  grid: 'rgba(16, 17, 20, 0.06)',
+  border: '#A3A9B4',
+  road: '#FFFFFF',
+  roadEdge: '#B9BEC7',
+  minorRoad: '#D0D4DA',
+  waterInk: '#44566A',
+};
+
+const dark: typeof light = {
+  land: '#17191D',
+  abroad: '#0F1013',
+  wood: '#181D1C',
+  builtUp: '#202329',
+  water: '#1B2733',
+  grid: 'rgba(244, 245, 247, 0.06)',
+  border: '#4C525D',
+  road: '#4A505B',
+  roadEdge: '#3A3F48',
+  minorRoad: '#2F333B',
+  waterInk: '#8FA2B6',
+};
+
+export type MapColours = ReturnType<typeof mapColours>;
+
+/** Greys, so that on the map too a strong colour is a status or the driver. */
+export const mapColours = ({ isDark, tones }: Theme): typeof light & Theme['tones']['plain'] => ({
+  ...tones.plain,
+  ...(isDark ? dark : light),
+});

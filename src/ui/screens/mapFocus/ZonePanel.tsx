@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { leastLawfulTimeS, type TripResult, type Zone } from '@/engine';
+import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
+import { mapMessages } from '@/i18n/messages/map';
+import { Button } from '@/ui/components/Button';
+import { Field } from '@/ui/components/Field';
+import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
+import { LimitSign } from '@/ui/components/LimitSign';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useSetting } from '@/ui/hooks/useSetting';
+import { size, space } from '@/ui/theme';
+
+export const RESULT_TONES = { under: 'safe', over: 'over' } as const;
+
+interface Props {
+  zone: Zone;
+  result: TripResult | undefined;
+  onPractise: () => void;
+}
+
+export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
+  const common = useMessages(commonMessages);
+  const words = useMessages(mapMessages);
+  const format = useMessages(formats);
+  const [vehicleClass] = useSetting('vehicleClass');
+  const insets = useSafeAreaInsets();
+
+  const limitKmh = zone.limits[vehicleClass];
+  const directions: Record<string, string> = common.directions;
+  const facts = [
+    zone.road,
+    directions[zone.direction] ?? zone.direction,
+    format.distance(zone.lengthM),
+  ];
+  const gutters = { paddingLeft: insets.left + space.l, paddingRight: space.l };
+
+  return (
+    <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      {result && (
+        <Field tone={RESULT_TONES[result]} style={[styles.result, gutters]}>
+          <Icon name={STATUS_ICONS[RESULT_TONES[result]]} />
+          <Text variant="heading">{common.result[result]}</Text>
+        </Field>
+      )}
+      <View style={[styles.body, gutters]}>
+        <View style={styles.row}>
+          <View style={styles.words}>
+            <Text variant="heading" role="heading">
+              {format.name(zone)}
+            </Text>
+            <Text variant="caption" isSoft>
+              {facts.join(' · ')}
+            </Text>
+            <Text variant="caption" isSoft>
+              {words.leastLawfulTime(
+                format.duration(Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh))),
+              )}
+            </Text>
+          </View>
+          <LimitSign limitKmh={limitKmh} size={size.control} />
+        </View>
+        <Button
+          kind="primary"
+          icon="play-arrow"
+          label={common.screens.Practice}
+          onPress={onPractise}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.s },
+  body: { gap: space.m, paddingVertical: space.l },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flex: 1, gap: space.xs },
+});
