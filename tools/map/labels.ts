@@ -21,13 +21,11 @@ const NEIGHBOURS_LETTERS: Record<string, string> = {
   і: 'i',
 };
 
-const inLatin = (name: string): string =>
-  toLatin(
-    drawable(name).replace(
-      /\p{L}/gu,
-      (letter) => NEIGHBOURS_LETTERS[letter.toLowerCase()] ?? letter,
-    ),
-  ).replace(/\p{Script=Cyrillic}/gu, '');
+function inLatin(name: string): string {
+  const respell = (letter: string): string => NEIGHBOURS_LETTERS[letter.toLowerCase()] ?? letter;
+  const latin = toLatin(drawable(name).replace(/\p{L}/gu, respell));
+  return drawable(latin.replace(/\p{Script=Cyrillic}/gu, ''));
+}
 
 /** A name in both of the app's languages, under the keys that the style reads. */
 export const labelsFor = (bulgarian: string, english = bulgarian): Properties => ({

@@ -7,7 +7,7 @@ import { bearingOf, Line, vectorBetween, type Position, type Status, type Zone }
 import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 
-import type { Theme } from '../theme';
+import type { Theme } from '@/look/colors';
 import { lineFeature, pointFeature } from './features';
 import { drawable } from './style/glyphs';
 import { badgeLayers, badgeNameLayer, zoneLineLayers } from './style/marks';

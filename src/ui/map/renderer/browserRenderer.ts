@@ -4,16 +4,24 @@ import { Asset } from 'expo-asset';
 import { addProtocol, prewarm, setWorkerUrl } from 'maplibre-gl';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 
-import { checkArchive, DamagedMapError } from '../archive';
+import { checkArchive } from '../archive';
 import { BrowserCanvas } from './BrowserCanvas';
 import { GLYPH_ASSETS, TILES_ASSET } from './bundledFiles';
 import type { LoadRenderer } from './types';
 import { GLYPH_RANGE_TEMPLATE } from '../style/glyphs';
 
-async function fetchAsset(module: number): Promise<Blob> {
-  const response = await fetch(Asset.fromModule(module).uri);
-  if (!response.ok) throw new DamagedMapError('is missing');
+async function fetchFile(url: string): Promise<Blob> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`${url} is missing.`);
   return response.blob();
+}
+
+const fetchAsset = (module: number): Promise<Blob> => fetchFile(Asset.fromModule(module).uri);
+
+/** Left to fetch its worker itself, maplibre-gl would meet a failure with a blank map. */
+async function startWorker(): Promise<void> {
+  setWorkerUrl(URL.createObjectURL(await fetchFile('/vendor/maplibre-gl-worker.mjs')));
+  prewarm();
 }
 
 async function holdTiles(): Promise<string> {
@@ -44,8 +52,6 @@ async function holdGlyphs(): Promise<string> {
 }
 
 export const loadBrowserRenderer: LoadRenderer = async () => {
-  setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
-  prewarm();
-  const [tiles, glyphs] = await Promise.all([holdTiles(), holdGlyphs()]);
+  const [tiles, glyphs] = await Promise.all([holdTiles(), holdGlyphs(), startWorker()]);
   return { urls: { tiles, glyphs }, Canvas: BrowserCanvas };
 };

@@ -1,4 +1,4 @@
-import type { Theme } from '../../theme';
+import type { Theme } from '@/look/colors';
 
 const light = {
   land: '#F5F6F7',

@@ -18,7 +18,7 @@ export type GlyphRange = (typeof GLYPH_RANGES)[number];
 export const GLYPH_RANGE_TEMPLATE = '{fontstack}-{range}';
 
 /** All but printable Latin-1 and the Cyrillic letters of Bulgaria and its neighbours. */
-const UNBUNDLED = /[^ -~\u00A1-\u00AC\u00AE-\u00FF\u0400-\u045F]/gu;
+const UNBUNDLED = /[^ -~\u00A1-\u00AC\u00AE-\u00FF\u0400-\u045F]/g;
 
 /** Spells a label with bundled glyphs only: "Călărași" becomes "Calarasi". */
 export const drawable = (label: string): string =>
