@@ -1,7 +1,7 @@
 /** What the app draws on the map: zones, cameras and arrows, described once for both renderers. */
 
 import type { LayerSpecification } from '@maplibre/maplibre-react-native';
-import type { Feature, FeatureCollection } from 'geojson';
+import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
 import { bearingOf, Line, vectorBetween, type Position, type Status, type Zone } from '@/engine';
 import { formats } from '@/i18n/format';
@@ -31,15 +31,17 @@ const collect = (features: Feature[]): FeatureCollection => ({
   features,
 });
 
-/** A zone is usually named after its two cameras: "Vakarel – Ihtiman". */
-function cameraNames(zone: Zone, language: Language): { name: string }[] {
+/** A zone is usually named after its two cameras: "Vakarel – Ihtiman". Names stand off its line. */
+function cameraNames(zone: Zone, language: Language): GeoJsonProperties[] {
   const names = drawable(formats[language].name(zone)).split(' - ');
-  return names.length === 2 ? names.map((name) => ({ name })) : [];
+  const { east, north } = vectorBetween(zone.entry, zone.exit);
+  const anchor = Math.abs(north) > Math.abs(east) ? 'left' : 'bottom';
+  return names.length === 2 ? names.map((name) => ({ name, anchor })) : [];
 }
 
 const zoneFeatures = (
   { polyline, entry, exit }: Zone,
-  names: { name: string }[] = [],
+  names: GeoJsonProperties[] = [],
 ): Feature[] => [
   lineFeature(polyline),
   pointFeature(entry, names[0]),

@@ -52,8 +52,8 @@ export function Map({ mapStyle, ...props }) {
   return <StyleContext value={mapStyle}>{view}</StyleContext>;
 }
 
-export const Camera = ({ minZoom, maxZoom, maxBounds, ...stop }) =>
-  createElement('MLRNCamera', { testID: 'native-camera', minZoom, maxZoom, maxBounds, stop });
+export const Camera = ({ initialViewState, minZoom, maxZoom, maxBounds, ...stop }) =>
+  createElement('MLRNCamera', { testID: 'native-camera', stop });
 
 export const GeoJSONSource = memo(function GeoJSONSource({ id, data, children }) {
   const source = useFrozenId(id);

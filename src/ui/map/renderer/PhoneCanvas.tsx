@@ -14,7 +14,7 @@ import { LOWEST_LABEL_LAYER } from '../style/labels';
 import { MAX_ZOOM, toCamera } from '../viewpoint';
 import type { CanvasProps } from './types';
 
-const CENTRE_BOUNDS: LngLatBounds = [COVERAGE.west, COVERAGE.south, COVERAGE.east, COVERAGE.north];
+const COUNTRY: LngLatBounds = [COVERAGE.west, COVERAGE.south, COVERAGE.east, COVERAGE.north];
 
 /** Memoised, since a source serialises its data each time that it renders. */
 const OverlaySource = memo(function OverlaySource({ id, data, underLabels, overLabels }: Overlay) {
@@ -41,6 +41,8 @@ export function PhoneCanvas({
 }: CanvasProps): ReactElement {
   return (
     <Map
+      // Given a new style, Android adds the sources again in no fixed order.
+      key={style.name}
       accessibilityLabel={label}
       mapStyle={style}
       attribution={false}
@@ -54,9 +56,10 @@ export function PhoneCanvas({
     >
       <Camera
         {...(viewpoint && toCamera(viewpoint))}
+        initialViewState={{ bounds: COUNTRY }}
         minZoom={minZoom}
         maxZoom={MAX_ZOOM}
-        maxBounds={CENTRE_BOUNDS}
+        maxBounds={COUNTRY}
       />
       {overlays.map((overlay) => (
         <OverlaySource key={overlay.id} {...overlay} />

@@ -20,6 +20,7 @@ export function createStyle(urls: MapUrls, theme: Theme, language: Language): St
   const colours = mapColours(theme);
   return {
     version: 8,
+    name: `${theme.isDark ? 'dark' : 'light'}-${language}`,
     glyphs: urls.glyphs,
     sources: { [TILE_SOURCE]: { type: 'vector', url: urls.tiles } },
     transition: { duration: 0 },

@@ -90,7 +90,7 @@ export function badgeLayers(
   ];
 }
 
-/** Each point's `name`, beside its badge. */
+/** Each point's `name`, beside its badge on the side opposite its `anchor`. */
 export const badgeNameLayer = (source: string, { colour, rim }: Colours): LayerSpecification => ({
   id: `${source}-name`,
   type: 'symbol',
@@ -102,9 +102,9 @@ export const badgeNameLayer = (source: string, { colour, rim }: Colours): LayerS
     'text-font': ['bold'],
     'text-size': 12,
     'text-max-width': 7,
-    'text-padding': 8,
-    'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
-    'text-radial-offset': 2,
+    'text-padding': 1,
+    'text-anchor': ['get', 'anchor'],
+    'text-radial-offset': 2.1,
   },
   paint: { 'text-color': colour, 'text-halo-color': rim, 'text-halo-width': 1.5 },
 });
