@@ -1,16 +1,18 @@
-// Installs the dependencies if they are missing or older than the lock file. It needs only Node,
-// and writes to standard error so that the output of the command after it stays clean.
+// Installs the dependencies if they are missing, or older than the lock file or the patches. It needs
+// only Node, and writes to standard error so that the output of the command after it stays clean.
 import { spawnSync } from 'node:child_process';
-import { statSync } from 'node:fs';
+import { statSync, utimesSync } from 'node:fs';
 
 import { oneAtATime } from './one-at-a-time.mjs';
 
 /** What an outer `npm install -g` or `npm pack` says of itself, which is not true of this one. */
 const OUTER_NPM = /^npm_(package_.*|config_(global|location|prefix|dry_run|json))$/i;
+const RECEIPT = 'node_modules/.package-lock.json';
 
 const modifiedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-const installedAt = () => modifiedAt('node_modules/.package-lock.json');
-const isInstalled = () => installedAt() >= modifiedAt('package-lock.json');
+const installedAt = () => modifiedAt(RECEIPT);
+const isInstalled = () =>
+  installedAt() >= Math.max(modifiedAt('package-lock.json'), modifiedAt('patches'));
 
 function install() {
   const isFirst = installedAt() === 0;
@@ -23,6 +25,8 @@ function install() {
     shell: true,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  // npm writes its receipt before the patches are applied. Backdated, it brings another try.
+  if (status !== 0 && installedAt() > 0) utimesSync(RECEIPT, 1, 1);
   process.exitCode = status ?? 1;
 }
 
