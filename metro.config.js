@@ -13,12 +13,18 @@ config.cacheVersion += buildSettingsDigest();
 const BASE_MAP = '@assets/map/base.pmtiles';
 const FULL_MAP = path.join(__dirname, 'assets/map/bulgaria.pmtiles');
 
-/** A bundle has the full map where it has been built, and otherwise the base map. */
+/** Any production bundle for a phone ends up in an app, except that of `expo export`. */
+const isForRelease = (context, platform) =>
+  !context.dev && platform !== 'web' && !process.argv.includes('export');
+
+/** A bundle has the full map where it has been built. A release must. */
+function mapFor(context, platform) {
+  if (existsSync(FULL_MAP)) return FULL_MAP;
+  if (!isForRelease(context, platform)) return BASE_MAP;
+  throw new Error('A release build needs the full map. Run "npm run map:ensure" first.');
+}
+
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    name === BASE_MAP && existsSync(FULL_MAP) ? FULL_MAP : name,
-    platform,
-  );
+  context.resolveRequest(context, name === BASE_MAP ? mapFor(context, platform) : name, platform);
 
 module.exports = config;

@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { expo, scratchFolder } from './run';
@@ -20,6 +20,27 @@ test.each(['ios', 'android'])('the %s bundle is at most 4.5 MB of Hermes bytecod
 
   expect(bundle).toMatch(/\.hbc$/);
   expect(size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
+});
+
+test('a release is bundled, as Xcode and Gradle do it, only with the full map', () => {
+  const embed = [
+    'export:embed',
+    '--platform',
+    'android',
+    '--dev',
+    'false',
+    '--entry-file',
+    'src/ui/map/renderer/bundledFiles.ts',
+  ];
+  let refusal = '';
+  try {
+    expo([...embed, '--bundle-output', path.join(output, 'release.js')]);
+  } catch (error) {
+    refusal = /A release build needs the full map/.exec(error.message)?.[0] ?? error.message;
+  }
+  expect(refusal).toBe(
+    existsSync(projectPath(FULL_MAP)) ? '' : 'A release build needs the full map',
+  );
 });
 
 test('EAS is sent the full map, and nothing else that git ignores', () => {
