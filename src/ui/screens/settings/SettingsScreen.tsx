@@ -1,7 +1,39 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { Page } from '@/ui/components/Page';
+import { vehicleMessages } from '@/i18n/messages/vehicles';
+import { Page, Section } from '@/ui/components/Page';
+import { VehiclePicker } from '@/ui/components/VehiclePicker';
+import { useMessages } from '@/ui/hooks/useMessages';
+import type { ScreenProps } from '@/ui/navigation/routes';
 
-export function SettingsScreen(): ReactElement {
-  return <Page />;
+import { AboutGroup } from './AboutGroup';
+import { AutoStopGroup } from './AutoStopGroup';
+import { LanguageGroup } from './LanguageGroup';
+import { LinksGroup } from './LinksGroup';
+import { PermissionsGroup } from './PermissionsGroup';
+import { RetentionGroup } from './RetentionGroup';
+import { SyncBanner } from './SyncBanner';
+import { VoiceGroup } from './VoiceGroup';
+import { ZoneDataGroup } from './ZoneDataGroup';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  return (
+    <>
+      <SyncBanner />
+      <Page>
+        <Section title={useMessages(vehicleMessages).title}>
+          <VehiclePicker />
+        </Section>
+        <LanguageGroup />
+        <VoiceGroup />
+        <RetentionGroup />
+        <AutoStopGroup />
+        <PermissionsGroup />
+        {Platform.OS !== 'web' && <LinksGroup />}
+        <ZoneDataGroup />
+        <AboutGroup onOpenLicences={() => navigation.navigate('Licences')} />
+      </Page>
+    </>
+  );
 }

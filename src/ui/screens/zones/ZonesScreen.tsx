@@ -1,7 +1,100 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform, SectionList, StyleSheet, View, type SectionListRenderItem } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Page } from '@/ui/components/Page';
+import { commonMessages } from '@/i18n/messages/common';
+import { zoneMessages } from '@/i18n/messages/zones';
+import { EmptyState } from '@/ui/components/EmptyState';
+import { Text } from '@/ui/components/Text';
+import { useGutters } from '@/ui/hooks/useGutters';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useSetting } from '@/ui/hooks/useSetting';
+import { useZones } from '@/ui/hooks/useZones';
+import { space } from '@/ui/theme';
+
+import { RoadHeader } from './RoadHeader';
+import { RoadPills } from './RoadPills';
+import { SearchField } from './SearchField';
+import { useZoneSections, type ListedZone, type RoadSection } from './useZoneSections';
+import { ZoneRow } from './ZoneRow';
+
+const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, index, section }) => {
+  const { zone, successorId } = item;
+  const hasSuccessor = successorId !== undefined;
+  return (
+    <ZoneRow
+      zone={zone}
+      hasSuccessor={hasSuccessor}
+      joinsAbove={section.data[index - 1]?.successorId === zone.id}
+      joinsBelow={hasSuccessor && section.data[index + 1]?.zone.id === successorId}
+    />
+  );
+};
 
 export function ZonesScreen(): ReactElement {
-  return <Page />;
+  const [query, setQuery] = useState('');
+  const list = useRef<SectionList<ListedZone, RoadSection>>(null);
+  const { roads, sections } = useZoneSections(query);
+  const [vehicleClass] = useSetting('vehicleClass');
+  const words = useMessages(zoneMessages);
+  const { vehicles } = useMessages(commonMessages);
+  const gutters = useGutters();
+  const total = useZones().zones.length;
+  const found = sections.reduce((sum, { data }) => sum + data.length, 0);
+
+  const search = (text: string): void => {
+    setQuery(text);
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  };
+
+  return (
+    <>
+      <View style={[styles.search, gutters]}>
+        <SearchField query={query} onChange={search} />
+      </View>
+      <SectionList
+        ref={list}
+        sections={sections}
+        keyExtractor={({ zone }) => zone.id}
+        renderItem={renderZone}
+        renderSectionHeader={({ section }) => <RoadHeader {...section.carriageway} />}
+        stickySectionHeadersEnabled
+        automaticallyAdjustKeyboardInsets
+        // A browser would take the jump to the top, at each letter, for a drag.
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.xl }}
+        ListHeaderComponent={
+          <>
+            <RoadPills roads={roads} query={query} onChange={search} />
+            {found > 0 && (
+              <View style={[styles.summary, gutters]}>
+                <Text variant="label" aria-live="polite">
+                  {found === total ? words.count(total) : words.found(found, total)}
+                </Text>
+                <Text variant="caption" isSoft>
+                  {words.limitsFor(vehicles[vehicleClass])}
+                </Text>
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <View style={gutters}>
+            <EmptyState
+              icon="search-off"
+              title={words.noMatch}
+              detail={words.noMatchDetail}
+              action={{ label: words.showAll, onPress: () => search('') }}
+            />
+          </View>
+        }
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingVertical: space.s },
+  summary: { paddingVertical: space.m },
+});

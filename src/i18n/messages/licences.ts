@@ -1,0 +1,56 @@
+import { defineMessages } from '../language';
+
+export const licenceMessages = defineMessages({
+  en: {
+    credits: [
+      {
+        title: 'Zones',
+        paragraphs: [
+          'Sections, lengths and limits are those published by the National Toll Administration (BG TOLL), read from the data of the SrednaBG project (MIT). The cameras are cross-checked with TollTracker’s community positions.',
+          'The app is independent of all three.',
+        ],
+      },
+      {
+        title: 'Map',
+        paragraphs: [
+          'Map data © OpenStreetMap contributors, under the Open Database License (ODbL): openstreetmap.org/copyright',
+          'Tile schema © OpenMapTiles (CC BY 4.0). Place names from GeoNames (CC BY 4.0).',
+        ],
+      },
+      {
+        title: 'Type and icons',
+        paragraphs: [
+          'Montserrat and Noto Sans, under the SIL Open Font License 1.1. Material Icons by Google, under the Apache License 2.0.',
+        ],
+      },
+      { title: 'Translation', paragraphs: ['The Bulgarian text is model-written.'] },
+    ],
+    libraries: 'Main libraries',
+  },
+  bg: {
+    credits: [
+      {
+        title: 'Отсечки',
+        paragraphs: [
+          'Участъците, дължините и ограниченията са публикувани от Националното тол управление (БГ ТОЛ) и са взети от данните на проекта SrednaBG (MIT). Камерите са сверени с позициите от общността на TollTracker.',
+          'Приложението не е свързано с никого от тях.',
+        ],
+      },
+      {
+        title: 'Карта',
+        paragraphs: [
+          'Данни за картата © сътрудниците на OpenStreetMap, под Open Database License (ODbL): openstreetmap.org/copyright',
+          'Схема на картата © OpenMapTiles (CC BY 4.0). Имена на селища от GeoNames (CC BY 4.0).',
+        ],
+      },
+      {
+        title: 'Шрифтове и икони',
+        paragraphs: [
+          'Montserrat и Noto Sans, под SIL Open Font License 1.1. Material Icons от Google, под Apache License 2.0.',
+        ],
+      },
+      { title: 'Превод', paragraphs: ['Българският текст е написан от езиков модел.'] },
+    ],
+    libraries: 'Основни библиотеки',
+  },
+});

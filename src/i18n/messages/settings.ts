@@ -1,0 +1,112 @@
+import { defineMessages } from '../language';
+
+export const settingsMessages = defineMessages({
+  en: {
+    notRead: {
+      title: 'Your settings could not be read',
+      detail: 'These are the defaults. Check the vehicle before you drive.',
+    },
+    notSaved: {
+      title: 'Your changes are not saved yet',
+      detail: 'They are in effect, and will be saved as soon as storage works again.',
+    },
+    voice: {
+      title: 'Voice alerts',
+      on: 'On',
+      off: 'Off',
+      language: 'Voice language',
+      soundCheck: 'Sound check',
+      soundCheckFailed: 'The phrase could not be spoken. Check this device’s speech settings.',
+      noBulgarian:
+        'This device has no offline Bulgarian voice, so alerts are spoken in English. You can add one in its speech settings.',
+      noVoice:
+        'This device has no offline voice for this language, so alerts may be silent. You can add one in its speech settings.',
+    },
+    language: { title: 'Interface language', system: 'System' },
+    retention: {
+      title: 'Keep trips for',
+      option: (months: number) => (months === 1 ? '1 month' : `${months} months`),
+      off: 'Off',
+      detail: 'Older trips are deleted.',
+      offDetail: 'Trips are not saved.',
+      confirm: {
+        title: 'Turn history off?',
+        detail: 'All saved trips will be deleted, and new ones will not be saved.',
+        confirmLabel: 'Turn off and delete',
+      },
+    },
+    autoStop: {
+      title: 'Auto-stop',
+      option: (hours: number) => `${hours} hours`,
+      never: 'Never',
+      detail: 'Tracking stops when you have not moved for this long.',
+      neverDetail: 'Tracking runs, and uses the battery, until you stop it.',
+    },
+    permissions: { title: 'Permissions', openSettings: 'Open system settings' },
+    links: {
+      title: 'Start with the car',
+      detail:
+        'Have Shortcuts or an automation app open these links when the car’s Bluetooth connects and disconnects.',
+    },
+    about: {
+      title: 'About',
+      privacy:
+        'Your location and trips never leave this device: there is no account, advertising or analytics.',
+      licence: 'Free and open source under the MIT licence. Zones from the National Toll Administration; map © OpenStreetMap contributors.',
+    },
+  },
+  bg: {
+    notRead: {
+      title: 'Настройките ви не можаха да се прочетат',
+      detail: 'Показани са стандартните. Проверете превозното средство, преди да тръгнете.',
+    },
+    notSaved: {
+      title: 'Промените още не са записани',
+      detail: 'Те са в сила и ще се запишат веднага щом паметта заработи.',
+    },
+    voice: {
+      title: 'Гласови известия',
+      on: 'Включени',
+      off: 'Изключени',
+      language: 'Език на гласа',
+      soundCheck: 'Проба на звука',
+      soundCheckFailed: 'Фразата не можа да се изговори. Проверете настройките за реч на устройството.',
+      noBulgarian:
+        'Устройството няма български глас, който работи без интернет, затова известията са на английски. Можете да добавите от настройките му за реч.',
+      noVoice:
+        'Устройството няма глас за този език, който работи без интернет, затова известията може да не се чуват. Можете да добавите от настройките му за реч.',
+    },
+    language: { title: 'Език на приложението', system: 'Системен' },
+    retention: {
+      title: 'Пазене на историята',
+      option: (months) => (months === 1 ? '1 месец' : `${months} месеца`),
+      off: 'Изключено',
+      detail: 'По-старите преминавания се изтриват.',
+      offDetail: 'Преминаванията не се записват.',
+      confirm: {
+        title: 'Да се изключи ли историята?',
+        detail: 'Всички записани преминавания ще бъдат изтрити, а нови няма да се записват.',
+        confirmLabel: 'Изключи и изтрий',
+      },
+    },
+    autoStop: {
+      title: 'Автоматично спиране',
+      option: (hours) => `${hours} часа`,
+      never: 'Никога',
+      detail: 'Следенето спира, ако толкова време не се движите.',
+      neverDetail: 'Следенето работи и харчи батерия, докато не го спрете.',
+    },
+    permissions: { title: 'Разрешения', openSettings: 'Отвори системните настройки' },
+    links: {
+      title: 'Старт заедно с колата',
+      detail:
+        'Настройте Shortcuts или приложение за автоматизация да отваря тези връзки при свързване и прекъсване на Bluetooth в колата.',
+    },
+    about: {
+      title: 'За приложението',
+      privacy:
+        'Местоположението и историята ви никога не напускат устройството: няма профил, реклами или анализи.',
+      licence: 'Безплатно и с отворен код под лиценза MIT. Отсечки от Националното тол управление; карта © сътрудниците на OpenStreetMap.',
+    },
+  },
+});

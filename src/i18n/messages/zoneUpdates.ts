@@ -1,0 +1,73 @@
+import { defineMessages } from '../language';
+
+interface Changes {
+  added: number;
+  changed: number;
+  removed: number;
+}
+
+export const zoneUpdateMessages = defineMessages({
+  en: {
+    title: 'Zone data',
+    dataFrom: (date: string) => `Data from ${date}`,
+    source: { bundled: 'came with the app', downloaded: 'downloaded' },
+    version: (version: string, source: string) => `List ${version}, ${source}`,
+    lastChecked: (date: string) => `Last checked on ${date}`,
+    old: (days: number) =>
+      `This list is over ${days} days old. Newer zones may be missing, so watch for the road signs.`,
+    withoutAddress: 'This build has no update address. New zones come with a new version of the app.',
+    check: 'Check for updates',
+    checking: 'Checking…',
+    updated: ({ added, changed, removed }: Changes) =>
+      `Zones updated: ${added} added, ${changed} changed, ${removed} removed.`,
+    waiting: 'The new list takes effect when the pass in progress ends.',
+    upToDate: 'The zone list is up to date.',
+    offline: (date: string) => `No connection, using data from ${date}`,
+    kept: 'The current list is kept.',
+    refused: (status: number) => `The server did not send the list (HTTP ${status}). Try again later.`,
+    failures: {
+      noAddress: 'There is no address to check.',
+      older: 'The server’s list is older than yours.',
+      insecure: 'The update address is not a secure (HTTPS) one.',
+      unreachable: 'The server could not be reached. Check your connection.',
+      timeout: 'The download took too long. Try again on a better connection.',
+      tooLarge: 'The download is over 5 MB, too large for a zone list.',
+      truncated: 'The download was cut short. Try again.',
+      webPage: 'A web page came instead of the list. This network may need you to sign in.',
+      invalid: 'The downloaded list has errors.',
+      notSaved: 'The new list could not be saved. Free some space and try again.',
+    },
+  },
+  bg: {
+    title: 'Данни за отсечките',
+    dataFrom: (date) => `Данни от ${date}`,
+    source: { bundled: 'вграден в приложението', downloaded: 'изтеглен' },
+    version: (version, source) => `Списък ${version}, ${source}`,
+    lastChecked: (date) => `Последна проверка на ${date}`,
+    old: (days) =>
+      `Списъкът е на повече от ${days} дни. Може да липсват нови отсечки, затова следете пътните знаци.`,
+    withoutAddress:
+      'Тази версия няма адрес за обновяване. Новите отсечки идват с нова версия на приложението.',
+    check: 'Провери за обновления',
+    checking: 'Проверява се…',
+    updated: ({ added, changed, removed }) =>
+      `Отсечките са обновени. Добавени: ${added}, променени: ${changed}, премахнати: ${removed}.`,
+    waiting: 'Новият списък влиза в сила след края на текущото преминаване.',
+    upToDate: 'Списъкът с отсечки е актуален.',
+    offline: (date) => `Няма връзка, използват се данните от ${date}`,
+    kept: 'Остава сегашният списък.',
+    refused: (status) => `Сървърът не изпрати списъка (HTTP ${status}). Опитайте по-късно.`,
+    failures: {
+      noAddress: 'Няма адрес, на който да се провери.',
+      older: 'Списъкът на сървъра е по-стар от вашия.',
+      insecure: 'Адресът за обновяване не е защитен (HTTPS).',
+      unreachable: 'Сървърът е недостъпен. Проверете връзката си.',
+      timeout: 'Изтеглянето отне твърде дълго. Опитайте при по-добра връзка.',
+      tooLarge: 'Файлът е над 5 MB, твърде голям за списък с отсечки.',
+      truncated: 'Изтеглянето прекъсна. Опитайте пак.',
+      webPage: 'Вместо списъка се получи уеб страница. Мрежата може да изисква вход.',
+      invalid: 'В изтегления списък има грешки.',
+      notSaved: 'Новият списък не можа да се запише. Освободете място и опитайте пак.',
+    },
+  },
+});

@@ -1,0 +1,42 @@
+import { distanceBetween, type Zone } from '@/engine';
+
+/** One direction of one road. */
+export interface Carriageway extends Pick<Zone, 'road' | 'direction'> {
+  /** In the order that a driver meets them. */
+  zones: Zone[];
+}
+
+/** Motorways, then first-class roads and so on, each by its number. */
+export function groupByRoad(zones: readonly Zone[]): Carriageway[] {
+  const groups = new Map<string, Carriageway>();
+  for (const zone of zones) {
+    const { road, direction } = zone;
+    const key = `${road.replace(/\d+/, (number) => number.padStart(5, '0'))} ${direction}`;
+    const group = groups.get(key) ?? { road, direction, zones: [] };
+    group.zones.push(zone);
+    groups.set(key, group);
+  }
+  return [...groups]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, group]) => ({ ...group, zones: inDrivingOrder(group.zones) }));
+}
+
+/**
+ * Joins exits to entries, the shortest gap first, until one chain is left. The list has no
+ * kilometre posts, and sorting by the compass fails on a road that bends or rings a city.
+ */
+function inDrivingOrder(zones: readonly Zone[]): Zone[] {
+  const gaps = zones
+    .flatMap((from) => zones.map((to) => ({ from, to, gapM: distanceBetween(from.exit, to.entry) })))
+    .sort((a, b) => a.gapM - b.gapM);
+
+  const chainOf = new Map(zones.map((zone) => [zone, [zone]]));
+  for (const { from, to } of gaps) {
+    const before = chainOf.get(from);
+    const after = chainOf.get(to);
+    if (before === after || before?.at(-1) !== from || after?.[0] !== to) continue;
+    before.push(...after);
+    for (const zone of after) chainOf.set(zone, before);
+  }
+  return [...new Set(chainOf.values())].flat();
+}

@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { commonMessages } from '@/i18n/messages/common';
+import { settingsMessages } from '@/i18n/messages/settings';
+import { Button } from '@/ui/components/Button';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+
+import { Group } from './Group';
+import { Note } from './Note';
+
+export function AboutGroup({ onOpenLicences }: { onOpenLicences: () => void }): ReactElement {
+  const { appName, disclaimer, screens } = useMessages(commonMessages);
+  const words = useMessages(settingsMessages).about;
+  return (
+    <Group title={words.title}>
+      <Note icon="info-outline" text={disclaimer} />
+      <Note icon="lock-outline" text={words.privacy} />
+      <Note icon="code" text={words.licence} />
+      <Button label={screens.Licences} onPress={onOpenLicences} />
+      <Text variant="caption" isSoft>
+        {appName} {Constants.expoConfig?.version}
+      </Text>
+    </Group>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { settingsMessages } from '@/i18n/messages/settings';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+
+import { Group } from './Group';
+
+const LINKS = ['averagespeed://start', 'averagespeed://stop'];
+
+export function LinksGroup(): ReactElement {
+  const { title, detail } = useMessages(settingsMessages).links;
+  return (
+    <Group title={title}>
+      <Text isSoft>{detail}</Text>
+      {LINKS.map((link) => (
+        <Text key={link} variant="label" selectable>
+          {link}
+        </Text>
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { settingsMessages } from '@/i18n/messages/settings';
+import { Button } from '@/ui/components/Button';
+import { Choice } from '@/ui/components/Choice';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useSetting } from '@/ui/hooks/useSetting';
+
+import { Group } from './Group';
+import { LANGUAGE_OPTIONS } from './LanguageGroup';
+import { Note } from './Note';
+
+export function VoiceGroup(): ReactElement {
+  const { voice, settings, device } = useRuntime();
+  const words = useMessages(settingsMessages).voice;
+  const [isOn, setIsOn] = useSetting('voiceOn');
+  const [, setLanguage] = useSetting('voiceLang');
+  const language = useStore(settings.state, () => settings.voiceLanguage);
+  const { missing } = useStore(voice.state);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const checkSound = (): void => {
+    setHasFailed(false);
+    voice.soundCheck().catch((error: unknown) => {
+      device.log(error);
+      setHasFailed(true);
+    });
+  };
+
+  return (
+    <Group title={words.title}>
+      <Choice
+        label={words.title}
+        options={[
+          { value: true, label: words.on },
+          { value: false, label: words.off },
+        ]}
+        value={isOn}
+        onChange={setIsOn}
+      />
+      <Text variant="label">{words.language}</Text>
+      <Choice label={words.language} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
+      {missing.includes(language) && (
+        <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.noBulgarian} />
+      )}
+      <Button icon="volume-up" label={words.soundCheck} onPress={checkSound} />
+      {hasFailed && <Note icon="error-outline" text={words.soundCheckFailed} />}
+    </Group>
+  );
+}

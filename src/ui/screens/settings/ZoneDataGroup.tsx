@@ -1,0 +1,61 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formats } from '@/i18n/format';
+import { zoneMessages } from '@/i18n/messages/zones';
+import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
+import { isOld, OLD_AFTER_DAYS } from '@/runtime/zones/age';
+import { Button } from '@/ui/components/Button';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useSetting } from '@/ui/hooks/useSetting';
+import { useZones } from '@/ui/hooks/useZones';
+
+import { Group } from './Group';
+import { Note } from './Note';
+import { OutcomeNote } from './OutcomeNote';
+
+export function ZoneDataGroup(): ReactElement {
+  const { zoneUpdates, device } = useRuntime();
+  const { zones, dataDate, version, source } = useZones();
+  const { isChecking, outcome } = useStore(zoneUpdates.state);
+  const [lastCheck] = useSetting('lastUpdateCheck');
+  const words = useMessages(zoneUpdateMessages);
+  const { count } = useMessages(zoneMessages);
+  const format = useMessages(formats);
+  // Unlike `new Date`, it reads a bare date as local midnight, so no time zone shifts the day.
+  const date = format.date(parseISO(dataDate));
+
+  useEffect(() => () => zoneUpdates.dismiss(), [zoneUpdates]);
+
+  return (
+    <Group title={words.title}>
+      <View accessible>
+        <Text variant="title">{count(zones.length)}</Text>
+        <Text>{words.dataFrom(date)}</Text>
+        <Text variant="caption" isSoft>
+          {words.version(version, words.source[source])}
+        </Text>
+        {lastCheck !== null && (
+          <Text variant="caption" isSoft>
+            {words.lastChecked(format.date(parseISO(lastCheck)))}
+          </Text>
+        )}
+      </View>
+      {isOld(dataDate, device.now()) && <Note icon="history" text={words.old(OLD_AFTER_DAYS)} />}
+      {!zoneUpdates.hasAddress && <Note icon="link-off" text={words.withoutAddress} />}
+      <Button
+        icon="refresh"
+        label={isChecking ? words.checking : words.check}
+        aria-busy={isChecking}
+        onPress={() => void zoneUpdates.check()}
+      />
+      <View role="status" aria-live="polite">
+        {outcome && <OutcomeNote outcome={outcome} date={date} />}
+      </View>
+    </Group>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
+import type { Carriageway } from '@/runtime/zones/roads';
+import { Field } from '@/ui/components/Field';
+import { Text } from '@/ui/components/Text';
+import { useGutters } from '@/ui/hooks/useGutters';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { space } from '@/ui/theme';
+
+export function RoadHeader({ road, direction, zones: [first] }: Carriageway): ReactElement {
+  const directions: Partial<Record<string, string>> = useMessages(commonMessages).directions;
+  const name = useMessages(formats).name({
+    nameBg: first?.roadNameBg ?? road,
+    nameEn: first?.roadNameEn ?? road,
+  });
+
+  return (
+    <Field tone="quiet" style={useGutters()}>
+      <View accessible role="heading" style={styles.row}>
+        <Text variant="heading">{name.includes(road) ? name : `${road} ${name}`}</Text>
+        <Text variant="tag" isSoft>
+          {directions[direction] ?? direction}
+        </Text>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingVertical: space.s,
+  },
+});
