@@ -89,7 +89,7 @@ export class ZoneUpdates {
 
   private async update(): Promise<UpdateOutcome> {
     const { port, zones, settings, device } = this.parts;
-    if (!(await port.isOnline())) return { kind: 'offline' };
+    if ((await port.isOnline().catch(device.log)) === false) return { kind: 'offline' };
     if (!port.source) return { kind: 'noAddress' };
 
     this.requestedAt = device.now();
