@@ -1,8 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { MIT_LICENCE } from '@/ui/screens/settings/licenceTexts';
-
 import { zoneById } from '../../dev/bundledZones';
 import { simulate } from '../../dev/simulator/journey';
 import { freezeTimers, launch, settle } from '../support/launch';
