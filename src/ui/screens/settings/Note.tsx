@@ -7,17 +7,17 @@ import { space } from '@/ui/theme';
 
 export interface NoteProps {
   icon: IconName;
-  text: string;
-  detail?: string;
+  title?: string;
+  text?: string;
 }
 
-export function Note({ icon, text, detail }: NoteProps): ReactElement {
+export function Note({ icon, title, text }: NoteProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} />
       <View style={styles.words}>
-        <Text>{text}</Text>
-        {detail !== undefined && <Text variant="caption" isSoft>{detail}</Text>}
+        {title !== undefined && <Text variant="label">{title}</Text>}
+        {text !== undefined && <Text variant="caption">{text}</Text>}
       </View>
     </View>
   );
@@ -25,5 +25,5 @@ export function Note({ icon, text, detail }: NoteProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.m },
-  words: { flex: 1, gap: space.xs },
+  words: { flex: 1, justifyContent: 'center', gap: space.xs },
 });

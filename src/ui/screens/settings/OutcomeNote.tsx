@@ -19,34 +19,34 @@ export function OutcomeNote(props: Props): ReactElement {
 
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.text);
-  }, [note.text]);
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.title);
+  }, [note.title]);
 
   return <Note {...note} />;
 }
 
-function useWording({ outcome, date }: Props): NoteProps {
+function useWording({ outcome, date }: Props): NoteProps & { title: string } {
   const { zones } = useRuntime();
   const isWaiting = useSyncExternalStore(zones.subscribe, () => zones.isWaiting);
   const words = useMessages(zoneUpdateMessages);
-  const failure = { icon: 'error-outline', detail: words.kept } as const;
+  const failure = { icon: 'error-outline', text: words.kept } as const;
 
   switch (outcome.kind) {
     case 'updated':
       return {
         icon: 'check',
-        text: words.updated(outcome.changes),
-        detail: isWaiting ? words.waiting : undefined,
+        title: words.updated(outcome.changes),
+        text: isWaiting ? words.waiting : undefined,
       };
     case 'upToDate':
-      return { icon: 'check', text: words.upToDate };
+      return { icon: 'check', title: words.upToDate };
     case 'offline':
-      return { icon: 'cloud-off', text: words.offline(date) };
+      return { icon: 'cloud-off', title: words.offline(date) };
     case 'refused':
-      return { ...failure, text: words.refused(outcome.status) };
+      return { ...failure, title: words.refused(outcome.status) };
     case 'invalid':
-      return { ...failure, text: words.failures.invalid, detail: `${words.kept} (${outcome.problems})` };
+      return { ...failure, title: words.failures.invalid, text: `${words.kept} (${outcome.problems})` };
     default:
-      return { ...failure, text: words.failures[outcome.kind] };
+      return { ...failure, title: words.failures[outcome.kind] };
   }
 }

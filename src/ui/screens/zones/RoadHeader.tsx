@@ -20,7 +20,7 @@ export function RoadHeader({ road, direction, zones: [first] }: Carriageway): Re
   return (
     <Field tone="quiet" style={useGutters()}>
       <View accessible role="heading" style={styles.row}>
-        <Text variant="heading">{name.includes(road) ? name : `${road} ${name}`}</Text>
+        <Text variant="heading">{name.includes(road) ? name : `${road} · ${name}`}</Text>
         <Text variant="tag" isSoft>
           {directions[direction] ?? direction}
         </Text>

@@ -17,24 +17,26 @@ import { useSetting } from '@/ui/hooks/useSetting';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space, useTheme } from '@/ui/theme';
 
+import { Divider } from './Divider';
+
 interface Props {
   zone: Zone;
+  /** Another zone begins at this one's exit camera. */
   hasSuccessor: boolean;
-  /** The row above or below shares a camera with this one, so a line joins their signs. */
+  /** This one begins at the exit camera of the row above. */
   joinsAbove: boolean;
-  joinsBelow: boolean;
 }
 
 /** The width, at the usual text size, in which a long place name fits beside the button. */
 const MIN_ROW_WIDTH = 300;
 
-export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove, joinsBelow }: Props) {
+export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }: Props) {
   const navigation = useNavigation<ScreenProps<'Zones'>['navigation']>();
   const [vehicleClass] = useSetting('vehicleClass');
   const words = useMessages(zoneMessages);
   const common = useMessages(commonMessages);
   const format = useMessages(formats);
-  const { ink, line } = usePalette();
+  const { ink } = usePalette();
   const { practice } = useTheme().marks;
   const { width, fontScale } = useWindowDimensions();
 
@@ -58,7 +60,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove, j
           <View style={styles.rail}>
             <View style={[styles.above, joinsAbove && { backgroundColor: ink }]} />
             <LimitSign limitKmh={limitKmh} size={size.minControl} />
-            <View style={[styles.below, joinsBelow && { backgroundColor: ink }]} />
+            <View style={[styles.below, hasSuccessor && { backgroundColor: ink }]} />
           </View>
           <View style={styles.words}>
             <Text variant="label">{name}</Text>
@@ -66,11 +68,6 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove, j
               <Text variant="tag">{length}</Text>
               <Text variant="caption">{leastTime}</Text>
             </View>
-            {hasSuccessor && (
-              <Text variant="caption" isSoft>
-                {words.sharesCamera}
-              </Text>
-            )}
           </View>
         </Touchable>
         <Touchable
@@ -83,8 +80,8 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove, j
             {words.practise}
           </Text>
         </Touchable>
-        <View style={[styles.hairline, { backgroundColor: line }]} />
       </View>
+      <Divider isSharedCamera={hasSuccessor} />
     </View>
   );
 });
@@ -103,12 +100,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: space.s,
     paddingVertical: space.m,
-  },
-  hairline: {
-    position: 'absolute',
-    left: size.minControl + space.m,
-    right: 0,
-    bottom: 0,
-    height: StyleSheet.hairlineWidth,
   },
 });

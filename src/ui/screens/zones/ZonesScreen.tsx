@@ -18,18 +18,13 @@ import { SearchField } from './SearchField';
 import { useZoneSections, type ListedZone, type RoadSection } from './useZoneSections';
 import { ZoneRow } from './ZoneRow';
 
-const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, index, section }) => {
-  const { zone, successorId } = item;
-  const hasSuccessor = successorId !== undefined;
-  return (
+const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, index, section }) => (
     <ZoneRow
-      zone={zone}
-      hasSuccessor={hasSuccessor}
-      joinsAbove={section.data[index - 1]?.successorId === zone.id}
-      joinsBelow={hasSuccessor && section.data[index + 1]?.zone.id === successorId}
+      zone={item.zone}
+      hasSuccessor={item.successorId !== undefined}
+      joinsAbove={section.data[index - 1]?.successorId === item.zone.id}
     />
-  );
-};
+);
 
 export function ZonesScreen(): ReactElement {
   const [query, setQuery] = useState('');
