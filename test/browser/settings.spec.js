@@ -1,0 +1,137 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { openDrive } from './support/app';
+import { expect, test } from './support/fixtures';
+import { createReceiver } from './support/geolocation';
+import { bundledDataset, bundledZones, zoneById } from '../../dev/bundledZones';
+import { simulate, START_AT } from '../../dev/simulator/journey';
+import { version } from '../../package.json';
+
+const DAY_MS = 86_400_000;
+const DATA_AT = Date.parse(`${bundledDataset.dataDate}T12:00Z`);
+const DATA_DATE = new Date(DATA_AT).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+const ZONE_COUNT = `${bundledZones.length} zones`;
+
+const option = (page, group, name) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name });
+const button = (page, name) => page.getByRole('button', { name });
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+const goBack = (page) => page.getByLabel(/back/i).filter({ visible: true }).click();
+
+async function openSettings(page) {
+  await openDrive(page);
+  await page.getByTestId('open-Settings').click();
+}
+
+/** A choice is stored a moment after it shows, with no sign on screen. */
+async function relaunch(page, screen) {
+  await page.waitForTimeout(2000);
+  await page.goto('/');
+  await page.getByTestId(`open-${screen}`).click();
+}
+
+test('choices take effect at once and outlive a reload', async ({ page }) => {
+  await openSettings(page);
+  await expect(option(page, 'Keep trips for', '3 months')).toBeChecked();
+  await option(page, 'Vehicle', /^Truck/).click();
+  await option(page, 'Voice alerts', 'Off').click();
+  await option(page, 'Voice language', 'English').click();
+  await option(page, 'Keep trips for', '6 months').click();
+  await option(page, 'Auto-stop', 'Never').click();
+  await option(page, 'Interface language', 'Български').click();
+
+  const chosen = page.getByRole('radio', { checked: true });
+  const expected = [/Камион/, 'Български', 'Изключени', 'English', '6 месеца', 'Никога'];
+  await expect(chosen).toHaveText(expected);
+  await relaunch(page, 'Settings');
+  await expect(chosen).toHaveText(expected);
+});
+
+test('switching history off asks first', async ({ page }) => {
+  await openSettings(page);
+  const off = option(page, 'Keep trips for', 'Off');
+  await off.click();
+  await button(page, 'Cancel').click();
+  await expect(option(page, 'Keep trips for', '3 months')).toBeChecked();
+
+  await off.click();
+  await button(page, 'Turn off and delete').click();
+  await expect(off).toBeChecked();
+});
+
+test('acceptance 9: a trip of 4 months ago is purged when retention becomes 1 month', async ({ page }) => {
+  const zones = [zoneById('a3-balgarchevo-pokrovnik')];
+  const [first, ...fixes] = simulate({ zones, speedKmh: 130, fromM: -400, toM: 2500 }).fixes();
+  const receiver = await createReceiver(page);
+  await receiver.place(first);
+  await openSettings(page);
+  await option(page, 'Keep trips for', '6 months').click();
+  await goBack(page);
+  await page.getByTestId('start').click();
+  await receiver.drive(fixes);
+  await expect(page.getByTestId('summary')).toBeVisible();
+  await page.getByTestId('stop').click();
+
+  await page.clock.setFixedTime(START_AT + 122 * DAY_MS);
+  await relaunch(page, 'History');
+  await expect(shown(page, 'Balgarchevo – Pokrovnik')).toBeVisible();
+  await goBack(page);
+  await page.getByTestId('open-Settings').click();
+  await option(page, 'Keep trips for', '1 month').click();
+  await goBack(page);
+  await page.getByTestId('open-History').click();
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+});
+
+test('acceptance 10: offline, a check says so and the zones still work', async ({ page, context }) => {
+  await openSettings(page);
+  await context.setOffline(true);
+  await button(page, 'Check for updates').click();
+  await expect(page.getByRole('status')).toContainText(`No connection, using data from ${DATA_DATE}`);
+
+  await goBack(page);
+  await page.getByTestId('open-Zones').click();
+  await expect(shown(page, ZONE_COUNT)).toBeVisible();
+  await expect(shown(page, 'Vakarel – Ihtiman')).toBeVisible();
+});
+
+test('a build without an address says so, and a check probes nothing', async ({ page }) => {
+  const methods = new Set();
+  page.on('request', (request) => methods.add(request.method()));
+  await openSettings(page);
+  await expect(shown(page, 'This build has no update address')).toBeVisible();
+  await button(page, 'Check for updates').click();
+
+  await expect(page.getByRole('status')).toContainText('There is no address to check.');
+  expect([...methods]).toEqual(['GET']);
+});
+
+for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+    test('the count stands beside the data date, which does not shift', async ({ page }) => {
+      await openSettings(page);
+      await expect(shown(page, `${ZONE_COUNT}Data from ${DATA_DATE}`)).toBeVisible();
+    });
+  });
+}
+
+for (const [days, notices] of [[90, 0], [91, 1]]) {
+  test(`a list that is ${days} days old has ${notices} notices`, async ({ page }) => {
+    await page.clock.setFixedTime(DATA_AT + days * DAY_MS);
+    await openSettings(page);
+    await expect(button(page, 'Check for updates')).toBeVisible();
+    await expect(shown(page, 'over 90 days old')).toHaveCount(notices);
+  });
+}
+
+test('the version, the disclaimer and the credits are shown', async ({ page }) => {
+  await openSettings(page);
+  await expect(shown(page, `Average Speed Tracker ${version}`)).toBeVisible();
+  await expect(shown(page, 'does not replace safe driving')).toBeVisible();
+  await button(page, 'Licences').click();
+
+  for (const credit of ['OpenStreetMap', 'OpenMapTiles', 'GeoNames', 'BG TOLL', 'MIT License']) {
+    await expect(shown(page, credit)).toBeVisible();
+  }
+});
