@@ -77,10 +77,7 @@ export function createRuntime(ports: Ports): Runtime {
     void ready.then(() => zoneUpdates.checkIfDue());
   };
   lookAround();
-  device.onForeground(() => {
-    lookAround();
-    zones.load().catch(device.log);
-  });
+  device.onForeground(lookAround);
   ports.permissions.onChange?.(() => void permissions.check().catch(device.log));
   ports.location.onFixes((fixes) => drive.receive(fixes));
   ports.liveDisplay.onStale?.(() => drive.receive([]));

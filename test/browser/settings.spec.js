@@ -1,22 +1,25 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { openDrive } from './support/app';
+import { goBack, openDrive, startDrive, stopDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
+import { TOURS } from './support/tours';
 import { bundledDataset, bundledZones, zoneById } from '../../dev/bundledZones';
 import { simulate, START_AT } from '../../dev/simulator/journey';
 import { version } from '../../package.json';
 
 const DAY_MS = 86_400_000;
 const DATA_AT = Date.parse(`${bundledDataset.dataDate}T12:00Z`);
-const DATA_DATE = new Date(DATA_AT).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+const DATA_DATE = new Date(DATA_AT).toLocaleDateString('en-GB', {
+  dateStyle: 'long',
+  timeZone: 'UTC',
+});
 const ZONE_COUNT = `${bundledZones.length} zones`;
 
 const option = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name });
 const button = (page, name) => page.getByRole('button', { name });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const goBack = (page) => page.getByLabel(/back/i).filter({ visible: true }).click();
 
 async function openSettings(page) {
   await openDrive(page);
@@ -59,7 +62,9 @@ test('switching history off asks first', async ({ page }) => {
   await expect(off).toBeChecked();
 });
 
-test('acceptance 9: a trip of 4 months ago is purged when retention becomes 1 month', async ({ page }) => {
+test('acceptance 9: a trip of 4 months ago is purged when retention becomes 1 month', async ({
+  page,
+}) => {
   const zones = [zoneById('a3-balgarchevo-pokrovnik')];
   const [first, ...fixes] = simulate({ zones, speedKmh: 130, fromM: -400, toM: 2500 }).fixes();
   const receiver = await createReceiver(page);
@@ -67,10 +72,10 @@ test('acceptance 9: a trip of 4 months ago is purged when retention becomes 1 mo
   await openSettings(page);
   await option(page, 'Keep trips for', '6 months').click();
   await goBack(page);
-  await page.getByTestId('start').click();
+  await startDrive(page);
   await receiver.drive(fixes);
   await expect(page.getByTestId('summary')).toBeVisible();
-  await page.getByTestId('stop').click();
+  await stopDrive(page);
 
   await page.clock.setFixedTime(START_AT + 122 * DAY_MS);
   await relaunch(page, 'History');
@@ -83,11 +88,16 @@ test('acceptance 9: a trip of 4 months ago is purged when retention becomes 1 mo
   await expect(shown(page, 'No trips yet')).toBeVisible();
 });
 
-test('acceptance 10: offline, a check says so and the zones still work', async ({ page, context }) => {
+test('acceptance 10: offline, a check says so and the zones still work', async ({
+  page,
+  context,
+}) => {
   await openSettings(page);
   await context.setOffline(true);
   await button(page, 'Check for updates').click();
-  await expect(page.getByRole('status')).toContainText(`No connection, using data from ${DATA_DATE}`);
+  await expect(page.getByRole('status')).toContainText(
+    `No connection, using data from ${DATA_DATE}`,
+  );
 
   await goBack(page);
   await page.getByTestId('open-Zones').click();
@@ -116,7 +126,10 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
   });
 }
 
-for (const [days, notices] of [[90, 0], [91, 1]]) {
+for (const [days, notices] of [
+  [90, 0],
+  [91, 1],
+]) {
   test(`a list that is ${days} days old has ${notices} notices`, async ({ page }) => {
     await page.clock.setFixedTime(DATA_AT + days * DAY_MS);
     await openSettings(page);
@@ -135,3 +148,21 @@ test('the version, the disclaimer and the credits are shown', async ({ page }) =
     await expect(shown(page, credit)).toBeVisible();
   }
 });
+
+for (const tour of ['settings', 'zoneList']) {
+  test(`the ${tour} tour has no accessibility faults`, ({ page }) =>
+    TOURS[tour](page, async (state) => {
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        const { violations } = await new AxeBuilder({ page })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+          .analyze();
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            state,
+          )
+          .toEqual([]);
+      }
+    }));
+}

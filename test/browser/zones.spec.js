@@ -1,4 +1,4 @@
-import { openDrive } from './support/app';
+import { goBack, openDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 import { bundledZones } from '../../dev/bundledZones';
 
@@ -15,7 +15,10 @@ test('a road lists each direction in driving order, and marks shared cameras', a
   await openZones(page, '');
   await page.getByRole('checkbox', { name: 'A4' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Maritsa' })).toHaveText([/Eastbound/, /Westbound/]);
+  await expect(page.getByRole('heading', { name: 'Maritsa' })).toHaveText([
+    /Eastbound/,
+    /Westbound/,
+  ]);
   await expect(rows(page)).toContainText([
     'Harmanli – Lyubimets',
     'Lyubimets – Momkovo',
@@ -65,7 +68,9 @@ test('a search with no result offers the way back', async ({ page }) => {
   await expect(row(page, bundledZones[0].nameEn)).toBeVisible();
 });
 
-test('typing in the room that a keyboard leaves keeps the focus and shows the first result', async ({ page }) => {
+test('typing in the room that a keyboard leaves keeps the focus and shows the first result', async ({
+  page,
+}) => {
   await openZones(page, '');
   await page.setViewportSize({ width: 320, height: 330 });
   await rows(page).nth(7).scrollIntoViewIfNeeded();

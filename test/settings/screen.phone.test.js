@@ -7,17 +7,26 @@ import { simulate } from '../../dev/simulator/journey';
 import { createPhone } from '../support/phone';
 
 const ZONE = zoneById('a3-balgarchevo-pokrovnik');
-const NEWER = { version: '9999', dataDate: '2026-09-10', zones: bundledZones.filter((zone) => zone !== ZONE) };
+const NEWER = {
+  version: '9999',
+  dataDate: '2026-09-10',
+  zones: bundledZones.filter((zone) => zone !== ZONE),
+};
 
 let phone;
+let network;
 let fetch;
 let screen;
 let act;
 
+// Otherwise it replaces the phone's fake timers with its own.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = '1';
+
 beforeEach(() => {
-  process.env.EXPO_PUBLIC_ZONES_URL = 'https://zones.example/zones.json';
-  fetch = globalThis.fetch = jest.fn().mockRejectedValue(new Error('No route'));
+  process.env.EXPO_PUBLIC_ZONES_URL = 'http://localhost/zones.json';
   phone = createPhone();
+  network = require('@react-native-community/netinfo').system;
+  network.isConnected = false;
 });
 
 afterEach(() => {
@@ -25,8 +34,10 @@ afterEach(() => {
   delete process.env.EXPO_PUBLIC_ZONES_URL;
 });
 
-const answer = (text, status = 200) =>
+function answer(text, status = 200) {
+  network.isConnected = true;
   fetch.mockImplementation(async (url) => ({ url, status, body: new Blob([text]).stream() }));
+}
 
 async function open(name = 'SettingsScreen') {
   const runtime = await phone.launch();
@@ -36,10 +47,15 @@ async function open(name = 'SettingsScreen') {
   const { RuntimeContext } = require('@/ui/hooks/useRuntime');
   const { [name]: Screen } = require(`@/ui/screens/settings/${name}`);
   const insets = { top: 0, right: 0, bottom: 0, left: 0 };
+  // Not before: Expo installs its own `fetch` as it loads.
+  fetch = globalThis.fetch = jest.fn();
   act = library.act;
   screen = library.render(
-    createElement(RuntimeContext, { value: runtime },
-      createElement(SafeAreaInsetsContext, { value: insets }, createElement(Screen))),
+    createElement(
+      RuntimeContext,
+      { value: runtime },
+      createElement(SafeAreaInsetsContext, { value: insets }, createElement(Screen)),
+    ),
   );
   await act(phone.settle);
 
@@ -52,7 +68,6 @@ async function open(name = 'SettingsScreen') {
 const expectText = (text) => expect(screen.getByText(text)).toBeTruthy();
 
 test('acceptance 10: in airplane mode a check says so, and nothing is requested', async () => {
-  require('@react-native-community/netinfo').system.isConnected = false;
   const press = await open();
   await press('Check for updates');
 
@@ -61,14 +76,16 @@ test('acceptance 10: in airplane mode a check says so, and nothing is requested'
 });
 
 test('a check names neither the phone nor its language, and probes no other address', async () => {
-  await open();
+  const press = await open();
+  answer('');
+  await press('Check for updates');
 
   expect(fetch).toHaveBeenCalledTimes(1);
   expect(fetch.mock.lastCall[1].headers).toMatchObject({
     'Accept-Language': '*',
     'User-Agent': 'average-speed-tracker',
   });
-  expect(require('@react-native-community/netinfo').system.probed).toEqual([]);
+  expect(network.probed).toEqual([]);
 });
 
 test('each answer that brings no new list has its own message', async () => {
@@ -113,6 +130,46 @@ test('the sound check speaks the chosen language', async () => {
   await act(() => phone.wait(10_000));
 
   expect(phone.heard).toEqual([expect.stringMatching(/[а-я]/)]);
+});
+
+test('without a Bulgarian voice, choosing it says that English is spoken', async () => {
+  phone.speech.voices = phone.speech.voices.filter(({ language }) => !language.startsWith('bg'));
+  const press = await open();
+  expect(screen.queryByText(/no offline/)).toBeNull();
+
+  await press('Български');
+  expectText(/no offline Bulgarian voice, so alerts are spoken in English/);
+});
+
+test('an optional permission is offered until it is granted', async () => {
+  phone.location.permission = 'whileUsing';
+  const press = await open();
+  await press('Allow always');
+
+  expect(phone.location.permission).toBe('always');
+  expect(screen.queryByText('Permissions')).toBeNull();
+});
+
+test('a permission that is refused leads to the system settings', async () => {
+  Object.assign(phone.location, { permission: 'whileUsing', answer: 'whileUsing' });
+  const press = await open();
+  await press('Allow always');
+  await press('Open system settings');
+
+  expect(phone.openedSettings).toEqual(['app']);
+});
+
+test('a choice that cannot be stored is reported until it is', async () => {
+  const press = await open();
+  const setReadOnly = (value) =>
+    phone.runtime.storage.read((database) => database.execAsync(`PRAGMA query_only = ${value}`));
+  await setReadOnly(true);
+  await press('Never');
+  expectText('Your changes are not saved yet');
+
+  await setReadOnly(false);
+  await press('Try again');
+  expect(screen.queryByText('Your changes are not saved yet')).toBeNull();
 });
 
 test('the screen follows the system’s language on return', async () => {

@@ -37,7 +37,9 @@ test('a change is in effect before it is stored, and outlives a restart', async 
 
 test('of changes in quick succession the last is stored', async () => {
   const app = await launch();
-  await Promise.all(['bus', 'car', 'truck'].map((vehicleClass) => app.settings.update({ vehicleClass })));
+  await Promise.all(
+    ['bus', 'car', 'truck'].map((vehicleClass) => app.settings.update({ vehicleClass })),
+  );
   expect(await stored(app)).toMatchObject({ vehicleClass: 'truck' });
 });
 

@@ -14,7 +14,10 @@ describe('driving order', () => {
   const progress = new Map(
     sections
       .filter(({ from, to }) => from.kmPost && to.kmPost)
-      .flatMap(({ road, from, to }) => [[road, from, to], [road, to, from]])
+      .flatMap(({ road, from, to }) => [
+        [road, from, to],
+        [road, to, from],
+      ])
       .map(([road, entry, exit]) => [
         `${road} ${entry.nameEn} – ${exit.nameEn}`,
         metresOf(entry) * Math.sign(metresOf(exit) - metresOf(entry)),
@@ -36,7 +39,10 @@ describe('driving order', () => {
 
   test('does so for any part of the list, in any order', () => {
     expect.hasAssertions();
-    fc.assert(fc.property(fc.shuffledSubarray(posted), expectOrderOfPosts), { seed: 1, numRuns: 300 });
+    fc.assert(fc.property(fc.shuffledSubarray(posted), expectOrderOfPosts), {
+      seed: 1,
+      numRuns: 300,
+    });
   });
 
   test('goes round a ring road, which no compass direction does', () => {
@@ -69,7 +75,10 @@ describe('search', () => {
 
   test.each([
     [['', '  ', '-'], ALL],
-    [['ihtiman', 'ИХТИМАН', 'ихт', ' Iht '], [TRAKIA, I_8]],
+    [
+      ['ihtiman', 'ИХТИМАН', 'ихт', ' Iht '],
+      [TRAKIA, I_8],
+    ],
     [['Вакарел-Ихтиман', 'vakarel — ihtiman', 'ihtiman вакарел', 'a1 ихтиман'], [TRAKIA]],
     [['A1', 'a-1', 'A 1', '\u04101', '\u0430–1'], [TRAKIA]],
     [['Trakia', 'тракия', 'АМ "Тракия"', 'AM Trakia', 'магистрала Тракия'], [TRAKIA]],

@@ -35,14 +35,22 @@ test('reads the published file from a static server, as the file source does fro
   const downloaded = await createHttpsSource(`${url}/zones.json`).fetchDataset().finally(close);
 
   expect(downloaded).toEqual(bundledDataset);
-  expect(await createFileSource(path.join(ASSETS, 'zones.json')).fetchDataset()).toEqual(downloaded);
+  expect(await createFileSource(path.join(ASSETS, 'zones.json')).fetchDataset()).toEqual(
+    downloaded,
+  );
 });
 
 test.each([
   ['with a byte order mark', (response) => response.end(`\uFEFF${BODY}`)],
   ['of exactly 5 MB', (response) => response.end(padded(5_000_000))],
-  ['labelled as HTML', (response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end(BODY)],
-  ['compressed', (response) => response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync(BODY))],
+  [
+    'labelled as HTML',
+    (response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end(BODY),
+  ],
+  [
+    'compressed',
+    (response) => response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync(BODY)),
+  ],
   [
     'split inside a Cyrillic letter',
     (response) => {
@@ -86,7 +94,8 @@ test.each([
   [
     'a small file that unpacks to over 5 MB',
     'tooLarge',
-    (response) => response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync(padded(6_000_000))),
+    (response) =>
+      response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync(padded(6_000_000))),
   ],
 ])('reports %s as %s', async (_, kind, respond) => {
   expect(await failureOf(await serve(respond))).toMatchObject({ kind });
@@ -95,7 +104,9 @@ test.each([
 test('names the faulty zone of an invalid list', async () => {
   const [zone] = bundledDataset.zones;
   const zones = [{ ...zone, limits: { ...zone.limits, car: 400 } }];
-  const source = await serve((response) => response.end(JSON.stringify({ ...bundledDataset, zones })));
+  const source = await serve((response) =>
+    response.end(JSON.stringify({ ...bundledDataset, zones })),
+  );
 
   expect(await failureOf(source)).toEqual({
     kind: 'invalid',
@@ -156,7 +167,9 @@ test('sends a bare GET, and nothing that the server asked it to remember', async
 
 describe('plain HTTP beyond the device', () => {
   const answerFrom = (url) =>
-    jest.spyOn(globalThis, 'fetch').mockResolvedValue({ url, status: 200, body: new Response(BODY).body });
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValue({ url, status: 200, body: new Response(BODY).body });
 
   test.each([
     'http://zones.example/zones.json',

@@ -12,7 +12,12 @@ export const list = (version, ...zones) => ({ version, dataDate: '2026-09-01', z
  * The app with a small bundled list. `server.answer` is the list, or the error, that a check gets.
  * Unless `isForeground` is given, the launch makes no check of its own.
  */
-export async function launchWith({ bundled = list('2026.9.2', SHORT, SECOND), answer, isOnline = true, ...rest } = {}) {
+export async function launchWith({
+  bundled = list('2026.9.2', SHORT, SECOND),
+  answer,
+  isOnline = true,
+  ...rest
+} = {}) {
   const server = { answer, isOnline, requests: 0 };
   const readBundled = jest.fn(() => bundled);
   const fetchDataset = async () => {

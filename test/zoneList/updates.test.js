@@ -55,7 +55,9 @@ describe('a check on request', () => {
 
   test('reports the source’s failure, keeps the list and does not count as a check', async () => {
     const failure = { kind: 'refused', status: 500 };
-    const { zoneUpdates, zones, settings } = await launchWith({ answer: new ZoneSourceError(failure) });
+    const { zoneUpdates, zones, settings } = await launchWith({
+      answer: new ZoneSourceError(failure),
+    });
     await zoneUpdates.check();
 
     expect(zoneUpdates.state.getState()).toEqual({ isChecking: false, outcome: failure });
@@ -119,7 +121,10 @@ describe('the weekly check', () => {
   });
 
   test('fails quietly, and is tried again at most once an hour', async () => {
-    const app = await launchWith({ isForeground: true, answer: new ZoneSourceError({ kind: 'timeout' }) });
+    const app = await launchWith({
+      isForeground: true,
+      answer: new ZoneSourceError({ kind: 'timeout' }),
+    });
     await reopen(app, HOUR_MS);
     expect(app.server.requests).toBe(1);
 

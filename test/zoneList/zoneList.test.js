@@ -26,7 +26,8 @@ async function expectTrip({ database }, zone) {
   expect(trips).toMatchObject([{ zoneId: zone.id, avgKmh: expect.closeTo(120, 0) }]);
 }
 
-const restart = ({ database, device }, options) => launchWith({ database, now: device.now, ...options });
+const restart = ({ database, device }, options) =>
+  launchWith({ database, now: device.now, ...options });
 
 async function launchUpdated() {
   const app = await launchWith({ answer: list('2027', THIRD) });
@@ -66,7 +67,9 @@ describe('at launch', () => {
     ['with an impossible limit', "replace(json, ':140', ':940')"],
   ])('a stored list %s gives way to the bundled one, until a check mends it', async (_, damage) => {
     const before = await launchUpdated();
-    await before.database.sqlite.execAsync(`UPDATE documents SET json = ${damage} WHERE name = 'zones'`);
+    await before.database.sqlite.execAsync(
+      `UPDATE documents SET json = ${damage} WHERE name = 'zones'`,
+    );
     const { zones, zoneUpdates } = await restart(before, { answer: list('2027', THIRD) });
     expect(zones.current.source).toBe('bundled');
 
@@ -78,7 +81,8 @@ describe('at launch', () => {
 test('a listener never sees the list of one version with the index of another', async () => {
   const { zones, zoneUpdates } = await launchWith({ answer: list('2027', THIRD) });
   const seen = new Set();
-  const look = () => seen.add(`${zones.current.version} ${zones.index.get(THIRD.id) !== undefined}`);
+  const look = () =>
+    seen.add(`${zones.current.version} ${zones.index.get(THIRD.id) !== undefined}`);
   look();
   zones.subscribe(look);
   await zoneUpdates.check();
@@ -156,7 +160,6 @@ describe('when the database fails', () => {
     const app = await restart(killed);
 
     app.database.failOn = null;
-    await app.device.deliver();
     await deliver(app, rest);
     await expectTrip(app, THIRD);
   });

@@ -20,7 +20,7 @@ export const settingsMessages = defineMessages({
       noBulgarian:
         'This device has no offline Bulgarian voice, so alerts are spoken in English. You can add one in its speech settings.',
       noVoice:
-        'This device has no offline voice for this language, so alerts may be silent. You can add one in its speech settings.',
+        'This device has no offline voice for this language, so alerts are not spoken. You can add one in its speech settings.',
     },
     language: { title: 'Interface language', system: 'System' },
     retention: {
@@ -52,7 +52,8 @@ export const settingsMessages = defineMessages({
       title: 'About',
       privacy:
         'Your location and trips never leave this device: there is no account, advertising or analytics.',
-      licence: 'Free and open source under the MIT licence. Zones from the National Toll Administration; map © OpenStreetMap contributors.',
+      licence:
+        'Free and open source under the MIT licence. Zones from the National Toll Administration; map © OpenStreetMap contributors.',
     },
   },
   bg: {
@@ -70,11 +71,12 @@ export const settingsMessages = defineMessages({
       off: 'Изключени',
       language: 'Език на гласа',
       soundCheck: 'Проба на звука',
-      soundCheckFailed: 'Фразата не можа да се изговори. Проверете настройките за реч на устройството.',
+      soundCheckFailed:
+        'Фразата не можа да се изговори. Проверете настройките за реч на устройството.',
       noBulgarian:
         'Устройството няма български глас, който работи без интернет, затова известията са на английски. Можете да добавите от настройките му за реч.',
       noVoice:
-        'Устройството няма глас за този език, който работи без интернет, затова известията може да не се чуват. Можете да добавите от настройките му за реч.',
+        'Устройството няма глас за този език, който работи без интернет, затова известията не се изговарят. Можете да добавите от настройките му за реч.',
     },
     language: { title: 'Език на приложението', system: 'Системен' },
     retention: {
@@ -106,7 +108,8 @@ export const settingsMessages = defineMessages({
       title: 'За приложението',
       privacy:
         'Местоположението и историята ви никога не напускат устройството: няма профил, реклами или анализи.',
-      licence: 'Безплатно и с отворен код под лиценза MIT. Отсечки от Националното тол управление; карта © сътрудниците на OpenStreetMap.',
+      licence:
+        'Безплатно и с отворен код под лиценза MIT. Отсечки от Националното тол управление; карта © сътрудниците на OpenStreetMap.',
     },
   },
 });

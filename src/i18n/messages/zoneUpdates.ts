@@ -15,7 +15,8 @@ export const zoneUpdateMessages = defineMessages({
     lastChecked: (date: string) => `Last checked on ${date}`,
     old: (days: number) =>
       `This list is over ${days} days old. Newer zones may be missing, so watch for the road signs.`,
-    withoutAddress: 'This build has no update address. New zones come with a new version of the app.',
+    withoutAddress:
+      'This build has no update address. New zones come with a new version of the app.',
     check: 'Check for updates',
     checking: 'Checking…',
     updated: ({ added, changed, removed }: Changes) =>
@@ -24,7 +25,8 @@ export const zoneUpdateMessages = defineMessages({
     upToDate: 'The zone list is up to date.',
     offline: (date: string) => `No connection, using data from ${date}`,
     kept: 'The current list is kept.',
-    refused: (status: number) => `The server did not send the list (HTTP ${status}). Try again later.`,
+    refused: (status: number) =>
+      `The server did not send the list (HTTP ${status}). Try again later.`,
     failures: {
       noAddress: 'There is no address to check.',
       older: 'The server’s list is older than yours.',

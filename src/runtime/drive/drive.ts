@@ -147,7 +147,7 @@ export class Drive {
 
   private feed(events: SessionEvent[]): Promise<void> {
     if (events.length > 0) return this.publish(events.flatMap(this.send));
-    return this.publish(this.send({ type: 'tick', at: this.now }));
+    return this.publish(this.isRunning ? this.send({ type: 'tick', at: this.now }) : []);
   }
 
   private async reconcile(): Promise<void> {
@@ -155,7 +155,11 @@ export class Drive {
     if (this.isReconciled) return;
 
     const [left, wasStopped] = await Promise.all([
-      journal.read().catch(device.log),
+      // A checkpoint can be judged only against the list that it was made on.
+      zones
+        .load()
+        .then(() => journal.read())
+        .catch(device.log),
       tracking.wasStopped(),
     ]);
     if (!left) return this.waitForCheckpoint(wasStopped);

@@ -27,7 +27,9 @@ export function groupByRoad(zones: readonly Zone[]): Carriageway[] {
  */
 function inDrivingOrder(zones: readonly Zone[]): Zone[] {
   const gaps = zones
-    .flatMap((from) => zones.map((to) => ({ from, to, gapM: distanceBetween(from.exit, to.entry) })))
+    .flatMap((from) =>
+      zones.map((to) => ({ from, to, gapM: distanceBetween(from.exit, to.entry) })),
+    )
     .sort((a, b) => a.gapM - b.gapM);
 
   const chainOf = new Map(zones.map((zone) => [zone, [zone]]));

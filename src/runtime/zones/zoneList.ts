@@ -33,7 +33,6 @@ export class ZoneList implements DriveObserver {
   private opened: { edition?: ZoneEdition; index?: ZoneIndex } = {};
   private isLoaded = false;
   private isSaved = true;
-  private wasBetweenPasses = false;
 
   /** Calls the listener when `current` or `isWaiting` may have changed. */
   readonly subscribe: (listener: () => void) => () => void = this.downloads.subscribe;
@@ -65,8 +64,8 @@ export class ZoneList implements DriveObserver {
       if (this.isLoaded) return;
       const stored = await this.parts.storage.read(readDownloads);
       this.isLoaded = true;
-      // A pass that began before a late read is on the bundled list; a resumed one is not.
-      const mustWait = this.wasBetweenPasses && this.parts.isMeasuring();
+      // A pass that began before a late read is on the bundled list.
+      const mustWait = this.parts.isMeasuring();
       this.set(mustWait ? { inUse: null, next: stored.next ?? stored.inUse } : stored);
     });
   }
@@ -82,7 +81,6 @@ export class ZoneList implements DriveObserver {
   }
 
   observe(): Promise<void> | undefined {
-    this.wasBetweenPasses ||= !this.parts.isMeasuring();
     if (!this.isLoaded) return this.load();
     return this.canSwap || !this.isSaved ? this.inTurn(() => this.settle()) : undefined;
   }

@@ -32,5 +32,5 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  option: { minHeight: size.minControl },
+  option: { flexGrow: 1, minHeight: size.minControl },
 });

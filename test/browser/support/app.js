@@ -25,3 +25,6 @@ export async function stopDrive(page) {
   if (await anyway.isVisible()) await anyway.click();
   await expect(start).toBeVisible();
 }
+
+/** Taps the arrow in the navigation bar. */
+export const goBack = (page) => page.getByLabel(/back$/i).filter({ visible: true }).click();

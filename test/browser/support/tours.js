@@ -126,4 +126,41 @@ async function practice(page, visit) {
   await visit('finished');
 }
 
-export const TOURS = { welcome, denied, road, approach, zone, practice, history };
+async function zoneList(page, visit) {
+  await openDrive(page);
+  await page.getByTestId('open-Zones').click();
+  for (const [name, query] of Object.entries({ all: '', found: 'A4', none: 'Paris' })) {
+    await page.getByRole('searchbox').fill(query);
+    await visit(name);
+  }
+}
+
+async function settings(page, visit) {
+  await openDrive(page);
+  await page.getByTestId('open-Settings').click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await visit('vehicle');
+  await page
+    .getByRole('radio', { name: /^(Off|Изключено)$/ })
+    .last()
+    .click();
+  await visit('history-off');
+  await page.getByRole('button', { name: /Cancel|Отказ/ }).click();
+  await visit('choices');
+  await page.getByRole('button', { name: /updates|обновления/ }).click();
+  await visit('zone-data');
+  await page.getByRole('button', { name: /Licences|Лицензи/ }).click();
+  await visit('licences');
+}
+
+export const TOURS = {
+  welcome,
+  denied,
+  road,
+  approach,
+  zone,
+  practice,
+  history,
+  zoneList,
+  settings,
+};

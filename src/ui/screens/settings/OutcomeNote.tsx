@@ -45,7 +45,11 @@ function useWording({ outcome, date }: Props): NoteProps & { title: string } {
     case 'refused':
       return { ...failure, title: words.refused(outcome.status) };
     case 'invalid':
-      return { ...failure, title: words.failures.invalid, text: `${words.kept} (${outcome.problems})` };
+      return {
+        ...failure,
+        title: words.failures.invalid,
+        text: `${words.kept} (${outcome.problems})`,
+      };
     default:
       return { ...failure, title: words.failures[outcome.kind] };
   }

@@ -37,7 +37,9 @@ function PermissionOffer({ permission }: { permission: Permission }): ReactEleme
   const [wasAsked, setWasAsked] = useState(false);
 
   const ask = async (): Promise<void> => {
-    await (wasAsked ? permissions.openSettings() : permissions.request(permission)).catch(device.log);
+    await (wasAsked ? permissions.openSettings() : permissions.request(permission)).catch(
+      device.log,
+    );
     setWasAsked(true);
   };
 

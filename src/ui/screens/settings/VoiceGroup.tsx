@@ -42,7 +42,12 @@ export function VoiceGroup(): ReactElement {
         onChange={setIsOn}
       />
       <Text variant="label">{words.language}</Text>
-      <Choice label={words.language} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
+      <Choice
+        label={words.language}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
       {missing.includes(language) && (
         <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.noBulgarian} />
       )}

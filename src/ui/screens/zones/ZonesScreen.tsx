@@ -19,11 +19,11 @@ import { useZoneSections, type ListedZone, type RoadSection } from './useZoneSec
 import { ZoneRow } from './ZoneRow';
 
 const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, index, section }) => (
-    <ZoneRow
-      zone={item.zone}
-      hasSuccessor={item.successorId !== undefined}
-      joinsAbove={section.data[index - 1]?.successorId === item.zone.id}
-    />
+  <ZoneRow
+    zone={item.zone}
+    hasSuccessor={item.successorId !== undefined}
+    joinsAbove={section.data[index - 1]?.successorId === item.zone.id}
+  />
 );
 
 export function ZonesScreen(): ReactElement {
