@@ -1,5 +1,7 @@
 import { defineMessages } from '../language';
 
+const OSM_COPYRIGHT = 'openstreetmap.org/copyright';
+
 export const licenceMessages = defineMessages({
   en: {
     credits: [
@@ -12,8 +14,9 @@ export const licenceMessages = defineMessages({
       },
       {
         title: 'Map',
+        site: OSM_COPYRIGHT,
         paragraphs: [
-          'Map data © OpenStreetMap contributors, under the Open Database License (ODbL): openstreetmap.org/copyright',
+          'Map data © OpenStreetMap contributors, under the Open Database License (ODbL).',
           'Tile schema © OpenMapTiles (CC BY 4.0). Place names from GeoNames (CC BY 4.0).',
         ],
       },
@@ -38,8 +41,9 @@ export const licenceMessages = defineMessages({
       },
       {
         title: 'Карта',
+        site: OSM_COPYRIGHT,
         paragraphs: [
-          'Данни за картата © сътрудниците на OpenStreetMap, под Open Database License (ODbL): openstreetmap.org/copyright',
+          'Данни за картата © сътрудниците на OpenStreetMap, под Open Database License (ODbL).',
           'Схема на картата © OpenMapTiles (CC BY 4.0). Имена на селища от GeoNames (CC BY 4.0).',
         ],
       },
