@@ -34,13 +34,25 @@ export const driveMessages = defineMessages({
     },
     openSettings: 'Open settings',
     allowInBrowser: 'Allow it for this site, from the icon beside the address bar.',
+    tracking: {
+      trackingRefused: {
+        title: 'The system refused to start tracking',
+        detail: 'Keep the app on screen and tap Start again.',
+      },
+      slowRate: {
+        title: 'Positions are coming too slowly',
+        detail: 'A camera may be missed. Keep the app on screen.',
+      },
+    },
     notices: {
-      slowRate: 'Location comes too slowly to measure. Stop, then start again.',
-      trackingRefused: 'The system refused to start tracking. Try again.',
-      noBulgarianVoice: 'No Bulgarian voice is installed, so alerts are in English.',
       liveDisplay: {
         disabled: 'Lock Screen figures are off in the phone’s settings.',
         failed: 'Lock Screen figures cannot be shown just now.',
+      },
+      voice: {
+        noBulgarian: 'No Bulgarian voice is installed, so alerts are in English.',
+        none: 'No offline voice is installed, so alerts are not spoken.',
+        failing: 'The last alert could not be spoken.',
       },
     },
     dismiss: 'Dismiss',
@@ -78,13 +90,25 @@ export const driveMessages = defineMessages({
     },
     openSettings: 'Към настройките',
     allowInBrowser: 'Разрешете го за този сайт от иконата до адресната лента.',
+    tracking: {
+      trackingRefused: {
+        title: 'Системата отказа следенето',
+        detail: 'Оставете приложението на екрана и натиснете „Старт“ пак.',
+      },
+      slowRate: {
+        title: 'Позициите идват твърде рядко',
+        detail: 'Може да се пропусне камера. Оставете приложението на екрана.',
+      },
+    },
     notices: {
-      slowRate: 'Местоположението се обновява твърде рядко. Спрете и стартирайте отново.',
-      trackingRefused: 'Системата отказа да започне следенето. Опитайте пак.',
-      noBulgarianVoice: 'Няма инсталиран български глас: говори на английски.',
       liveDisplay: {
         disabled: 'Данните на заключения екран са спрени от телефона.',
         failed: 'Данните не могат да се покажат на заключения екран.',
+      },
+      voice: {
+        noBulgarian: 'Няма инсталиран български глас: говори на английски.',
+        none: 'Няма инсталиран глас: известията не се изговарят.',
+        failing: 'Последното известие не беше изговорено.',
       },
     },
     dismiss: 'Скрий',

@@ -1,4 +1,5 @@
 import { expect } from './fixtures';
+import { createReceiver } from './geolocation';
 
 /** Opens the app for the first time and goes through the welcome to Drive, in any language. */
 export async function openDrive(page) {
@@ -28,3 +29,12 @@ export async function stopDrive(page) {
 
 /** Taps the arrow in the navigation bar. */
 export const goBack = (page) => page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+/** Opens the app and starts a session at the beginning of a journey. */
+export async function setOff(page, journey) {
+  const receiver = await createReceiver(page);
+  const driveTo = await receiver.begin(journey);
+  await openDrive(page);
+  await startDrive(page);
+  return { receiver, driveTo };
+}

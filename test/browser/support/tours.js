@@ -2,18 +2,13 @@
  * Walks through every screen and state of the app, in either language. A tour calls `visit` with a
  * name at each, for an accessibility check or a screenshot.
  */
-import { openDrive, startDrive, stopDrive } from './app';
+import { openDrive, setOff, startDrive, stopDrive } from './app';
 import { expect } from './fixtures';
 import { createReceiver, denyLocation } from './geolocation';
 import { history } from './historyTour';
-import { zoneById } from '../../../dev/bundledZones';
+import { CHAIN, PLACES, SPEEDING, TURNING_OFF } from './journeys';
 import { simulate } from '../../../dev/simulator/journey';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine';
-
-/** 4.1 km and then 10.9 km, at a limit of 140, with a camera in common. */
-export const CHAIN = ['a1-tsaratsovo-radinovo', 'a1-radinovo-tsalapitsa'].map(zoneById);
-/** 2.3 km, with no zone before or after it. */
-export const LONE_ZONE = zoneById('a3-balgarchevo-pokrovnik');
 
 async function welcome(page, visit) {
   await page.goto('/');
@@ -38,18 +33,7 @@ async function road(page, visit) {
   await startDrive(page);
   await visit('waiting');
 
-  const [far] = simulate({
-    zones: [zoneById('a2-devnya-ignatievo')],
-    speedKmh: 96,
-    fromM: -18_000,
-  }).fixes();
-  const places = {
-    'far-zone': far,
-    'no-zone': { ...far, lat: 41.6, lon: 24.7 },
-    abroad: { ...far, lat: 40.6, lon: 22.9 },
-    parked: { ...far, speedMps: 0, headingDeg: undefined },
-  };
-  for (const [name, fix] of Object.entries(places)) {
+  for (const [name, fix] of Object.entries(PLACES)) {
     await stopDrive(page);
     await receiver.place(fix);
     await startDrive(page);
@@ -57,21 +41,15 @@ async function road(page, visit) {
     await visit(name);
   }
 
-  await page.clock.setFixedTime(far.at + 4 * HOUR_MS);
+  await page.clock.setFixedTime(PLACES.parked.at + 4 * HOUR_MS);
   await receiver.lose();
   await expect(page.getByTestId('start')).toBeVisible();
   await visit('auto-stopped');
 }
 
 async function approach(page, visit) {
-  const receiver = await createReceiver(page);
-  const turnOff = (alongM) => Math.max(0, alongM - 300) / 2;
-  const driveTo = await receiver.begin(
-    simulate({ zones: [LONE_ZONE], speedKmh: 90, fromM: -800, offsetM: turnOff }),
-  );
-  await openDrive(page);
-  await startDrive(page);
-  await driveTo(-700);
+  const { driveTo } = await setOff(page, TURNING_OFF);
+  await driveTo(-380);
   await visit('ahead');
   await driveTo(50);
   await visit('entering');
@@ -80,15 +58,7 @@ async function approach(page, visit) {
 }
 
 async function zone(page, visit) {
-  const journey = simulate({
-    zones: CHAIN,
-    fromM: -200,
-    speedKmh: (alongM) => (alongM > 1000 && alongM < 4100 ? 172 : 128),
-  });
-  const receiver = await createReceiver(page);
-  const driveTo = await receiver.begin(journey);
-  await openDrive(page);
-  await startDrive(page);
+  const { receiver, driveTo } = await setOff(page, SPEEDING);
 
   const stops = {
     safe: 900,
@@ -117,12 +87,15 @@ async function zone(page, visit) {
 }
 
 async function practice(page, visit) {
+  await page.clock.install();
   await page.goto('/');
   await page.getByTestId('welcome-practice').click();
-  await expect(page.getByTestId('average')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('switch')).toBeVisible();
+  await page.clock.runFor(15 * SECOND_MS);
   await visit('running');
   await page.getByRole('switch').click();
-  await expect(page.getByTestId('summary')).toHaveCount(2, { timeout: 100_000 });
+  await page.clock.runFor(45 * SECOND_MS);
+  await expect(page.getByTestId('summary')).toHaveCount(2);
   await visit('finished');
 }
 

@@ -16,13 +16,13 @@ const QUESTION_MS = 6 * SECOND_MS;
 
 interface Props {
   canStart: boolean;
-  onStart: () => void;
+
   onOpen: (name: Destination) => void;
 }
 
 /** Start or Stop, and the way to the other screens. Stop asks first if it would lose a pass. */
-export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
-  const { drive, device } = useRuntime();
+export function Controls({ canStart, onOpen }: Props): ReactElement {
+  const { drive } = useRuntime();
 
   const words = useMessages(driveMessages);
   const isRunning = useIsRunning(drive.session);
@@ -36,7 +36,7 @@ export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
 
   const stop = (): void => {
     setIsAsking(false);
-    drive.stop().catch(device.log);
+    void drive.stop();
   };
 
   if (isAsking && isRunning) {
@@ -76,7 +76,7 @@ export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
           kind="primary"
           label={words.start}
           disabled={!canStart}
-          onPress={onStart}
+          onPress={() => void drive.start()}
           style={styles.grow}
         />
       )}

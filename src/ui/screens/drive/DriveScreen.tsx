@@ -20,7 +20,7 @@ const NOTICES_SHARE = 0.4;
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
   const { drive } = useRuntime();
-  const { notices } = useMessages(driveMessages);
+  const { tracking } = useMessages(driveMessages);
   const obstacle = useLocationObstacle();
   const { problem } = useStore(drive.state);
   const maxHeight = useWindowDimensions().height * NOTICES_SHARE;
@@ -39,12 +39,12 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
       >
         <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>
           {obstacle && <LocationBanner obstacle={obstacle} />}
-          {!obstacle && problem && <Banner tone="watch" icon="error" title={notices[problem]} />}
+          {!obstacle && problem && <Banner tone="watch" icon="error" {...tracking[problem]} />}
           <Notices />
         </ScrollView>
         <Controls
           canStart={!obstacle}
-          onStart={() => void drive.start()}
+
           onOpen={(name) => navigation.navigate(name)}
         />
       </Dashboard>

@@ -12,29 +12,35 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { space } from '@/ui/theme';
 
-/** What is not working as it should, though measuring does. */
-export function Notices(): ReactElement {
-  const { settings, voice, storage, liveDisplay } = useRuntime();
-  const { notices } = useMessages(driveMessages);
-  const { problems, setAside } = useMessages(storageMessages);
-  const wantsBulgarian = useStore(
-    settings.state,
-    ({ voiceOn }) => voiceOn && settings.voiceLanguage === 'bg',
+/** Why the driver does not hear what they chose to. */
+function useVoiceProblem(): 'none' | 'failing' | 'noBulgarian' | null {
+  const { settings, voice } = useRuntime();
+  const chosen = useStore(settings.state, ({ voiceOn }) =>
+    voiceOn ? settings.voiceLanguage : null,
   );
-  const lacksBulgarian = useStore(voice.state, ({ missing }) => missing.includes('bg'));
-  const { problem, wasSetAside } = useStore(storage.state);
+  const { missing, isFailing } = useStore(voice.state);
+  if (!chosen) return null;
+  if (missing.includes(chosen) && missing.includes('en')) return 'none';
+  if (isFailing) return 'failing';
+  return missing.includes(chosen) ? 'noBulgarian' : null;
+}
+
+/** What is not working as it should, though measuring does. */
+export function Notices(): ReactElement[] {
+  const { storage, liveDisplay } = useRuntime();
+  const words = useMessages(driveMessages).notices;
+  const storageWords = useMessages(storageMessages);
+  const { problem: storageProblem, wasSetAside } = useStore(storage.state);
   const { problem: displayProblem } = useStore(liveDisplay.state);
-  return (
-    <>
-      {problem && <Notice icon="sd-card-alert" text={problems[problem]} />}
-      {wasSetAside && <Notice icon="sd-card-alert" text={setAside} />}
-      {displayProblem && (
-        <Notice icon="screen-lock-portrait" text={notices.liveDisplay[displayProblem]} />
-      )}
-      {wantsBulgarian && lacksBulgarian && (
-        <Notice icon="translate" text={notices.noBulgarianVoice} />
-      )}
-    </>
+  const voiceProblem = useVoiceProblem();
+  const notices: [IconName, string | null][] = [
+    ['sd-card-alert', storageProblem && storageWords.problems[storageProblem]],
+    ['sd-card-alert', wasSetAside ? storageWords.setAside : null],
+    ['voice-over-off', voiceProblem && words.voice[voiceProblem]],
+    ['screen-lock-portrait', displayProblem && words.liveDisplay[displayProblem]],
+  ];
+  return notices.flatMap(([icon, text]) =>
+    text ? <Notice key={text} icon={icon} text={text} /> : [],
   );
 }
 

@@ -1,0 +1,44 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './support/fixtures';
+import { TOURS } from './support/tours';
+
+// The longest words on the smallest screen.
+test.use({ locale: 'bg-BG', viewport: { width: 320, height: 568 } });
+
+/** Runs in the page. Gives the words that run off the screen, and the controls too small to hit. */
+function findMisfits() {
+  const { document, innerWidth } = globalThis;
+  const where = (selector, isMisfit) =>
+    [...document.querySelectorAll(selector)]
+      .filter(
+        (element) =>
+          element.checkVisibility() && isMisfit(element.getBoundingClientRect(), element),
+      )
+      .map((element) => element.ariaLabel ?? element.textContent);
+  return [
+    ...where(
+      '[dir=auto]',
+      ({ left, right }, text) =>
+        left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 4,
+    ),
+    ...where(
+      'button, [role=radio], [role=switch]',
+      ({ width, height }) => Math.min(width, height) < 44,
+    ),
+  ];
+}
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`the ${name} tour passes axe, and fits`, ({ page }) =>
+    tour(page, async (state) => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect
+        .soft(
+          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          state,
+        )
+        .toEqual([]);
+      expect.soft(await page.evaluate(findMisfits), state).toEqual([]);
+    }));
+}

@@ -1,0 +1,37 @@
+import { openDrive } from './support/app';
+import { expect, test } from './support/fixtures';
+import { denyLocation } from './support/geolocation';
+
+test('a newcomer practises in one click, with no permission, and nothing is saved', async ({
+  page,
+}) => {
+  await denyLocation(page);
+  await page.clock.install();
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Try a practice drive' }).click();
+  await expect(page.getByText('Simulated. Nothing is saved.')).toBeVisible();
+
+  await page.clock.runFor(10_000);
+  await expect(page.getByTestId('status')).toHaveText('Safe');
+  await expect(page.getByTestId('average')).toHaveText('130');
+
+  await page.getByRole('button', { name: 'Faster' }).click({ clickCount: 4 });
+  await expect(page.getByTestId('set-speed')).toHaveText('170');
+  await page.getByRole('switch', { name: 'Fast-forward' }).click();
+  await page.clock.runFor(45_000);
+  await expect(page.getByText('Practice finished')).toBeVisible();
+  await expect(page.getByTestId('summary').last()).toHaveText(/^170.*Over/);
+
+  await page.getByTestId('summary').first().click();
+  await expect(page.getByText('Tsaratsovo – Radinovo').filter({ visible: true })).toBeVisible();
+  await page.getByLabel(/back/i).filter({ visible: true }).click();
+
+  await page.getByRole('button', { name: 'Again' }).click();
+  await expect(page.getByTestId('set-speed')).toHaveText('130');
+  await page.getByRole('button', { name: 'End the practice drive' }).click();
+  await expect(page.getByTestId('welcome-next')).toBeVisible();
+
+  await openDrive(page);
+  await page.getByRole('button', { name: 'History' }).click();
+  await expect(page.getByText('No trips yet')).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { MINUTE_MS, SECOND_MS } from '@/engine';
+import { Practice } from '@/runtime/practice/practice';
+import { chooseRoute } from '@/runtime/practice/route';
+import { createRuntime } from '@/runtime/runtime';
+
+import { bundledZones } from '../../dev/bundledZones';
+import { createFakeDevice } from '../../dev/fakePorts';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
+const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+async function launch(settings = {}) {
+  const show = jest.fn(async () => 'shown');
+  const fake = createFakeDevice({ liveDisplay: { show, end: async () => {} } });
+  fake.ports.device.now = () => Date.now();
+  const runtime = createRuntime(fake.ports);
+  await runtime.ready;
+  await runtime.settings.update(settings);
+  const routeFrom = (zoneId) => chooseRoute(bundledZones, runtime.zones.index, zoneId);
+  const begin = (zoneId) => {
+    const practice = new Practice(runtime, routeFrom(zoneId));
+    return { practice, pause: practice.play() };
+  };
+  return { fake, runtime, show, routeFrom, begin };
+}
+
+const tripsOf = (practice) => practice.state.getState().passes.map(({ trip }) => trip);
+
+test('the usual route comes to a shared camera within 5 km', async () => {
+  const [first, second] = (await launch()).routeFrom().chain;
+  expect(first.facts.lengthM).toBeLessThan(5000);
+  expect(second.entry.lat).toBeCloseTo(first.exit.lat, 3);
+  expect(second.entry.lon).toBeCloseTo(first.exit.lon, 3);
+});
+
+test('a zone that is not in the list has no route', async () => {
+  expect((await launch()).routeFrom('gone')).toBeNull();
+});
+
+test('the first zone is announced, and measured within ten seconds', async () => {
+  const { fake, begin } = await launch({ vehicleClass: 'truck' });
+  const { practice } = begin('a1-tsaratsovo-radinovo');
+  await wait(10 * SECOND_MS);
+  expect(practice.session.view).toMatchObject({ state: 'inZone', limitKmh: 90 });
+  expect(practice.session.view.figures.avgKmh).toBeCloseTo(80, 0);
+  expect(fake.spoken).toEqual([
+    'Average-speed zone ahead, limit 90.',
+    'Average-speed zone, limit 90.',
+  ]);
+});
+
+test.each([
+  ['the lowest', -20, 20, bundledZones.filter(({ lengthM }) => lengthM < 5000)],
+  ['the highest', 20, 200, bundledZones],
+])('zones can be driven to the end at %s speed', async (_, steps, speedKmh, zones) => {
+  const { begin } = await launch({ voiceOn: false });
+  for (const { id } of zones) {
+    const { practice, pause } = begin(id);
+    practice.changeSpeed(steps);
+    practice.toggleFastForward();
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+    pause();
+
+    const trips = tripsOf(practice);
+    expect([trips[0].zoneId, practice.session.view.state]).toEqual([id, 'off']);
+    // The car is still changing speed at the first camera.
+    expect(Math.abs(trips.at(-1).avgKmh - speedKmh)).toBeLessThan(3);
+  }
+});
+
+test('holding the advised speed ends the pass under the limit', async () => {
+  const { practice } = (await launch()).begin('a1-vakarel-ihtiman');
+  practice.changeSpeed(4);
+  await wait(2 * MINUTE_MS);
+  const { status, advice } = practice.session.view.figures;
+  expect([status, advice.kind]).toEqual(['watch', 'hold']);
+
+  practice.changeSpeed(Math.floor((advice.speedKmh - 170) / 10));
+  await wait(10 * MINUTE_MS);
+  expect(tripsOf(practice)).toMatchObject([{ result: 'under' }]);
+});
+
+describe('under fast-forward', () => {
+  test('a summary stands for ten real seconds', async () => {
+    const { practice } = (await launch()).begin();
+    practice.toggleFastForward();
+    while (tripsOf(practice).length === 0) await wait(100);
+
+    await wait(9.5 * SECOND_MS);
+    expect(practice.state.getState().summary.trip.avgKmh).toBeCloseTo(130, 0);
+    await wait(SECOND_MS);
+    expect(practice.state.getState().summary).toBeNull();
+  });
+
+  test('the cameras are spoken, and reminders are not', async () => {
+    const { fake, begin } = await launch();
+    const { practice } = begin('a1-vakarel-ihtiman');
+    practice.changeSpeed(2);
+    await wait(15 * SECOND_MS);
+    practice.toggleFastForward();
+    await wait(MINUTE_MS);
+    expect(fake.spoken.filter((phrase) => phrase.includes('Hold'))).toHaveLength(1);
+    expect(fake.spoken.at(-1)).toMatch(/Zone ended. Average 150/);
+  });
+});
+
+test('nothing reaches the history, the live display or the location service', async () => {
+  const { fake, runtime, show, begin } = await launch();
+  const { practice } = begin();
+  await wait(10 * MINUTE_MS);
+  const [first] = tripsOf(practice);
+  practice.present(first);
+
+  expect(runtime.history.recent).toMatchObject({ trip: first, isPractice: true });
+  expect(await runtime.storage.read((db) => db.getAllAsync('SELECT id FROM trips', []))).toEqual(
+    [],
+  );
+  expect(show).not.toHaveBeenCalled();
+  expect(fake.intervalS).toBeNull();
+});
+
+test.each([
+  ['off screen', ({ pause }) => pause()],
+  ['in the background', ({ fake }) => void (fake.isForeground = false)],
+  ['while a real session runs', ({ runtime }) => runtime.drive.start()],
+])('it stands still and is silent %s', async (_, interrupt) => {
+  const { fake, runtime, begin } = await launch();
+  const { practice, pause } = begin();
+  await wait(20 * SECOND_MS);
+  await interrupt({ fake, runtime, pause });
+
+  const before = [practice.session.view, [...fake.spoken]];
+  await wait(5 * MINUTE_MS);
+  expect([practice.session.view, fake.spoken]).toEqual(before);
+});
