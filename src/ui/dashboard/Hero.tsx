@@ -6,6 +6,8 @@ import { DASH, Readout } from './Readout';
 import { LimitSign } from '../components/LimitSign';
 
 const SIGN_SIZE = 74;
+/** As many as fit beside the sign at full size. */
+const MAX_DIGITS = 3;
 
 interface Props {
   caption: string;
@@ -25,14 +27,19 @@ export const Hero = memo(function Hero({
   testID,
 }: Props): ReactElement {
   const scale = useScale();
+  const text = String(value ?? DASH);
   return (
     <View>
       <Readout rank="caption" isSoft>
         {caption}
       </Readout>
       <View style={styles.row}>
-        <Readout testID={testID} rank="hero" isStale={isStale || value === null}>
-          {value ?? DASH}
+        <Readout
+          testID={testID}
+          rank={text.length > MAX_DIGITS ? 'longHero' : 'hero'}
+          isStale={isStale || value === null}
+        >
+          {text}
         </Readout>
         {limitKmh !== undefined && <LimitSign limitKmh={limitKmh} size={SIGN_SIZE * scale} />}
       </View>

@@ -7,6 +7,7 @@ import { useScale } from './layout';
 
 const RANKS = {
   hero: { fontFamily: fonts.heavy, fontSize: 100, lineHeight: 100, letterSpacing: -3 },
+  longHero: { fontFamily: fonts.heavy, fontSize: 86, lineHeight: 100, letterSpacing: -3 },
   major: { fontFamily: fonts.heavy, fontSize: 42, lineHeight: 48, letterSpacing: -1 },
   minor: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 32, letterSpacing: 0 },
   title: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 26, letterSpacing: 0 },
