@@ -26,11 +26,7 @@ function keptFeatures(layer: VectorTileLayer, classes: readonly string[]): Vecto
       const kind = String(feature.properties.class);
       const labels = classes.includes(kind) && labelsOf(layer.name, feature.properties);
       if (!labels) return [];
-      const properties = {
-        class: kind,
-        ...(feature.properties.ramp === 1 && { ramp: 1 }),
-        ...labels,
-      };
+      const properties = { class: kind, ...labels };
       return Object.assign(feature, { id: undefined, properties });
     },
   );

@@ -19,7 +19,7 @@ import {
 } from '@/ui/map/archive';
 import { TILE_ZOOMS } from '@/ui/map/style/tileLayers';
 
-import { REGION, type TileSet } from './tiles';
+import { boundsOf, type TileSet } from './tiles';
 
 /** The root directory must fit in 16 kB, so it only points at leaves of this many entries. */
 const ENTRIES_PER_LEAF = 1024;
@@ -73,7 +73,9 @@ function encodeHeader(tiles: Section): Buffer {
     at = header.writeBigUInt64LE(BigInt(count), at);
   }
   const isClustered = 1;
-  const [west, south, east, north] = REGION;
+  const [west, south, east, north] = boundsOf(
+    tiles.entries.map(({ tileId }) => tileIdToZxy(tileId)),
+  );
   writeBytes(isClustered, Compression.None, Compression.Gzip, TileType.Mvt);
   writeBytes(TILE_ZOOMS.min, TILE_ZOOMS.max);
   writeDegrees(west, south, east, north);

@@ -3,7 +3,7 @@ import { PbfReader } from 'pbf';
 
 import { COVERAGE } from '@/engine';
 import { TILE_ZOOMS } from '@/ui/map/style/tileLayers';
-import { toMercator } from '@/ui/map/viewpoint';
+import { fromMercator, toMercator } from '@/ui/map/viewpoint';
 
 export type TileAddress = [zoom: number, x: number, y: number];
 
@@ -38,6 +38,21 @@ export function countryTiles(zoom: number, margin = 0): TileAddress[] {
 /** Every tile that the app can show. */
 export const visibleTiles = (): TileAddress[] =>
   range(TILE_ZOOMS.min, TILE_ZOOMS.max).flatMap((zoom) => countryTiles(zoom, MARGIN_TILES));
+
+/** West, south, east and north of all the tiles. */
+export function boundsOf(addresses: TileAddress[]): [number, number, number, number] {
+  const corners = addresses.flatMap(([zoom, x, y]) =>
+    [0, 1].map((step) => fromMercator((x + step) / 2 ** zoom, (y + step) / 2 ** zoom)),
+  );
+  const edge = (axis: 'lat' | 'lon', pick: (a: number, b: number) => number): number =>
+    corners.map((corner) => corner[axis]).reduce((a, b) => pick(a, b));
+  return [
+    edge('lon', Math.min),
+    edge('lat', Math.min),
+    edge('lon', Math.max),
+    edge('lat', Math.max),
+  ];
+}
 
 export const layersOf = (tile: Uint8Array | undefined): VectorTile['layers'] =>
   tile ? new VectorTile(new PbfReader(tile)).layers : {};

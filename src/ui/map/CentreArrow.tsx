@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { useTheme } from '../theme';
 import { ARROW_RADIUS } from './overlays';
+import { markColours } from './style/colours';
 import { ICON_SIZE_PER_RADIUS, RIM_WIDTH } from './style/marks';
 
 /**
@@ -11,16 +12,15 @@ import { ICON_SIZE_PER_RADIUS, RIM_WIDTH } from './style/marks';
  * and would tremble, so this one stands still in the middle and the map moves under it.
  */
 export function CentreArrow({ headingDeg }: { headingDeg: number | null }): ReactElement {
-  const { marks, tones } = useTheme();
-  const { ground } = tones.plain;
+  const { colour, rim } = markColours('practice', useTheme());
   const transform = [{ rotate: `${headingDeg ?? 0}deg` }];
   return (
     <View
       testID="centre-arrow"
-      style={[styles.disc, { backgroundColor: marks.practice, borderColor: ground, transform }]}
+      style={[styles.disc, { backgroundColor: colour, borderColor: rim, transform }]}
     >
       {headingDeg !== null && (
-        <Icon name="navigation" size={ARROW_RADIUS * ICON_SIZE_PER_RADIUS} color={ground} />
+        <Icon name="navigation" size={ARROW_RADIUS * ICON_SIZE_PER_RADIUS} color={rim} />
       )}
     </View>
   );

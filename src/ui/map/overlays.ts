@@ -6,9 +6,10 @@ import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 import { bearingOf, Line, vectorBetween, type Position, type Status, type Zone } from '@/engine';
 import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-
 import type { Theme } from '@/look/colors';
+
 import { lineFeature, pointFeature } from './features';
+import { markColours, type MarkTone } from './style/colours';
 import { drawable } from './style/glyphs';
 import { badgeLayers, badgeNameLayer, zoneLineLayers } from './style/marks';
 
@@ -35,8 +36,9 @@ const collect = (features: Feature[]): FeatureCollection => ({
 function cameraNames(zone: Zone, language: Language): GeoJsonProperties[] {
   const names = drawable(formats[language].name(zone)).split(' - ');
   const { east, north } = vectorBetween(zone.entry, zone.exit);
-  const anchor = Math.abs(north) > Math.abs(east) ? 'left' : 'bottom';
-  return names.length === 2 ? names.map((name) => ({ name, anchor })) : [];
+  const inwards = east > 0 ? ['left', 'right'] : ['right', 'left'];
+  const anchors = Math.abs(north) > Math.abs(east) ? inwards : ['bottom', 'bottom'];
+  return names.length === 2 ? names.map((name, end) => ({ name, anchor: anchors[end] })) : [];
 }
 
 const zoneFeatures = (
@@ -84,8 +86,7 @@ export function zonesOverlay(zones: readonly Zone[], theme: Theme, language: Lan
 /** One zone in the colour of its status. */
 export function markedZoneOverlay(zone: Zone | undefined, tone: ZoneTone, theme: Theme): Overlay {
   const id = 'marked-zone';
-  const colour = theme.marks[tone];
-  const rim = theme.tones.plain.ground;
+  const { colour, rim } = markColours(tone, theme);
   return {
     id,
     data: collect(zone ? zoneFeatures(zone) : []),
@@ -98,14 +99,14 @@ export function entryArrowOverlay(zone: Zone, tone: ZoneTone, theme: Theme): Ove
   const line = new Line(zone.polyline);
   const ahead = line.pointAt(Math.min(ENTRY_ARROW_REACH_M, line.lengthM));
   const headingDeg = bearingOf(vectorBetween(line.pointAt(0), ahead));
-  return arrowOverlay('entry', { ...zone.entry, headingDeg }, theme.marks[tone], theme);
+  return arrowOverlay('entry', { ...zone.entry, headingDeg }, tone, theme);
 }
 
 export const driverOverlay = (position: Position | null, theme: Theme): Overlay =>
-  arrowOverlay('driver', position, theme.marks.practice, theme);
+  arrowOverlay('driver', position, 'practice', theme);
 
-function arrowOverlay(id: string, at: Position | null, colour: string, theme: Theme): Overlay {
-  const rim = theme.tones.plain.ground;
+function arrowOverlay(id: string, at: Position | null, tone: MarkTone, theme: Theme): Overlay {
+  const { colour, rim } = markColours(tone, theme);
   return {
     id,
     data: collect(at ? [arrowFeature(at)] : []),

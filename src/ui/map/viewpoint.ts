@@ -25,6 +25,11 @@ export const toMercator = ({ lat, lon }: Point): { x: number; y: number } => ({
   y: 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI),
 });
 
+export const fromMercator = (x: number, y: number): Point => ({
+  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+  lon: (x - 0.5) * 360,
+});
+
 /** The closest view of all the points that keeps a margin, of at most a quarter of each side. */
 export function fit(points: readonly Point[], { width, height }: Size, margin: number): Viewpoint {
   const projected = points.map(toMercator);
@@ -38,8 +43,7 @@ export function fit(points: readonly Point[], { width, height }: Size, margin: n
   const x = along('x', width);
   const y = along('y', height);
   return {
-    lat: Math.atan(Math.sinh((0.5 - y.middle) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    lon: (x.middle - 0.5) * 360,
+    ...fromMercator(x.middle, y.middle),
     zoom: clamp(Math.min(x.zoom, y.zoom), TILE_ZOOMS.min, MAX_ZOOM),
   };
 }

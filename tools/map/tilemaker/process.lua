@@ -46,8 +46,7 @@ local function add_road(osm, highway)
   if not zoom then return end
 
   if ramp_class then
-    add(osm, "transportation", class, math.max(zoom, RAMP_ZOOM), false)
-    return osm:AttributeNumeric("ramp", 1)
+    return add(osm, "transportation", class, math.max(zoom, RAMP_ZOOM), false)
   end
 
   add(osm, "transportation", class, zoom, false)

@@ -35,3 +35,17 @@ export const mapColours = ({ isDark, tones }: Theme): typeof light & Theme['tone
   ...tones.plain,
   ...(isDark ? dark : light),
 });
+
+export type MarkTone = keyof Theme['marks'];
+
+export interface MarkColours {
+  colour: string;
+  /** For a mark's outline and its icon. */
+  rim: string;
+}
+
+/** An amber that stands out on a pale map by itself is brown, so there it gets a dark rim instead. */
+export const markColours = (tone: MarkTone, { isDark, marks, tones }: Theme): MarkColours =>
+  tone === 'watch' && !isDark
+    ? { colour: tones.watch.ground, rim: tones.watch.ink }
+    : { colour: marks[tone], rim: tones.plain.ground };

@@ -1,12 +1,12 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 
 import type { Language } from '@/i18n/language';
+import type { Theme } from '@/look/colors';
 
 import { mapColours } from './colours';
 import { TILE_SOURCE } from './expressions';
 import { groundLayers } from './ground';
 import { labelLayers, LOWEST_LABEL_LAYER } from './labels';
-import type { Theme } from '@/look/colors';
 import type { Overlay } from '../overlays';
 
 /** Where a renderer finds the map's files. Neither is a network address. */

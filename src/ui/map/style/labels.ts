@@ -14,7 +14,7 @@ export const LOWEST_LABEL_LAYER = 'street-name';
 /** Closer in, a town is wider than a dot. */
 const DOT_MAX_ZOOM = 10;
 const BESIDE_DOT: Layout = {
-  'text-variable-anchor': ['bottom', 'top'],
+  'text-variable-anchor': ['bottom', 'top', 'left'],
   'text-radial-offset': 0.45,
 };
 

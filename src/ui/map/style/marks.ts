@@ -1,5 +1,6 @@
 import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre-react-native';
 
+import type { MarkColours } from './colours';
 import { byZoom, ROUND_LINE } from './expressions';
 import { ICONS } from './glyphs';
 
@@ -14,14 +15,9 @@ const ICON_OFFSET_EM: [number, number] = [0, 0.2];
 
 const POINTS: FilterSpecification = ['==', ['geometry-type'], 'Point'];
 
-interface Colours {
-  colour: string;
-  rim: string;
-}
-
 export function zoneLineLayers(
   source: string,
-  { colour, rim, widths }: Colours & { widths: Record<number, number> },
+  { colour, rim, widths }: MarkColours & { widths: Record<number, number> },
 ): LayerSpecification[] {
   const line = { type: 'line', source, layout: ROUND_LINE } as const;
   return [
@@ -42,7 +38,7 @@ export function zoneLineLayers(
   ];
 }
 
-interface Badge extends Colours {
+interface Badge extends MarkColours {
   icon: keyof typeof ICONS;
   radius: number;
   isDotFromAfar?: boolean;
@@ -91,7 +87,10 @@ export function badgeLayers(
 }
 
 /** Each point's `name`, beside its badge on the side opposite its `anchor`. */
-export const badgeNameLayer = (source: string, { colour, rim }: Colours): LayerSpecification => ({
+export const badgeNameLayer = (
+  source: string,
+  { colour, rim }: MarkColours,
+): LayerSpecification => ({
   id: `${source}-name`,
   type: 'symbol',
   source,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { mapMessages } from '@/i18n/messages/map';
+import { tripMessages } from '@/i18n/messages/trip';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Page, Section } from '@/ui/components/Page';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -9,11 +10,13 @@ import { useZones } from '@/ui/hooks/useZones';
 import { ZoneMap } from '@/ui/map/ZoneMap';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
-import { RESULT_TONES, ZonePanel } from './ZonePanel';
+import { ZonePanel } from './ZonePanel';
+import { RESULT_STATUS } from '../history/ResultChip';
 
 export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): ReactElement {
   const { zoneId, result } = route.params;
   const words = useMessages(mapMessages);
+  const { zoneGone } = useMessages(tripMessages);
   const { width, height } = useWindowDimensions();
   const zone = useZones().zones.find(({ id }) => id === zoneId);
 
@@ -23,7 +26,7 @@ export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): 
         <Section>
           <EmptyState
             icon="wrong-location"
-            title={words.zoneGone}
+            title={zoneGone}
             detail={words.zoneGoneDetail}
             action={{ label: words.goBack, onPress: () => navigation.goBack() }}
           />
@@ -36,7 +39,7 @@ export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): 
   return (
     <View testID="map-focus" style={[styles.fill, isWide && styles.sideBySide]}>
       <View style={styles.fill}>
-        <ZoneMap key={zoneId} zone={zone} tone={result ? RESULT_TONES[result] : 'neutral'} />
+        <ZoneMap key={zoneId} zone={zone} tone={result ? RESULT_STATUS[result] : 'neutral'} />
       </View>
       <View style={isWide ? styles.sidePanel : styles.bottomPanel}>
         <ZonePanel

@@ -15,7 +15,7 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { size, space } from '@/ui/theme';
 
-export const RESULT_TONES = { under: 'safe', over: 'over' } as const;
+import { RESULT_STATUS } from '../history/ResultChip';
 
 interface Props {
   zone: Zone;
@@ -31,6 +31,7 @@ export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
   const insets = useSafeAreaInsets();
 
   const limitKmh = zone.limits[vehicleClass];
+  const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh));
   const directions: Record<string, string> = common.directions;
   const facts = [
     zone.road,
@@ -42,27 +43,28 @@ export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
       {result && (
-        <Field tone={RESULT_TONES[result]} style={[styles.result, gutters]}>
-          <Icon name={STATUS_ICONS[RESULT_TONES[result]]} />
+        <Field tone={RESULT_STATUS[result]} style={[styles.result, gutters]}>
+          <Icon name={STATUS_ICONS[RESULT_STATUS[result]]} />
           <Text variant="heading">{common.result[result]}</Text>
         </Field>
       )}
       <View style={[styles.body, gutters]}>
+        <View>
+          <Text variant="heading" role="heading">
+            {format.name(zone)}
+          </Text>
+          <Text variant="caption" isSoft>
+            {facts.join(' · ')}
+          </Text>
+        </View>
         <View style={styles.row}>
-          <View style={styles.words}>
-            <Text variant="heading" role="heading">
-              {format.name(zone)}
-            </Text>
+          <LimitSign limitKmh={limitKmh} size={size.minControl} />
+          <View accessible style={styles.words}>
             <Text variant="caption" isSoft>
-              {facts.join(' · ')}
+              {common.vehicles[vehicleClass]}
             </Text>
-            <Text variant="caption" isSoft>
-              {words.leastLawfulTime(
-                format.duration(Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh))),
-              )}
-            </Text>
+            <Text variant="label">{words.atLeast(format.duration(leastS))}</Text>
           </View>
-          <LimitSign limitKmh={limitKmh} size={size.control} />
         </View>
         <Button
           kind="primary"
@@ -77,7 +79,7 @@ export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   result: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.s },
-  body: { gap: space.m, paddingVertical: space.l },
+  body: { gap: space.m, paddingVertical: space.m },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  words: { flex: 1, gap: space.xs },
+  words: { flex: 1 },
 });
