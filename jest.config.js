@@ -38,10 +38,12 @@ const setupFilesAfterEnv = ['<rootDir>/test/support/cleanDisk.js'];
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  transform: { '\\.mjs$': 'babel-jest' },
   testMatch: [`<rootDir>/test/**/*.{phone,${platform}}.test.js`],
   moduleNameMapper: { ...moduleNameMapper, ...doubles },
-  transform: { '\\.(pmtiles|pbf)$': '<rootDir>/test/support/assetPath.js' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.(pmtiles|pbf)$': '<rootDir>/test/support/assetPath.js',
+  },
   setupFilesAfterEnv,
   transformIgnorePatterns,
 });
