@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import AxeBuilder from '@axe-core/playwright';
 import { PNG } from 'pngjs';
 
-import { openDrive, startDrive, stopDrive } from './support/app';
+import { finishWelcome, openDrive, startDrive, stopDrive } from './support/app';
 import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
+import { history as tourHistory } from './support/historyTour';
 import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { simulate, START_AT } from '../../dev/simulator/journey';
@@ -248,6 +250,42 @@ test.describe('on a touch screen', () => {
   });
 });
 
+test('the graph is drawn again when the phone is turned, and after the map', async ({ page }) => {
+  await openHistoryWith(page, [hoursAgo(1, { isGap: (second) => second > 30 && second < 40 })]);
+  await rowsOf(page).click();
+  const expectGapInMiddle = () =>
+    expect(async () => {
+      const columnAt = await readGraph(page);
+      const hasSpeed = [0.35, 0.5, 0.65, 0.95].map((share) => columnAt(share).speed.length > 0);
+      expect(hasSpeed).toEqual([true, false, true, true]);
+    }).toPass();
+
+  await expectGapInMiddle();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(async () => (await page.getByTestId('graph').locator('canvas').boundingBox()).width)
+    .toBeGreaterThan(500);
+  await expectGapInMiddle();
+  await button(page, 'Show on map').click();
+  await expect(page.getByTestId('graph')).toBeHidden();
+  await goBack(page);
+  await expectGapInMiddle();
+});
+
+test('the figures are still shown when the graph cannot be loaded', async ({ page }) => {
+  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await openHistoryWith(page, [hoursAgo(1)]);
+  await rowsOf(page).click();
+  await expect(page.getByText('The graph cannot be drawn here')).toBeVisible();
+  await expect(page.getByTestId('verdict')).toContainText('120');
+});
+
+test('History and Trip pass axe', ({ page }) =>
+  tourHistory(page, async (state) => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations, state).toEqual([]);
+  }));
+
 test('a trip through a zone that has left the list cannot be shown on the map', async ({
   page,
 }) => {
@@ -280,12 +318,7 @@ test('a database that cannot be opened is kept, and a new one is used from then 
   page,
 }) => {
   await openOnDatabase(page, Buffer.from('not a database '.repeat(500)));
-  while (!(await page.getByTestId('drive-screen').isVisible())) {
-    await page
-      .getByTestId('welcome-next')
-      .or(page.getByTestId('drive-screen'))
-      .click({ position: { x: 30, y: 5 } });
-  }
+  await finishWelcome(page);
   await expect(page.getByText('The history file was damaged')).toBeVisible();
   await page.getByTestId('open-History').click();
   await expect(page.getByText('No trips yet')).toBeVisible();

@@ -4,6 +4,10 @@ import { createReceiver } from './geolocation';
 /** Opens the app for the first time and goes through the welcome to Drive, in any language. */
 export async function openDrive(page) {
   await page.goto('/');
+  await finishWelcome(page);
+}
+
+export async function finishWelcome(page) {
   const next = page.getByTestId('welcome-next');
   const drive = page.getByTestId('drive-screen');
   await expect(next.or(drive)).toBeVisible();
