@@ -273,7 +273,7 @@ test('the graph is drawn again when the phone is turned, and after the map', asy
 });
 
 test('the figures are still shown when the graph cannot be loaded', async ({ page }) => {
-  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await page.route('**/SkiaPlot-*.js', (route) => route.abort());
   await openHistoryWith(page, [hoursAgo(1)]);
   await rowsOf(page).click();
   await expect(page.getByText('The graph cannot be drawn here')).toBeVisible();

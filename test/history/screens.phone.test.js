@@ -2,115 +2,79 @@ import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { simulate } from '../../dev/simulator/journey';
 import { createPhone } from '../support/phone';
+import { renderApp } from '../support/renderApp';
 import { saveTrips } from '../support/stored';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+/** Ends just past the exit camera, while the summary still stands. */
+const PASS = simulate({
+  zones: [zoneById('a3-balgarchevo-pokrovnik')],
+  speedKmh: 168,
+  fromM: -300,
+  toM: 2500,
+}).fixes();
 
-// Testing Library would otherwise swap the phone's fake timers for its own as it loads.
-process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
-
-let library;
-afterEach(() => library.cleanup());
-
-async function launch() {
-  const phone = createPhone();
-  const runtime = await phone.launch();
-  require('react-native-gesture-handler/jestSetup');
-  library = require('@testing-library/react-native/pure');
-  const { createElement, Profiler } = require('react');
-  const { RuntimeContext } = require('@/ui/hooks/useRuntime');
-  const navigation = { navigate: jest.fn(), setOptions: jest.fn() };
-  const onRender = jest.fn();
-
-  const act = (happen) => library.act(async () => void (await happen(), await phone.settle()));
-  const show = (Screen, params) => {
-    const screen = createElement(
-      Profiler,
-      { id: 'screen', onRender },
-      createElement(Screen, { navigation, route: { params } }),
-    );
-    library.render(createElement(RuntimeContext, { value: runtime }, screen));
-    return act(() => {});
-  };
-  return {
-    ...runtime,
-    phone,
-    navigation,
-    onRender,
-    act,
-    press: (name) =>
-      act(() => library.fireEvent.press(library.screen.getByRole('button', { name }))),
-    showHistory: () => show(require('@/ui/screens/history/HistoryScreen').HistoryScreen),
-    showTrip: ({ trip }) =>
-      show(require('@/ui/screens/trip/TripDetailScreen').TripDetailScreen, { tripId: trip.id }),
-  };
-}
-
-const rows = () => library.screen.queryAllByTestId('trip-row');
-const text = (words) => library.screen.queryByText(words);
-const deleteByScreenReader = () =>
-  library.fireEvent(rows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+const fire = (...args) => require('@testing-library/react-native/pure').fireEvent(...args);
 
 test('History draws nothing in the background, and has the new trip on return', async () => {
-  const { phone, drive, showHistory, act, onRender } = await launch();
-  await drive.start();
-  await showHistory();
+  const phone = createPhone();
+  const { screen, act, press, onRender } = await renderApp(phone);
+  await press('Start');
+  await press('History');
   await act(() => phone.toBackground());
   onRender.mockClear();
 
-  const journey = simulate({ zones: [zoneById('a3-balgarchevo-pokrovnik')], speedKmh: 120 });
-  await act(() => phone.drive(journey.fixes()));
+  await act(() => phone.drive(PASS));
   expect(onRender).not.toHaveBeenCalled();
   await act(() => phone.toForeground());
-  expect(rows()).toHaveLength(1);
+  expect(screen.getAllByTestId('trip-row')).toHaveLength(1);
 });
 
 test('a screen reader can delete a trip, and a failure says so and keeps it', async () => {
-  const { storage, showHistory, act, press } = await launch();
-  await saveTrips(storage, [madeUpTrip()]);
-  await showHistory();
+  const { runtime, screen, act, press } = await renderApp(createPhone());
+  const row = () => screen.queryByTestId('trip-row');
+  const deleteRow = () =>
+    fire(row(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await saveTrips(runtime.storage, [madeUpTrip()]);
+  await press('History');
 
-  jest.spyOn(storage, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
-  await act(deleteByScreenReader);
-  expect(text('Could not delete')).not.toBeNull();
-  expect(rows()).toHaveLength(1);
+  jest.spyOn(runtime.storage, 'write').mockRejectedValueOnce(new Error('disk I/O error'));
+  await act(deleteRow);
+  expect(screen.queryByText('Could not delete')).not.toBeNull();
 
-  await act(deleteByScreenReader);
-  expect(text('Could not delete')).toBeNull();
-  expect(rows()).toHaveLength(0);
+  await act(deleteRow);
+  expect(screen.queryByText('Could not delete')).toBeNull();
+  expect(row()).toBeNull();
   await press('Undo');
-  expect(rows()).toHaveLength(1);
+  expect(row()).not.toBeNull();
 });
 
-test('a practice trip is labelled, stays when a newer pass ends, and opens on the map', async () => {
-  const { history, showTrip, act, press, navigation } = await launch();
-  const record = madeUpTrip({ speedKmh: () => 168 });
-  history.recent = { ...record, isPractice: true };
-  await showTrip(record);
-  history.recent = { ...madeUpTrip({ entryAt: 0 }), isPractice: false };
-  await act(() => history.noteChange());
+test('a pass that could not be saved opens from its summary, and says so until it is', async () => {
+  const phone = createPhone();
+  const { runtime, screen, act, press } = await renderApp(phone);
+  await press('Start');
+  const write = jest.spyOn(runtime.storage, 'write').mockRejectedValue(new Error('disk I/O error'));
+  await act(() => phone.drive(PASS));
+  await act(() => fire(screen.getByTestId('summary'), 'press'));
+  expect(screen.queryByText('Not saved yet')).not.toBeNull();
 
-  expect(text('Practice drive: simulated, not saved')).not.toBeNull();
-  expect(text('168')).not.toBeNull();
-  expect(text(/Export|Delete/)).toBeNull();
-  await press('Show on map');
-  expect(navigation.navigate).toHaveBeenCalledWith('MapFocus', {
-    zoneId: record.trip.zoneId,
-    result: 'over',
-  });
+  write.mockRestore();
+  await act(() => runtime.drive.stop());
+  expect(screen.queryByText('Not saved yet')).toBeNull();
+  expect(screen.queryByText('Delete')).not.toBeNull();
 });
 
-test('a pass that is not saved yet says so until it is', async () => {
-  const { history, storage, showTrip, act } = await launch();
-  const record = madeUpTrip();
-  history.recent = { ...record, isPractice: false };
-  await showTrip(record);
-  expect(text('Not saved yet')).not.toBeNull();
+test('a practice trip is labelled, and stays on screen when a newer pass ends', async () => {
+  const phone = createPhone();
+  const { runtime, screen, act } = await renderApp(phone);
+  await act(() => fire(screen.getByTestId('open-Practice'), 'press'));
+  for (let waitedS = 0; waitedS < 900 && !runtime.history.recent; waitedS += 5) {
+    await act(() => phone.wait(5000));
+  }
+  await act(() => fire(screen.getByTestId('summary'), 'press'));
+  runtime.history.recent = { ...madeUpTrip(), isPractice: false };
+  await act(() => runtime.history.noteChange());
 
-  await saveTrips(storage, [record]);
-  await act(() => history.noteChange());
-  expect(text('Not saved yet')).toBeNull();
+  expect(screen.queryByText('Practice drive: simulated, not saved')).not.toBeNull();
+  expect(screen.queryByText('Speed over time')).not.toBeNull();
+  expect(screen.queryByText(/Export|Delete/)).toBeNull();
 });

@@ -4,6 +4,7 @@ import { insertTrip, selectTrip } from '@/runtime/history/tripTable';
 import { createRuntime } from '@/runtime/runtime';
 
 import { newFolder } from './disk';
+import { freezeTimers, settle } from './launch';
 import { createFakeDevice } from '../../dev/fakePorts';
 import { nodeDatabase } from '../../dev/nodeDatabase';
 import { START_AT } from '../../dev/simulator/journey';
@@ -13,7 +14,7 @@ export const newDatabaseFile = () => path.join(newFolder(), 'tracker.db');
 /** The real runtime on a database file, once its first purge is over. */
 export async function launchOn(file, { now = START_AT, ...ports } = {}) {
   // A write that keeps failing is tried again by a timer, which would keep Jest running.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  freezeTimers();
   const fake = createFakeDevice({ database: nodeDatabase(file), ...ports });
   fake.now = now;
   const runtime = createRuntime(fake.ports);
@@ -22,8 +23,7 @@ export async function launchOn(file, { now = START_AT, ...ports } = {}) {
   return { ...runtime, fake, file };
 }
 
-/** The Node database answers without waiting for any timer or I/O event. */
-export const settle = () => new Promise((resolve) => setImmediate(resolve));
+export { settle };
 
 export const saveTrips = (storage, records) =>
   storage.write(async (database) => {
