@@ -27,7 +27,7 @@ export interface Runtime {
   voice: Voice;
   liveDisplay: LiveDisplay;
   drive: Drive;
-  /** The settings are read, which is all that the first screen needs. */
+  /** The settings and the text of any downloaded zone list are read. No zone is parsed yet. */
   canRender: Promise<void>;
   /** A downloaded zone list is in force, and a session that was cut short is running again. */
   ready: Promise<void>;
@@ -65,8 +65,11 @@ export function createRuntime(ports: Ports): Runtime {
     observers,
   });
 
-  const canRender = settings.sync();
-  const ready = drive.launch(canRender.then(() => zones.load()).catch(device.log));
+  const canRender = settings
+    .sync()
+    .then(() => zones.load())
+    .catch(device.log);
+  const ready = drive.launch(canRender);
 
   void ready.then(() => retention.purge());
   ready.then(ports.sharing.discardCopies).catch(device.log);

@@ -1,8 +1,13 @@
+import path from 'node:path';
+
 import { HOUR_MS } from '@/engine';
+import { createHttpsSource } from '@/platform/zones/httpsSource';
 import { ZoneSourceError } from '@/runtime/zones/port';
 
 import { FOURTH, launchWith, list, SECOND, SHORT, THIRD } from './lists';
+import { bundledZones } from '../../dev/bundledZones';
 import { START_AT } from '../../dev/simulator/journey';
+import { serveFolder } from '../../dev/staticServer';
 import { freezeTimers, launch, settle } from '../support/launch';
 
 const WEEK_MS = 7 * 24 * HOUR_MS;
@@ -73,6 +78,20 @@ describe('a check on request', () => {
 
     database.failOn = null;
     expect(await zoneUpdates.check()).toMatchObject({ kind: 'updated' });
+  });
+
+  test('takes the published list from a real server, and has it after a restart', async () => {
+    const server = await serveFolder(path.join(__dirname, '../../assets'));
+    const port = {
+      readBundled: () => list('1', SHORT),
+      source: createHttpsSource(`${server.url}/zones.json`),
+    };
+    const { zoneUpdates, database } = await launch({ zones: port, isForeground: false });
+    const { changes } = await zoneUpdates.check().finally(server.close);
+    expect(changes).toEqual({ added: bundledZones.length - 1, changed: 0, removed: 0 });
+
+    const { zones } = await launch({ zones: port, isForeground: false, database });
+    expect(zones.current.zones).toEqual(bundledZones);
   });
 
   test('makes one request for a double tap', async () => {

@@ -16,8 +16,8 @@ export const licenceMessages = defineMessages({
         title: 'Map',
         site: OSM_COPYRIGHT,
         paragraphs: [
-          'Map data © OpenStreetMap contributors, under the Open Database License (ODbL).',
-          'Tile schema © OpenMapTiles (CC BY 4.0). Place names from GeoNames (CC BY 4.0).',
+          'Map data ©\u00A0OpenStreetMap contributors, under the Open Database License (ODbL).',
+          'Tile schema ©\u00A0OpenMapTiles (CC BY 4.0). Place names from GeoNames (CC BY 4.0).',
         ],
       },
       {
@@ -43,8 +43,8 @@ export const licenceMessages = defineMessages({
         title: 'Карта',
         site: OSM_COPYRIGHT,
         paragraphs: [
-          'Данни за картата © сътрудниците на OpenStreetMap, под Open Database License (ODbL).',
-          'Схема на картата © OpenMapTiles (CC BY 4.0). Имена на селища от GeoNames (CC BY 4.0).',
+          'Данни за картата ©\u00A0сътрудниците на OpenStreetMap, под Open Database License (ODbL).',
+          'Схема на картата ©\u00A0OpenMapTiles (CC BY 4.0). Имена на селища от GeoNames (CC BY 4.0).',
         ],
       },
       {

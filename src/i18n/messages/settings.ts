@@ -53,7 +53,7 @@ export const settingsMessages = defineMessages({
       privacy:
         'Your location and trips never leave this device: there is no account, advertising or analytics.',
       licence:
-        'Free and open source under the MIT licence. Zones from the National Toll Administration; map © OpenStreetMap contributors.',
+        'Free and open source under the MIT licence. Zones from the National Toll Administration; map ©\u00A0OpenStreetMap contributors.',
     },
   },
   bg: {
@@ -109,7 +109,7 @@ export const settingsMessages = defineMessages({
       privacy:
         'Местоположението и историята ви никога не напускат устройството: няма профил, реклами или анализи.',
       licence:
-        'Безплатно и с отворен код под лиценза MIT. Отсечки от Националното тол управление; карта © сътрудниците на OpenStreetMap.',
+        'Безплатно и с отворен код под лиценза MIT. Отсечки от Националното тол управление; карта ©\u00A0сътрудниците на OpenStreetMap.',
     },
   },
 });

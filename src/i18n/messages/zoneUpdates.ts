@@ -20,7 +20,7 @@ export const zoneUpdateMessages = defineMessages({
     check: 'Check for updates',
     checking: 'Checking…',
     updated: ({ added, changed, removed }: Changes) =>
-      `Zones updated: ${added} added, ${changed} changed, ${removed} removed.`,
+      `Zones updated: ${added}\u00A0added, ${changed}\u00A0changed, ${removed}\u00A0removed.`,
     waiting: 'The new list takes effect when the pass in progress ends.',
     upToDate: 'The zone list is up to date.',
     offline: (date: string) => `No connection, using data from ${date}`,
@@ -53,7 +53,7 @@ export const zoneUpdateMessages = defineMessages({
     check: 'Провери за обновления',
     checking: 'Проверява се…',
     updated: ({ added, changed, removed }) =>
-      `Отсечките са обновени. Добавени: ${added}, променени: ${changed}, премахнати: ${removed}.`,
+      `Отсечките са обновени. Добавени:\u00A0${added}, променени:\u00A0${changed}, премахнати:\u00A0${removed}.`,
     waiting: 'Новият списък влиза в сила след края на текущото преминаване.',
     upToDate: 'Списъкът с отсечки е актуален.',
     offline: (date) => `Няма връзка, използват се данните от ${date}`,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { zoneMessages } from '@/i18n/messages/zones';
 import { Button } from '@/ui/components/Button';
@@ -15,6 +15,8 @@ interface Props {
 
 /** Searches for a road with one tap. A second tap shows every road again. */
 export function RoadPills({ roads, query, onChange }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const hasRoom = Math.min(width, height) >= size.maxContent;
   return (
     <ScrollView
       horizontal
@@ -22,7 +24,7 @@ export function RoadPills({ roads, query, onChange }: Props): ReactElement {
       aria-label={useMessages(zoneMessages).roads}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={[styles.row, useGutters()]}
+      contentContainerStyle={[styles.row, useGutters(), hasRoom && { width, flexWrap: 'wrap' }]}
     >
       {roads.map((road) => (
         <Button
