@@ -33,6 +33,6 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   option: { flexGrow: 1, minHeight: size.minControl },
-  // On a phone, four options stand two by two.
-  half: { minWidth: 140 },
+  // Four options stand two by two, not three and one.
+  half: { minWidth: '48%' },
 });
