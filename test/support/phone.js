@@ -14,6 +14,9 @@ import { device, resetDevice } from './device';
 import { createLockScreen } from './lockScreen';
 import { START_AT } from '../../dev/simulator/journey';
 
+// With a cold cache, the first test transpiles React Native and the whole app.
+jest.setTimeout(240_000);
+
 /** Lets everything happen that needs no time to pass. */
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 

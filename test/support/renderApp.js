@@ -6,9 +6,6 @@ jest.mock(
 // Testing Library would otherwise swap the phone's fake timers for its own as it loads.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 
-// With a cold cache, the first test transpiles React Native and every screen.
-jest.setTimeout(240_000);
-
 let unmount;
 afterEach(() => unmount?.());
 
