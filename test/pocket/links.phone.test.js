@@ -56,11 +56,11 @@ test('before the welcome is finished it does nothing, then or later', async () =
 });
 
 test('the launch link does not act again when the screens are rebuilt', async () => {
-  const { phone, runtime, screen, act } = await openApp({ url: START });
+  const { phone, runtime, act } = await openApp({ url: START });
   await act(() => runtime.drive.stop());
 
-  screen.unmount();
-  const { render } = require('@testing-library/react-native/pure');
+  const { cleanupAsync, render } = require('@testing-library/react-native/pure');
+  await cleanupAsync();
   const rebuilt = render(require('react').createElement(require('@/app/Root').Root));
   await act(() => {});
   await act(() => phone.toForeground());
