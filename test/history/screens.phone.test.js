@@ -67,7 +67,7 @@ test('a practice trip is labelled, and stays on screen when a newer pass ends', 
   const phone = createPhone();
   const { runtime, screen, act } = await renderApp(phone);
   await act(() => fire(screen.getByTestId('open-Practice'), 'press'));
-  for (let waitedS = 0; waitedS < 900 && !runtime.history.recent; waitedS += 5) {
+  for (let waitedS = 0; waitedS < 900 && !screen.queryByTestId('summary'); waitedS += 5) {
     await act(() => phone.wait(5000));
   }
   await act(() => fire(screen.getByTestId('summary'), 'press'));
