@@ -5,6 +5,7 @@ import path from 'node:path';
 import { bundledDataset, bundledZones, zoneById } from '../../dev/bundledZones';
 import { simulate } from '../../dev/simulator/journey';
 import { createPhone } from '../support/phone';
+import { renderApp } from '../support/renderApp';
 
 const ZONE = zoneById('a3-balgarchevo-pokrovnik');
 const NEWER = {
@@ -19,9 +20,6 @@ let fetch;
 let screen;
 let act;
 
-// Otherwise it replaces the phone's fake timers with its own.
-process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = '1';
-
 beforeEach(() => {
   process.env.EXPO_PUBLIC_ZONES_URL = 'http://localhost/zones.json';
   phone = createPhone();
@@ -30,7 +28,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  screen.unmount();
   delete process.env.EXPO_PUBLIC_ZONES_URL;
 });
 
@@ -39,30 +36,19 @@ function answer(text, status = 200) {
   fetch.mockImplementation(async (url) => ({ url, status, body: new Blob([text]).stream() }));
 }
 
-async function open(name = 'SettingsScreen') {
-  const runtime = await phone.launch();
-  const library = require('@testing-library/react-native/pure');
-  const { createElement } = require('react');
-  const { SafeAreaInsetsContext } = require('react-native-safe-area-context');
-  const { RuntimeContext } = require('@/ui/hooks/useRuntime');
-  const { [name]: Screen } = require(`@/ui/screens/settings/${name}`);
-  const insets = { top: 0, right: 0, bottom: 0, left: 0 };
+async function open(name = 'Settings') {
+  const app = await renderApp(phone);
+  ({ screen, act } = app);
   // Not before: Expo installs its own `fetch` as it loads.
   fetch = globalThis.fetch = jest.fn();
-  act = library.act;
-  screen = library.render(
-    createElement(
-      RuntimeContext,
-      { value: runtime },
-      createElement(SafeAreaInsetsContext, { value: insets }, createElement(Screen)),
-    ),
-  );
-  await act(phone.settle);
+  await app.press(name);
+  return app.press;
+}
 
-  return async function press(label) {
-    library.fireEvent.press(screen.getAllByLabelText(label).at(-1));
-    await act(phone.settle);
-  };
+/** The interface's languages come first, and have the same names. */
+function chooseVoice(name) {
+  const { fireEvent } = require('@testing-library/react-native/pure');
+  return act(() => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
 }
 
 const expectText = (text) => expect(screen.getByText(text)).toBeTruthy();
@@ -125,7 +111,7 @@ test('an update in mid-zone gives its counts, and shows once the pass has ended'
 
 test('the sound check speaks the chosen language', async () => {
   const press = await open();
-  await press('Български');
+  await chooseVoice('Български');
   await press('Sound check');
   await act(() => phone.wait(10_000));
 
@@ -134,10 +120,10 @@ test('the sound check speaks the chosen language', async () => {
 
 test('without a Bulgarian voice, choosing it says that English is spoken', async () => {
   phone.speech.voices = phone.speech.voices.filter(({ language }) => !language.startsWith('bg'));
-  const press = await open();
+  await open();
   expect(screen.queryByText(/no offline/)).toBeNull();
 
-  await press('Български');
+  await chooseVoice('Български');
   expectText(/no offline Bulgarian voice, so alerts are spoken in English/);
 });
 
@@ -164,7 +150,7 @@ test('a choice that cannot be stored is reported until it is', async () => {
   const setReadOnly = (value) =>
     phone.runtime.storage.read((database) => database.execAsync(`PRAGMA query_only = ${value}`));
   await setReadOnly(true);
-  await press('Never');
+  await press('Never', 'radio');
   expectText('Your changes are not saved yet');
 
   await setReadOnly(false);
@@ -182,7 +168,19 @@ test('the screen follows the system’s language on return', async () => {
 });
 
 test('the licence on screen is the project’s own', async () => {
-  await open('LicencesScreen');
+  const press = await open();
+  await press('Licences');
   const licence = readFileSync(path.join(__dirname, '../../LICENSE'), 'utf8');
   for (const paragraph of licence.split(/\r?\n\r?\n/)) expectText(paragraph);
+});
+
+test('the Zones screen finds a zone by its Bulgarian name', async () => {
+  await open('Zones');
+  const { fireEvent } = require('@testing-library/react-native/pure');
+  await act(() =>
+    fireEvent.changeText(screen.getByLabelText('Search by place or road'), 'покровник'),
+  );
+
+  expectText(`2 of ${bundledZones.length} zones`);
+  expectText(ZONE.nameEn);
 });
