@@ -25,3 +25,11 @@ export async function pictureOf(locator) {
 
 export const within = (pixels, centre, radius) =>
   pixels.filter(({ x, y }) => Math.hypot(x - centre.x, y - centre.y) <= radius);
+
+/** Those with the same colour on all four sides, which leaves out the grey edges of letters. */
+export function solid(pixels) {
+  const all = new Set(pixels.map(({ x, y }) => `${x},${y}`));
+  return pixels.filter(({ x, y }) =>
+    [-1, 1].every((step) => all.has(`${x + step},${y}`) && all.has(`${x},${y + step}`)),
+  );
+}
