@@ -1,6 +1,9 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
+// The drivers' own time zone, whose daylight-saving changes the tests meet.
+process.env.TZ = 'Europe/Sofia';
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',

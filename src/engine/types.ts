@@ -1,4 +1,4 @@
-/** What goes into the engine and what comes out of it. All of it is plain JSON. */
+/** What goes into the engine and what comes out of it. */
 
 import type { Point } from './geometry/plane';
 import type { Timestamp } from './units';
@@ -32,7 +32,9 @@ export type SessionEffect =
   /** The next samples of the pass in progress. One with `tOffsetS` 0 begins a new pass. */
   | { type: 'samples'; samples: TripSample[] }
   /** Completes the pass whose samples came before it. */
-  | { type: 'trip'; trip: Trip };
+  | { type: 'trip'; trip: Trip }
+  /** A fault in the engine cost this fix. The session goes on. */
+  | { type: 'fault'; error: unknown };
 
 export type SessionState = 'off' | 'idle' | 'approaching' | 'inZone' | 'notMeasured';
 export type Status = 'safe' | 'watch' | 'over';

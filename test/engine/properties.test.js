@@ -69,12 +69,14 @@ test('no sequence of fixes gives a figure that is negative or not a number', () 
   fc.assert(
     fc.property(fc.array(fault, { maxLength: 8 }), (faults) => {
       const session = startSession({}, zones);
-      const found = faults.reduce(spoil, base).flatMap((fix) =>
-        badNumbers({
-          effects: session.send({ type: 'fix', at: fix.at, fix }),
-          view: session.view,
-        }),
-      );
+      const steps = faults.reduce(spoil, base).map((fix) => ({
+        effects: session.send({ type: 'fix', at: fix.at, fix }),
+        view: session.view,
+      }));
+      const found = [
+        ...badNumbers(steps),
+        ...steps.flatMap(({ effects }) => effects.flatMap(({ error }) => error ?? [])),
+      ];
       expect(found).toEqual([]);
     }),
     { numRuns: 400 },

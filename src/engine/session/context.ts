@@ -39,6 +39,8 @@ export interface SessionContext {
   announcedZoneId: string | null;
   summary: { content: Summary; forMs: number } | null;
   wasAutoStopped: boolean;
+  /** How many fixes in a row the engine has failed on. */
+  faults: number;
 }
 
 /** What one event makes of the context, and what should be done about it. */
@@ -63,4 +65,5 @@ export const newContext = (options: SessionOptions, now: Timestamp): SessionCont
   announcedZoneId: null,
   summary: null,
   wasAutoStopped: false,
+  faults: 0,
 });

@@ -25,6 +25,7 @@ export function createPlayback(
     // The clock runs by the steps between accepted fixes, so that a late fix does not set it back.
     const at = (now ?? fix.at) + Math.max(0, fix.at - (acceptedAt ?? fix.at));
     const effects = session.send({ type: 'fix', at, fix });
+    for (const effect of effects) if (effect.type === 'fault') throw effect.error;
     const { view } = session;
     now ??= at;
     if (view.state === 'off' || view.fixAt === acceptedAt) return { effects, view: null };

@@ -4,13 +4,33 @@ import { isPoor, normalise } from '../fixes/fix';
 import { trackFix } from '../fixes/track';
 import { rejudgePass } from '../pass/pass';
 import type { Fix, SessionOptions } from '../types';
-import type { SessionContext, Step } from './context';
+import { newContext, type SessionContext, type Step } from './context';
 import { refresh } from './pacing';
 import { travel } from './travel';
 import { estimateVisit, settingOf } from './visit';
 import type { ZoneIndex } from '../zones/zoneIndex';
 
-export function takeFix(context: SessionContext, zones: ZoneIndex, reported: Fix): Step {
+/** One fix can be at fault. After this many in a row, it is the session's own state. */
+const MAX_FAULTS = 3;
+
+/**
+ * An exception would stop the actor for good, and the app with it. Instead the fix is dropped, and
+ * a session that keeps failing begins afresh, which reads "Not measured" in a zone.
+ */
+export function takeFix(context: SessionContext, zones: ZoneIndex, fix: Fix): Step {
+  try {
+    return applyFix(context, zones, fix);
+  } catch (error) {
+    const faults = context.faults + 1;
+    return {
+      context:
+        faults < MAX_FAULTS ? { ...context, faults } : newContext(context.options, context.now),
+      effects: [{ type: 'fault', error }],
+    };
+  }
+}
+
+function applyFix(context: SessionContext, zones: ZoneIndex, reported: Fix): Step {
   const fix = normalise(reported);
   if (!fix) return { context, effects: [] };
   if (isPoor(fix)) return { context: takePoorFix(context, zones, fix), effects: [] };
@@ -18,7 +38,7 @@ export function takeFix(context: SessionContext, zones: ZoneIndex, reported: Fix
   const { track, move } = trackFix(context.track, fix, context.now);
   if (!move) return { context: { ...context, track }, effects: [] };
 
-  const step = travel({ ...context, track, fixAt: fix.at }, zones, move);
+  const step = travel({ ...context, track, fixAt: fix.at, faults: 0 }, zones, move);
   return { context: refresh(step.context, move), effects: step.effects };
 }
 

@@ -47,7 +47,9 @@ export function isSound(stored: unknown, zones: ZoneIndex): stored is Checkpoint
     if (last) {
       const place = translate(last, vectorAt(last.headingDeg ?? 0, last.speedMps ?? 0));
       const fix = { ...last, ...place, at: last.at + SECOND_MS };
-      outcome.push(rehearsal.send({ type: 'fix', at, fix }), rehearsal.view);
+      const effects = rehearsal.send({ type: 'fix', at, fix });
+      if (effects.some(({ type }) => type === 'fault')) return false;
+      outcome.push(effects, rehearsal.view);
     }
     const { status, context } = rehearsal.actor.getSnapshot();
     return status === 'active' && isWhole([outcome, context]);

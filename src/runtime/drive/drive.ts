@@ -12,7 +12,6 @@ import {
 } from '@/engine';
 
 import { isRecent, isSound } from './checkpoint';
-import { guardSession, type Send } from './guardedSession';
 import type { Journal } from './journal';
 import type { DriveObserver, DriveUpdate } from './observer';
 import type { Tracking, TrackingState } from './tracking';
@@ -46,7 +45,6 @@ const MAX_HOLD_MS = MINUTE_MS;
 export class Drive {
   readonly session: Session;
   readonly state: StoreApi<TrackingState>;
-  private readonly send: Send;
   private readonly watchdog: Watchdog;
   private readonly observers: readonly DriveObserver[];
   private readonly inTurn = createSerial();
@@ -61,7 +59,6 @@ export class Drive {
     const { session, device, settings, permissions, voice, tracking } = parts;
     this.session = session;
     this.state = tracking.state;
-    this.send = guardSession(session, device.log);
     this.watchdog = new Watchdog(permissions, tracking, voice, device);
     this.observers = [voice.ofDrive, this.watchdog, ...parts.observers];
 
@@ -130,6 +127,8 @@ export class Drive {
     return { vehicleClass, autoStopHours };
   }
 
+  private readonly send = (event: SessionEvent): SessionEffect[] => this.session.send(event);
+
   private configure(at: Timestamp): void {
     this.send({ type: 'configure', at, options: this.options });
   }
@@ -196,6 +195,7 @@ export class Drive {
     const { journal, tracking, device } = this.parts;
     const update = { now: this.now, view: this.session.view, effects };
     this.setHeartbeat(update);
+    for (const effect of effects) if (effect.type === 'fault') device.log(effect.error);
 
     for (const observer of this.observers) {
       try {
