@@ -1,4 +1,4 @@
-import { openDrive } from './support/app';
+import { goBack, openDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 import { denyLocation } from './support/geolocation';
 
@@ -24,7 +24,7 @@ test('a newcomer practises in one click, with no permission, and nothing is save
 
   await page.getByTestId('summary').first().click();
   await expect(page.getByText('Tsaratsovo – Radinovo').filter({ visible: true })).toBeVisible();
-  await page.getByLabel(/back/i).filter({ visible: true }).click();
+  await goBack(page);
 
   await page.getByRole('button', { name: 'Again' }).click();
   await expect(page.getByTestId('set-speed')).toHaveText('130');

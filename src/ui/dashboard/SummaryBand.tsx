@@ -9,10 +9,13 @@ import { dashboardMessages } from '@/i18n/messages/dashboard';
 import { Banner } from '../components/Banner';
 import { Field } from '../components/Field';
 import { Icon, STATUS_ICONS } from '../components/Icon';
-import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useMessages } from '../hooks/useMessages';
 import { space } from '../theme';
+import { PANEL, useScale } from './layout';
+import { Readout } from './Readout';
+
+const RESULT_ICON_SIZE = 20;
 
 interface Props {
   summary: Summary;
@@ -23,6 +26,7 @@ interface Props {
 export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Props): ReactElement {
   const { result } = useMessages(commonMessages);
   const words = useMessages(dashboardMessages).summary;
+  const scale = useScale();
   const format = useMessages(formats);
   if (summary.kind !== 'completed') {
     return (
@@ -39,20 +43,19 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
   const status = trip.result === 'under' ? 'safe' : 'over';
   return (
     <Field tone={status}>
-      <Touchable testID="summary" onPress={() => onOpenTrip(trip)} style={styles.band}>
-        <Text
-          testID="final-average"
-          variant="figure"
-          maxFontSizeMultiplier={1}
-          style={styles.figure}
-        >
+      <Touchable
+        testID="summary"
+        onPress={() => onOpenTrip(trip)}
+        style={[styles.band, { padding: space.s * scale, paddingLeft: PANEL.gutter * scale }]}
+      >
+        <Readout testID="final-average" rank="major" style={styles.figure}>
           {Math.round(trip.avgKmh)}
-        </Text>
+        </Readout>
         <View style={styles.words}>
-          <Text variant="caption">{`${words.completed}, ${format.kmh}`}</Text>
+          <Readout rank="caption">{`${words.completed}, ${format.kmh}`}</Readout>
           <View style={styles.result}>
-            <Icon name={STATUS_ICONS[status]} size={20} />
-            <Text variant="heading">{result[trip.result]}</Text>
+            <Icon name={STATUS_ICONS[status]} size={RESULT_ICON_SIZE * scale} />
+            <Readout rank="longTitle">{result[trip.result]}</Readout>
           </View>
         </View>
         <Icon name="chevron-right" />
@@ -62,7 +65,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
 });
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center', padding: space.m, paddingLeft: space.l },
+  band: { flexDirection: 'row', alignItems: 'center' },
   figure: { flexShrink: 0, marginRight: space.m },
   words: { flex: 1 },
   result: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

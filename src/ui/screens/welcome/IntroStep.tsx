@@ -60,10 +60,13 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
           value={language}
           onChange={setLanguage}
         />
-        <Text variant="title" role="heading" style={styles.title}>
+        <Text variant="title" role="heading">
           {words.title}
         </Text>
         <Text>{words.purpose}</Text>
+        <Text variant="caption" isSoft>
+          {common.disclaimer}
+        </Text>
       </Section>
       {STATUSES.map((status) => (
         <Field key={status} accessible tone={status} style={[styles.band, gutters]}>
@@ -74,17 +77,11 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
           </View>
         </Field>
       ))}
-      <Section>
-        <Text variant="caption" isSoft>
-          {common.disclaimer}
-        </Text>
-      </Section>
     </StepPage>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: space.m },
   band: {
     flexGrow: 1,
     flexDirection: 'row',

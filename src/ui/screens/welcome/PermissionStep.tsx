@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import type { Permission } from '@/runtime/permissions/port';
@@ -10,7 +10,7 @@ import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
-import { size, space } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 import { stepButtonStyle, StepPage } from './StepPage';
 
@@ -19,6 +19,9 @@ const ICONS: Record<Permission, IconName> = {
   always: 'screen-lock-portrait',
   notifications: 'notifications-none',
 };
+
+/** Of the screen's height. */
+const ICON_SHARE = 1 / 8;
 
 interface Props {
   permission: Permission;
@@ -32,6 +35,7 @@ export function PermissionStep({ permission, isGranted, onNext }: Props): ReactE
   const words = useMessages(welcomeMessages);
   const { title, detail, note, allow } = words.permissions[permission];
   const [wasAsked, setWasAsked] = useState(false);
+  const iconSize = useWindowDimensions().height * ICON_SHARE;
   const isAnswered = isGranted || wasAsked;
 
   const ask = async (): Promise<void> => {
@@ -62,7 +66,7 @@ export function PermissionStep({ permission, isGranted, onNext }: Props): ReactE
       }
     >
       <Field tone="quiet" style={styles.picture}>
-        <Icon name={ICONS[permission]} size={2 * size.control} />
+        <Icon name={ICONS[permission]} size={iconSize} />
       </Field>
       <Section>
         <Text variant="title" role="heading">
