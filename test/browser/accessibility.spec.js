@@ -11,7 +11,10 @@ test.use({ locale: 'bg-BG', viewport: { width: 320, height: 568 } });
 
 /** Runs in the page. Gives the words that run off the screen, and the controls too small to hit. */
 function findMisfits() {
-  const { document, innerWidth } = globalThis;
+  const { document, getComputedStyle, innerWidth } = globalThis;
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   const where = (selector, isMisfit) =>
     [...document.querySelectorAll(selector)]
       .filter(
@@ -23,7 +26,8 @@ function findMisfits() {
     ...where(
       '[dir=auto]',
       ({ left, right }, text) =>
-        left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 4,
+        ((left < 0 || right > innerWidth) && !scrollsSideways(text)) ||
+        text.scrollWidth > text.clientWidth + 4,
     ),
     ...where(
       'button, [role=radio], [role=switch]',

@@ -1,6 +1,6 @@
-import { goBack, openDrive } from './support/app';
+import { goBack, openDrive, startDrive } from './support/app';
 import { expect, test } from './support/fixtures';
-import { denyLocation } from './support/geolocation';
+import { createReceiver, denyLocation } from './support/geolocation';
 
 test('a newcomer practises in one click, with no permission, and nothing is saved', async ({
   page,
@@ -34,4 +34,23 @@ test('a newcomer practises in one click, with no permission, and nothing is save
   await openDrive(page);
   await page.getByRole('button', { name: 'History' }).click();
   await expect(page.getByText('No trips yet')).toBeVisible();
+});
+
+test('a zone from the list is practised, unless a real session is running', async ({ page }) => {
+  const practiseVakarel = async () => {
+    await page.getByRole('button', { name: 'Zones' }).click();
+    await page.getByRole('searchbox').fill('Vakarel');
+    await page.getByRole('button', { name: /: Vakarel – Ihtiman$/ }).click();
+  };
+  await createReceiver(page);
+  await openDrive(page);
+  await practiseVakarel();
+  await expect(page.getByTestId('zone-name')).toHaveText('Vakarel – Ihtiman');
+  await page.getByRole('button', { name: 'End the practice drive' }).click();
+  await goBack(page);
+
+  await startDrive(page);
+  await practiseVakarel();
+  await expect(page.getByText('Tracking is on')).toBeVisible();
+  await expect(page.getByTestId('practice-screen')).toBeHidden();
 });

@@ -158,3 +158,18 @@ test('a practice drive gives way to a real session', async () => {
   expect(screen.queryByTestId('practice-screen')).toBeNull();
   expect(screen.getByText('Tracking is on')).toBeTruthy();
 });
+
+test.each([
+  ['voice', { missing: ['bg'] }, /No Bulgarian voice is installed, so alerts are in English/],
+  ['voice', { missing: ['bg', 'en'] }, /alerts are not spoken/],
+  ['storage', { isFailing: true, problem: 'full' }, /storage is full/],
+  ['liveDisplay', { problem: 'disabled' }, /Lock Screen figures are off/],
+])('%s in the state %j has a notice, which can be dismissed', async (part, state, words) => {
+  const settings = { hasFinishedWelcome: true, voiceLang: 'bg' };
+  const { screen, press, act, runtime } = await renderApp(createPhone(), settings);
+  await act(() => runtime[part].state.setState(state));
+  expect(screen.getByText(words)).toBeTruthy();
+
+  await press('Dismiss');
+  expect(screen.queryAllByText(words)).toHaveLength(0);
+});

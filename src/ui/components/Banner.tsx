@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
-  words: { flex: 1, alignItems: 'flex-start', gap: space.xs },
-  action: { minHeight: size.minControl, marginTop: space.xs },
+  words: { flex: 1, gap: space.xs },
+  action: { alignSelf: 'flex-start', minHeight: size.minControl, marginTop: space.xs },
 });

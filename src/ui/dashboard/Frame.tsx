@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Field } from '../components/Field';
+import { MaxFontScale } from '../components/Text';
 import { space, type Tone } from '../theme';
 import { FieldStatusBar } from './FieldStatusBar';
 import { PANEL, ScaleContext, useLayout } from './layout';
@@ -20,6 +21,15 @@ interface Props extends PropsWithChildren {
   titleBar?: TitleBar;
 }
 
+/** A driver cannot scroll, so words follow the system's text size only as far as all still fits. */
+const MAX_FONT_SCALE = 1.3;
+
+const Scaled = ({ scale, children }: PropsWithChildren<{ scale: number }>): ReactElement => (
+  <ScaleContext value={scale}>
+    <MaxFontScale value={MAX_FONT_SCALE}>{children}</MaxFontScale>
+  </ScaleContext>
+);
+
 /** A flooded panel, with its children below it or, on a wide screen, beside it. */
 export function Frame({ tone, panel, hasFigures, titleBar, children }: Props): ReactElement {
   const { isWide, panelWidth, scale } = useLayout();
@@ -33,7 +43,7 @@ export function Frame({ tone, panel, hasFigures, titleBar, children }: Props): R
   };
 
   return (
-    <ScaleContext value={scale}>
+    <Scaled scale={scale}>
       <FieldStatusBar tone={titleBar?.tone ?? tone} />
       {titleBar && (
         <Field
@@ -64,7 +74,7 @@ export function Frame({ tone, panel, hasFigures, titleBar, children }: Props): R
           {children}
         </View>
       </View>
-    </ScaleContext>
+    </Scaled>
   );
 }
 

@@ -17,9 +17,6 @@ const RANKS = {
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 16, letterSpacing: 0 },
 } as const;
 
-/** Small words follow the system's text size this far. Figures and titles fill their room already. */
-const MAX_FONT_SCALE = 1.3;
-
 /** Stands where there is no figure to show. */
 export const DASH = '—';
 
@@ -41,7 +38,8 @@ export function Readout({ rank, isStale = false, style, ...props }: Props): Reac
   };
   return (
     <Text
-      maxFontSizeMultiplier={fontFamily === fonts.heavy ? 1 : MAX_FONT_SCALE}
+      // Figures and titles fill their room already.
+      allowFontScaling={fontFamily !== fonts.heavy}
       style={[styles.tabular, scaled, isStale && styles.stale, style]}
       {...props}
     />

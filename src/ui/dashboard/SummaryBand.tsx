@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary, Trip } from '@/engine';
-import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 
@@ -27,7 +26,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
   const { result } = useMessages(commonMessages);
   const words = useMessages(dashboardMessages).summary;
   const scale = useScale();
-  const format = useMessages(formats);
+
   if (summary.kind !== 'completed') {
     return (
       <Banner
@@ -52,7 +51,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
           {Math.round(trip.avgKmh)}
         </Readout>
         <View style={styles.words}>
-          <Readout rank="caption">{`${words.completed}, ${format.kmh}`}</Readout>
+          <Readout rank="caption">{words.completed}</Readout>
           <View style={styles.result}>
             <Icon name={STATUS_ICONS[status]} size={RESULT_ICON_SIZE * scale} />
             <Readout rank="longTitle">{result[trip.result]}</Readout>

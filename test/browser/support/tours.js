@@ -108,6 +108,18 @@ async function zoneList(page, visit) {
   }
 }
 
+async function mapFocus(page, visit) {
+  await openDrive(page);
+  await page.getByTestId('open-Zones').click();
+  await page.getByRole('searchbox').fill('Vakarel');
+  await page
+    .getByRole('button', { name: /Vakarel|Вакарел/ })
+    .first()
+    .click();
+  await expect(page.getByTestId('map-focus').locator('canvas')).toBeVisible();
+  await visit('zone');
+}
+
 async function settings(page, visit) {
   await openDrive(page);
   await page.getByTestId('open-Settings').click();
@@ -135,5 +147,6 @@ export const TOURS = {
   practice,
   history,
   zoneList,
+  mapFocus,
   settings,
 };

@@ -8,6 +8,7 @@ import { ControlRow } from '@/ui/dashboard/ControlRow';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
+import { space } from '@/ui/theme';
 
 import { Destinations, type Destination } from './Destinations';
 
@@ -87,6 +88,6 @@ export function Controls({ canStart, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  main: { flex: 1 },
+  main: { flex: 1, paddingHorizontal: space.xs },
   answer: { maxWidth: '45%' },
 });

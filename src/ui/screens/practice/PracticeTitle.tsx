@@ -15,12 +15,10 @@ export function PracticeTitle({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
-        <Text variant="label" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" role="heading">
           {screens.Practice}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
-          {simulated}
-        </Text>
+        <Text variant="caption">{simulated}</Text>
       </View>
       <IconButton icon="close" label={close} onPress={onClose} />
     </View>

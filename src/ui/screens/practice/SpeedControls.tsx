@@ -30,7 +30,7 @@ export function SpeedControls({ practice }: { practice: Practice }): ReactElemen
           <Text testID="set-speed" variant="title" maxFontSizeMultiplier={1}>
             {speedKmh}
           </Text>
-          <Text variant="caption" isSoft maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" isSoft>
             {kmh}
           </Text>
         </View>
