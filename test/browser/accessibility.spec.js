@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { setColorScheme } from './support/app';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/tours';
 
@@ -40,7 +41,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
   test(`the ${name} tour passes axe, and fits`, ({ page }) =>
     tour(page, async (state) => {
       for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
+        await setColorScheme(page, colorScheme);
         const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
         const faults = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
         expect.soft(faults, `${state}, ${colorScheme}`).toEqual([]);

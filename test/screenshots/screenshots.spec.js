@@ -1,4 +1,5 @@
 /** `npm run screenshots` shoots everything; `npm run screenshots -- -g "zone bg"` one tour. */
+import { setColorScheme } from '../browser/support/app';
 import { test } from '../browser/support/fixtures';
 import { TOURS } from '../browser/support/tours';
 
@@ -20,7 +21,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         tour(page, async (state) => {
           await page.mouse.move(0, 0);
           for (const colorScheme of ['dark', 'light']) {
-            await page.emulateMedia({ colorScheme });
+            await setColorScheme(page, colorScheme);
             for (const size of SIZES) {
               await page.setViewportSize(size);
               await page.waitForTimeout(SETTLE_MS);

@@ -1,5 +1,8 @@
+import Color from 'color';
+
 import { expect } from './fixtures';
 import { createReceiver } from './geolocation';
+import { themes } from '../../../src/look/colors';
 
 /** Opens the app for the first time and goes through the welcome to Drive, in any language. */
 export async function openDrive(page) {
@@ -41,4 +44,14 @@ export async function setOff(page, journey) {
   await openDrive(page);
   await startDrive(page);
   return { receiver, driveTo };
+}
+
+/** Switches the system between light and dark, and waits until the app has followed. */
+export async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const { ink, ground } = themes.dark.tones.plain;
+  const inDarkColours = [ink, ground].map((hex) => `#root [style*="${Color(hex).string()}"]`);
+  await expect(page.locator(inDarkColours.join()).first()).toBeAttached({
+    attached: colorScheme === 'dark',
+  });
 }
