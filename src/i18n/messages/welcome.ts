@@ -15,7 +15,7 @@ export const welcomeMessages = defineMessages({
     legend: {
       safe: 'Your average is within the limit.',
       watch: 'It is too high. You are told what speed to hold.',
-      over: 'Slowing down can no longer mend it.',
+      over: 'It will end over the limit. Do not brake hard.',
     },
     permissions: {
       whileUsing: {
@@ -60,7 +60,7 @@ export const welcomeMessages = defineMessages({
     legend: {
       safe: 'Средната скорост е в ограничението.',
       watch: 'Твърде висока е. Ще чуете с колко да карате.',
-      over: 'Намаляването вече не може да я поправи.',
+      over: 'Ще остане над ограничението. Не спирайте рязко.',
     },
     permissions: {
       whileUsing: {

@@ -53,21 +53,23 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
         </>
       }
     >
-      <Section>
-        <Choice
-          label={words.language}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-        />
-        <Text variant="title" role="heading">
-          {words.title}
-        </Text>
-        <Text>{words.purpose}</Text>
-        <Text variant="caption" isSoft>
-          {common.disclaimer}
-        </Text>
-      </Section>
+      <View style={styles.lead}>
+        <Section>
+          <Choice
+            label={words.language}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={setLanguage}
+          />
+          <Text variant="title" role="heading">
+            {words.title}
+          </Text>
+          <Text>{words.purpose}</Text>
+          <Text variant="caption" isSoft>
+            {common.disclaimer}
+          </Text>
+        </Section>
+      </View>
       {STATUSES.map((status) => (
         <Field key={status} accessible tone={status} style={[styles.band, gutters]}>
           <Icon name={STATUS_ICONS[status]} size={space.xxl} />
@@ -82,6 +84,7 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  lead: { flexGrow: STATUSES.length, justifyContent: 'center' },
   band: {
     flexGrow: 1,
     flexDirection: 'row',
