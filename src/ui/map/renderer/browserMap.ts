@@ -6,6 +6,7 @@ import { clamp, COVERAGE } from '@/engine';
 import type { Overlay } from '../overlays';
 import { withOverlays } from '../style';
 import { MAX_ZOOM, toCamera } from '../viewpoint';
+import { restAfterFrame } from './restAfterFrame';
 import type { CanvasProps } from './types';
 
 const layersOf = (overlays: readonly Overlay[]) =>
@@ -18,6 +19,8 @@ export class BrowserMap {
   private drawn: Pick<CanvasProps, 'style' | 'overlays'>;
   private isStyleLoaded = false;
   private isPressed = false;
+  private isResting = false;
+  private isRemoved = false;
 
   /** @throws where there is no WebGL. */
   constructor(
@@ -51,14 +54,27 @@ export class BrowserMap {
 
   update(props: CanvasProps): void {
     this.props = props;
+    if (!this.isResting) this.show(props);
+  }
+
+  remove(): void {
+    this.isRemoved = true;
+    this.map.remove();
+  }
+
+  private show(props: CanvasProps): void {
     this.map.getCanvas().ariaLabel = props.label;
     // Moving the camera would cancel a drag that is about to begin.
     if (props.viewpoint && !this.isPressed) this.lookAt(toCamera(props.viewpoint));
     if (this.isStyleLoaded) this.redraw();
-  }
 
-  remove(): void {
-    this.map.remove();
+    this.isResting = true;
+    restAfterFrame()
+      .then(() => {
+        this.isResting = false;
+        if (this.props !== props && !this.isRemoved) this.show(this.props);
+      })
+      .catch(props.onError);
   }
 
   private listen(container: HTMLElement): void {
