@@ -6,7 +6,7 @@ import { LONE_ZONE } from './support/journeys';
 import { pictureOf, solid, within } from './support/picture';
 import { simulate } from '../../dev/simulator/journey';
 import { serveFolder } from '../../dev/staticServer';
-import { angleBetween, bearingOf, vectorBetween } from '../../src/engine';
+import { angleBetween, bearingOf, vectorAt, vectorBetween } from '../../src/engine';
 import { themes } from '../../src/look/colors';
 import { mapColours } from '../../src/ui/map/style/colours';
 import { DAMAGE } from '../map/damage';
@@ -32,17 +32,26 @@ const meanOf = (pixels) => ({
   y: pixels.reduce((sum, { y }) => sum + y, 0) / pixels.length,
 });
 
-/** An arrow is heavier at its tail, so its tip lies on the far side of its disc's centre. */
+/** The bearing at which a wedge like the arrow's, 16 pixels long, covers the most of its pixels. */
+function bearingOfArrow(pixels) {
+  const centre = meanOf(pixels);
+  const coveredAt = (bearingDeg) => {
+    const { east, north } = vectorAt(bearingDeg, 1);
+    return pixels.filter((pixel) => {
+      const [x, y] = [pixel.x - centre.x, centre.y - pixel.y];
+      const fromTip = 11 - (x * east + y * north);
+      return fromTip <= 16 && Math.abs(x * north - y * east) <= 0.38 * fromTip;
+    }).length;
+  };
+  const bearings = Array.from({ length: 72 }, (_, step) => step * 5);
+  return bearings.reduce((best, next) => (coveredAt(next) > coveredAt(best) ? next : best));
+}
+
 function expectArrow({ pixelsOf }, near, colour, bearingDeg) {
   const arrow = within(pixelsOf(ground), near, 13);
   expect(within(pixelsOf(colour), near, 17).length).toBeGreaterThan(550);
   expect(arrow.length).toBeGreaterThan(50);
-  const tail = meanOf(arrow);
-  const tip = arrow.reduce((a, b) =>
-    Math.hypot(a.x - tail.x, a.y - tail.y) > Math.hypot(b.x - tail.x, b.y - tail.y) ? a : b,
-  );
-  const drawnDeg = bearingOf({ east: tip.x - tail.x, north: tail.y - tip.y });
-  expect(angleBetween(drawnDeg, bearingDeg)).toBeLessThan(35);
+  expect(angleBetween(bearingOfArrow(arrow), bearingDeg)).toBeLessThan(35);
 }
 
 /** The zone fills the map without touching its edges, and the arrow stands at its entry end. */
