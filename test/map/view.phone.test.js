@@ -115,7 +115,7 @@ test.each(Object.entries(DAMAGE))(
 );
 
 test('Map focus says so when its zone is no longer in the list', async () => {
-  const { runtime } = await open();
+  const { runtime, act } = await open();
   const { render } = require('@testing-library/react-native/pure');
   const { RuntimeContext } = require('@/ui/hooks/useRuntime');
   const { MapFocusScreen } = require('@/ui/screens/mapFocus/MapFocusScreen');
@@ -124,6 +124,7 @@ test('Map focus says so when its zone is no longer in the list', async () => {
   const view = render(
     createElement(RuntimeContext, { value: runtime }, createElement(MapFocusScreen, { route })),
   );
+  await act(() => {});
   expect(view.getByText('Zone no longer in list')).toBeTruthy();
 });
 
