@@ -115,17 +115,16 @@ test.each(Object.entries(DAMAGE))(
 );
 
 test('Map focus says so when its zone is no longer in the list', async () => {
-  const { runtime, act } = await open();
-  const { render } = require('@testing-library/react-native/pure');
+  const { runtime, act, screen } = await open();
   const { RuntimeContext } = require('@/ui/hooks/useRuntime');
   const { MapFocusScreen } = require('@/ui/screens/mapFocus/MapFocusScreen');
   const route = { params: { zoneId: 'a9-gone' } };
   const { createElement } = require('react');
-  const view = render(
+  screen.rerender(
     createElement(RuntimeContext, { value: runtime }, createElement(MapFocusScreen, { route })),
   );
   await act(() => {});
-  expect(view.getByText('Zone no longer in list')).toBeTruthy();
+  expect(screen.getByText('Zone no longer in list')).toBeTruthy();
 });
 
 test('a map that fails to load gives way to the notice', async () => {
