@@ -115,16 +115,17 @@ test.each(Object.entries(DAMAGE))(
 );
 
 test('Map focus says so when its zone is no longer in the list', async () => {
-  const { runtime, act, screen } = await open();
+  const runtime = await createPhone().launch();
+  const { act, render } = require('@testing-library/react-native/pure');
   const { RuntimeContext } = require('@/ui/hooks/useRuntime');
   const { MapFocusScreen } = require('@/ui/screens/mapFocus/MapFocusScreen');
   const route = { params: { zoneId: 'a9-gone' } };
   const { createElement } = require('react');
-  screen.rerender(
+  const view = render(
     createElement(RuntimeContext, { value: runtime }, createElement(MapFocusScreen, { route })),
   );
-  await act(() => {});
-  expect(screen.getByText('Zone no longer in list')).toBeTruthy();
+  await act(async () => {});
+  expect(view.getByText('Zone no longer in list')).toBeTruthy();
 });
 
 test('a map that fails to load gives way to the notice', async () => {
