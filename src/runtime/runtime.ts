@@ -38,8 +38,13 @@ export function createRuntime(ports: Ports): Runtime {
   const storage = new Storage(ports.database);
   const settings = new Settings(storage, device);
 
-  const isMeasuring = (): boolean => session.isMeasuring;
-  const zones = new ZoneList({ port: ports.zones, storage, device, isMeasuring });
+  const zones = new ZoneList({
+    port: ports.zones,
+    storage,
+    device,
+    isMeasuring: (): boolean => session.isMeasuring,
+    mayResume: (): boolean => drive.mayResume,
+  });
   const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
   const session = new Session(() => zones.index);
 

@@ -80,6 +80,10 @@ export class Drive {
     return this.session.checkpoint !== null;
   }
 
+  get mayResume(): boolean {
+    return !this.isReconciled;
+  }
+
   /** Once the zones are loaded, carries on a session that was cut short or clears up after it. */
   launch(loaded: Promise<void>): Promise<void> {
     return this.inTurn(() => loaded.then(() => this.reconcile()));

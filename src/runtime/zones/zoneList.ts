@@ -20,6 +20,8 @@ export interface ZoneListParts {
   storage: Storage;
   device: DevicePort;
   isMeasuring: () => boolean;
+  /** An earlier process may have left a pass that is still to be resumed. */
+  mayResume: () => boolean;
 }
 
 /**
@@ -86,7 +88,7 @@ export class ZoneList implements DriveObserver {
   }
 
   private get canSwap(): boolean {
-    return this.isWaiting && !this.parts.isMeasuring();
+    return this.isWaiting && !this.parts.isMeasuring() && !this.parts.mayResume();
   }
 
   private async settle(): Promise<void> {
