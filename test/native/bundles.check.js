@@ -11,8 +11,7 @@ const output = scratchFolder();
 const linesOf = (file) => readFileSync(projectPath(file), 'utf8').split('\n');
 
 test.each(['ios', 'android'])('the %s bundle is at most 4.5 MB of Hermes bytecode', (platform) => {
-  // As in a release build, the debug tables go to the source map.
-  expo(['export', '--platform', platform, '--source-maps', '--output-dir', output]);
+  expo(['export', '--platform', platform, '--output-dir', output]);
   const { fileMetadata } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'));
   const { bundle } = fileMetadata[platform];
   const { size } = statSync(path.join(output, bundle));
