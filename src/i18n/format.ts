@@ -17,6 +17,8 @@ export interface Format {
   date: (at: Timestamp | Date) => string;
   /** "14:05". */
   time: (at: Timestamp) => string;
+  /** "Northbound" for N. A downloaded list may have others, which stay as they are. */
+  direction: (code: string) => string;
   name: (named: { nameBg: string; nameEn: string }) => string;
 }
 
@@ -24,6 +26,13 @@ const UNITS = {
   en: { locale: 'en-GB', point: '.', kmh: 'km/h', km: 'km', h: 'h', min: 'min', s: 's' },
   bg: { locale: 'bg-BG', point: ',', kmh: 'км/ч', km: 'км', h: 'ч', min: 'мин', s: 'с' },
 };
+
+const DIRECTIONS = new Map([
+  ['N', { en: 'Northbound', bg: 'На север' }],
+  ['E', { en: 'Eastbound', bg: 'На изток' }],
+  ['S', { en: 'Southbound', bg: 'На юг' }],
+  ['W', { en: 'Westbound', bg: 'На запад' }],
+]);
 
 /** A number and its unit stay on one line. */
 const withUnit = (value: number | string, unit: string): string => `${value}\u00A0${unit}`;
@@ -49,6 +58,7 @@ function createFormat(language: Language): Format {
     date: (at) =>
       new Date(at).toLocaleDateString(locale, { day: 'numeric', month: 'long', year: 'numeric' }),
     time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
+    direction: (code) => DIRECTIONS.get(code)?.[language] ?? code,
     name: ({ nameBg, nameEn }) => (language === 'bg' ? nameBg : nameEn),
   };
 }

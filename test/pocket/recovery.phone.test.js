@@ -200,7 +200,7 @@ describe('a trip that could not be written', () => {
     const { phone, rest, lock } = await inMidZone();
     const release = await lock();
     await phone.drive(rest.slice(0, 45));
-    expect(phone.runtime.storage.state.getState().isFailing).toBe(true);
+    expect(phone.runtime.storage.state.getState().problem).not.toBeNull();
 
     await release();
     await phone.drive(rest.slice(45));

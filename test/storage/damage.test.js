@@ -37,7 +37,7 @@ describe('a database that cannot be opened', () => {
     const app = await launchOn(file);
     await driveThroughZone(app);
 
-    expect(app.storage.state.getState()).toMatchObject({ isFailing: false, wasSetAside: true });
+    expect(app.storage.state.getState()).toMatchObject({ problem: null, wasSetAside: true });
     expect(await app.history.list(9)).toHaveLength(1);
     expect(readFileSync(`${file}.damaged-1`, 'utf8')).toBe(garbage('db'));
     expect(readFileSync(`${file}.damaged-1-wal`, 'utf8')).toBe(garbage('db-wal'));
@@ -70,7 +70,10 @@ describe('a database that cannot be opened', () => {
     const app = await launchOn(file, { database: { ...nodeDatabase(file), setAside } });
     await driveThroughZone(app);
 
-    expect(app.storage.state.getState()).toMatchObject({ isFailing: true, wasSetAside: false });
+    expect(app.storage.state.getState()).toMatchObject({
+      problem: expect.any(String),
+      wasSetAside: false,
+    });
     expect(await app.history.find(app.history.recent.trip.id)).toMatchObject({
       origin: 'unsaved',
       trip: { result: 'under' },
@@ -113,7 +116,7 @@ describe('damage that shows only later', () => {
 
     const { storage } = await launchOn(file);
     expect(await readTrip(storage, records[0])).toBeNull();
-    expect(storage.state.getState()).toMatchObject({ isFailing: false, wasSetAside: true });
+    expect(storage.state.getState()).toMatchObject({ problem: null, wasSetAside: true });
     expect(await readTrip(storage, records[1])).toMatchObject(records[1]);
     expect(await readTrip(storage, records[2])).toMatchObject(records[2]);
     expect((await launchOn(file)).settings.values.vehicleClass).toBe('truck');

@@ -18,8 +18,8 @@ import {
   valueOf,
 } from '../support/stored';
 
-const HEALTHY = { isFailing: false, problem: null, wasSetAside: false };
-const failing = (problem) => ({ isFailing: true, problem, wasSetAside: false });
+const HEALTHY = { problem: null, wasSetAside: false };
+const failing = (problem) => ({ problem, wasSetAside: false });
 const fillDisk = (storage) => query(storage, 'PRAGMA max_page_count = 1');
 const freeDisk = (storage) => query(storage, 'PRAGMA max_page_count = 100000');
 

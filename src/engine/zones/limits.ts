@@ -1,5 +1,3 @@
-import { toMps } from '../units';
-
 export const VEHICLE_CLASSES = ['car', 'bus', 'truck'] as const;
 export type VehicleClass = (typeof VEHICLE_CLASSES)[number];
 
@@ -16,6 +14,6 @@ export const STATUTORY_LIMITS = {
 /** Motorways are numbered A1, A2 and so on; other roads I-4 or II-55. */
 export const isMotorway = (road: string): boolean => /^A-?\d/.test(road);
 
-/** The time between the cameras at exactly the limit. */
+/** The time between the cameras at exactly the limit. One division keeps whole seconds whole. */
 export const leastLawfulTimeS = (lengthM: number, limitKmh: number): number =>
-  lengthM / toMps(limitKmh);
+  (lengthM * 3600) / (limitKmh * 1000);

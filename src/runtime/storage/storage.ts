@@ -8,9 +8,7 @@ import { salvage } from './salvage';
 import { inTransaction, type Task } from './transaction';
 
 export interface StorageState {
-  /** Opening or the last write failed. Whoever wrote keeps the data and tries again. */
-  isFailing: boolean;
-  /** Why it is failing. */
+  /** Why opening or the last write failed. Whoever wrote keeps the data and tries again. */
   problem: StorageProblem | null;
   /** A damaged database was kept under another name, and a new one begun. */
   wasSetAside: boolean;
@@ -19,7 +17,6 @@ export interface StorageState {
 /** The one connection to the database, opened on demand and used by one task at a time. */
 export class Storage {
   readonly state = createStore<StorageState>(() => ({
-    isFailing: false,
     problem: null,
     wasSetAside: false,
   }));
@@ -91,7 +88,7 @@ export class Storage {
   private async reportOn<T>(attempt: Promise<T>): Promise<T> {
     const problem = await attempt.then(() => null, problemOf);
     if (problem !== this.state.getState().problem) {
-      this.state.setState({ isFailing: problem !== null, problem });
+      this.state.setState({ problem });
     }
     return attempt;
   }

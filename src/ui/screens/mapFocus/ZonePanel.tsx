@@ -32,12 +32,7 @@ export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
 
   const limitKmh = zone.limits[vehicleClass];
   const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh));
-  const directions: Record<string, string> = common.directions;
-  const facts = [
-    zone.road,
-    directions[zone.direction] ?? zone.direction,
-    format.distance(zone.lengthM),
-  ];
+  const facts = [zone.road, format.direction(zone.direction), format.distance(zone.lengthM)];
   const gutters = { paddingLeft: insets.left + space.l, paddingRight: space.l };
 
   return (

@@ -14,11 +14,10 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 export function Facts({ trip }: { trip: Trip }): ReactElement {
-  const { speed, duration, distance } = useMessages(formats);
+  const { direction, speed, duration, distance } = useMessages(formats);
   const common = useMessages(commonMessages);
   const words = useMessages(tripMessages);
   const { line } = usePalette();
-  const directions: Partial<Record<string, string>> = common.directions;
   const facts = [
     [words.topSpeed, speed(trip.maxKmh)],
     [words.lowestSpeed, speed(trip.minKmh)],
@@ -26,7 +25,7 @@ export function Facts({ trip }: { trip: Trip }): ReactElement {
     [words.leastTime, duration(leastTimeOf(trip))],
     [words.length, distance(trip.lengthM)],
     [words.road, trip.road],
-    [words.direction, directions[trip.direction] ?? trip.direction],
+    [words.direction, direction(trip.direction)],
     [useMessages(vehicleMessages).title, common.vehicles[trip.vehicleClass]],
   ];
   return (

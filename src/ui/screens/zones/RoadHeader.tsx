@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
 import type { Carriageway } from '@/runtime/zones/roads';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
@@ -11,7 +10,7 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 export function RoadHeader({ road, direction, zones: [first] }: Carriageway): ReactElement {
-  const directions: Partial<Record<string, string>> = useMessages(commonMessages).directions;
+  const format = useMessages(formats);
   const name = useMessages(formats).name({
     nameBg: first?.roadNameBg ?? road,
     nameEn: first?.roadNameEn ?? road,
@@ -22,7 +21,7 @@ export function RoadHeader({ road, direction, zones: [first] }: Carriageway): Re
       <View accessible role="heading" style={styles.row}>
         <Text variant="heading">{name.includes(road) ? name : `${road} · ${name}`}</Text>
         <Text variant="tag" isSoft>
-          {directions[direction] ?? direction}
+          {format.direction(direction)}
         </Text>
       </View>
     </Field>

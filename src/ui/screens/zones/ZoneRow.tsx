@@ -29,8 +29,6 @@ interface Props {
 
 /** The width, at the usual text size, in which a long place name fits beside the button. */
 const MIN_ROW_WIDTH = 300;
-/** 1,300 m at 130 km/h is 36 s, and must not round up to 37. */
-const FLOAT_ERROR_S = 1e-9;
 
 export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }: Props) {
   const navigation = useNavigation<ScreenProps<'Zones'>['navigation']>();
@@ -46,7 +44,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }:
   const name = format.name(zone);
   const length = format.distance(zone.lengthM);
   // Rounded up, since a second less would be over the limit.
-  const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh) - FLOAT_ERROR_S);
+  const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh));
   const leastTime = words.atLeast(format.duration(leastS));
   const limit = `${common.limit} ${format.speed(limitKmh)}`;
   const label = [
