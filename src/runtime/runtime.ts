@@ -43,7 +43,7 @@ export function createRuntime(ports: Ports): Runtime {
     storage,
     device,
     isMeasuring: (): boolean => session.isMeasuring,
-    mayResume: (): boolean => drive.mayResume,
+    mayResume: (): boolean => journal.mayHoldPass,
   });
   const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
   const session = new Session(() => zones.index);
@@ -53,11 +53,9 @@ export function createRuntime(ports: Ports): Runtime {
   const journal = new Journal(session, storage, history, settings, device);
 
   const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
-
-  const permissions = new Permissions(ports.permissions);
+  const permissions = new Permissions(ports.permissions, device);
   const voice = new Voice(ports.speech, settings, device);
   const tracking = new Tracking(ports.location, settings, voice, device);
-  const observers = [liveDisplay, zones, settings];
   const drive = new Drive({
     session,
     device,
@@ -67,8 +65,10 @@ export function createRuntime(ports: Ports): Runtime {
     voice,
     journal,
     tracking,
-    observers,
+    observers: [liveDisplay, settings],
   });
+  ports.location.onFixes((fixes) => drive.receive(fixes));
+  ports.liveDisplay.onStale?.(() => drive.receive([]));
 
   const canRender = settings
     .sync()
@@ -78,17 +78,9 @@ export function createRuntime(ports: Ports): Runtime {
 
   void ready.then(() => retention.purge());
   ready.then(ports.sharing.discardCopies).catch(device.log);
-
-  const lookAround = (): void => {
-    permissions.check().catch(device.log);
-    voice.findVoices().catch(device.log);
-    void ready.then(() => zoneUpdates.checkIfDue());
-  };
-  lookAround();
-  device.onForeground(lookAround);
-  ports.permissions.onChange?.(() => void permissions.check().catch(device.log));
-  ports.location.onFixes((fixes) => drive.receive(fixes));
-  ports.liveDisplay.onStale?.(() => drive.receive([]));
+  const checkZones = (): void => void ready.then(() => zoneUpdates.checkIfDue());
+  checkZones();
+  device.onForeground(checkZones);
 
   return {
     device,

@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { statSync } from 'node:fs';
 
 import { MINUTE_MS } from '@/engine';
 import { TripPager, TRIPS_PER_PAGE } from '@/runtime/history/tripPager';
@@ -7,7 +6,8 @@ import { TripPager, TRIPS_PER_PAGE } from '@/runtime/history/tripPager';
 import { bundledZones, zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { START_AT } from '../../dev/simulator/journey';
-import { launchOn, newDatabaseFile, query, saveTrips, valueOf } from '../support/stored';
+import { launchOn } from '../support/launch';
+import { bytesOf, newDatabaseFile, query, saveTrips, valueOf } from '../support/stored';
 
 const minutesAgo = (minutes, plan) =>
   madeUpTrip({ entryAt: START_AT - minutes * MINUTE_MS, ...plan });
@@ -128,13 +128,8 @@ describe('deleting', () => {
     history.recent = { ...record, isPractice: false };
     const speed = Buffer.alloc(8);
     speed.writeDoubleBE(123.456);
-    const traces = () => {
-      const folder = path.dirname(file);
-      const bytes = Buffer.concat(
-        readdirSync(folder).map((name) => readFileSync(path.join(folder, name))),
-      );
-      return ['Струйно', record.trip.id, speed].filter((trace) => bytes.includes(trace));
-    };
+    const traces = () =>
+      ['Струйно', record.trip.id, speed].filter((trace) => bytesOf(file).includes(trace));
     expect(traces()).toHaveLength(3);
 
     await history.delete(record.trip.id);

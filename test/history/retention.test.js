@@ -1,6 +1,8 @@
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { nodeDatabase, openNodeDatabase } from '../../dev/nodeDatabase';
-import { launchOn, newDatabaseFile, query, saveTrips, settle, valueOf } from '../support/stored';
+import { launchOn } from '../support/launch';
+import { newDatabaseFile, query, saveTrips, valueOf } from '../support/stored';
+import { settle } from '../support/timers';
 
 /** Local time, whatever the zone of the machine. */
 const at = (day, time = '12:00') => new Date(`${day}T${time}`).getTime();

@@ -89,7 +89,9 @@ describe('at launch', () => {
     phone.kill();
     await phone.wait(24 * 3_600_000);
     await phone.launch({ headless: true });
+    await phone.wait(10_000);
 
+    expect(phone.speech.phrases.at(-1).text).toBe(INTERRUPTED);
     expect(stateOf(phone)).toBe('off');
     expect(phone.tracking).toBeNull();
     expect(await query(phone, "SELECT 1 FROM documents WHERE json LIKE '%lat%'")).toEqual([]);

@@ -1,16 +1,15 @@
 import { zoneById } from '../../dev/bundledZones';
 import { simulate } from '../../dev/simulator/journey';
-import { freezeTimers, launch, settle } from '../support/launch';
+import { launch } from '../support/launch';
+import { settle } from '../support/timers';
 
 const ZONE = zoneById('a3-balgarchevo-pokrovnik');
 const TO_MID_ZONE = simulate({ zones: [ZONE], speedKmh: 80, toM: 1000 }).fixes();
 
-beforeEach(freezeTimers);
-
 const stored = async ({ database }) => (await launch({ database })).settings.values;
 
-async function reopen({ device }) {
-  device.comeToForeground();
+async function reopen({ fake }) {
+  fake.comeToForeground();
   await settle();
 }
 
@@ -77,11 +76,11 @@ test('a save that fails during a drive is stored at a later fix', async () => {
   await app.drive.start();
   app.database.failOn = /INTO settings/;
   await app.settings.update({ vehicleClass: 'truck' });
-  await app.device.deliver(TO_MID_ZONE[0]);
+  await app.fake.deliver(TO_MID_ZONE[0]);
   await settle();
 
   app.database.failOn = null;
-  await app.device.deliver(TO_MID_ZONE[1]);
+  await app.fake.deliver(TO_MID_ZONE[1]);
   await settle();
   expect(await stored(app)).toMatchObject({ vehicleClass: 'truck' });
 });
@@ -111,7 +110,7 @@ describe('settings that cannot be read at launch', () => {
     const app = await launchLocked();
     await app.drive.start();
     app.database.failOn = null;
-    for (const fix of TO_MID_ZONE) await app.device.deliver(fix);
+    for (const fix of TO_MID_ZONE) await app.fake.deliver(fix);
 
     expect(app.drive.session.view).toMatchObject({ state: 'inZone', limitKmh: ZONE.limits.truck });
   });
@@ -123,7 +122,7 @@ test('both languages follow the system on return, each until it is chosen', asyn
   const seen = [];
   settings.state.subscribe(() => seen.push(`${settings.uiLanguage} ${settings.voiceLanguage}`));
 
-  app.device.ports.device.language = () => 'bg';
+  app.fake.ports.device.language = () => 'bg';
   await reopen(app);
   await settings.update({ uiLang: 'en' });
   await settings.update({ voiceLang: 'bg' });

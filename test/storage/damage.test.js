@@ -6,7 +6,8 @@ import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { nodeDatabase } from '../../dev/nodeDatabase';
 import { simulate, START_AT } from '../../dev/simulator/journey';
-import { launchOn, newDatabaseFile, readTrip, saveTrips, valueOf } from '../support/stored';
+import { launchOn } from '../support/launch';
+import { newDatabaseFile, readTrip, saveTrips, valueOf } from '../support/stored';
 
 const PAGE_BYTES = 4096;
 const garbage = (word) => `${word} `.repeat(2000);

@@ -8,15 +8,9 @@ import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
 import { nodeDatabase, openNodeDatabase } from '../../dev/nodeDatabase';
 import { simulate } from '../../dev/simulator/journey';
-import {
-  launchOn,
-  newDatabaseFile,
-  query,
-  readTrip,
-  saveTrips,
-  settle,
-  valueOf,
-} from '../support/stored';
+import { launchOn } from '../support/launch';
+import { newDatabaseFile, query, readTrip, saveTrips, valueOf } from '../support/stored';
+import { settle } from '../support/timers';
 
 const HEALTHY = { problem: null, wasSetAside: false };
 const failing = (problem) => ({ problem, wasSetAside: false });

@@ -5,7 +5,9 @@ import { MIGRATIONS } from '@/runtime/storage/migrations';
 import { prepareDatabase } from '@/runtime/storage/prepare';
 
 import { openNodeDatabase } from '../../dev/nodeDatabase';
-import { launchOn, newDatabaseFile, query, settle, valueOf } from '../support/stored';
+import { launchOn } from '../support/launch';
+import { newDatabaseFile, query, valueOf } from '../support/stored';
+import { settle } from '../support/timers';
 
 const WRITTEN_AT = Date.UTC(2026, 8, 14, 12);
 

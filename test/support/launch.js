@@ -1,21 +1,25 @@
 import { createRuntime } from '@/runtime/runtime';
 
 import { flakyDatabase } from './flakyDatabase';
+import { freezeTimers, settle } from './timers';
 import { createFakeDevice } from '../../dev/fakePorts';
+import { nodeDatabase } from '../../dev/nodeDatabase';
 
-/** Lets everything happen that needs no time to pass. */
-export const settle = () => new Promise((resolve) => setImmediate(resolve));
-
-/** Timers stand still, as they do in the background. */
-export const freezeTimers = () =>
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
-/** Starts the real runtime on Node. Give it an earlier launch's `database` to restart the app. */
+/**
+ * The real runtime on Node with its timers frozen, once its first purge is over. Give it an earlier
+ * launch's `database` to restart the app. Other options set the state of the `fake` device.
+ */
 export async function launch({ database = flakyDatabase(), zones, ...state } = {}) {
-  const device = Object.assign(createFakeDevice({ database }), state);
-  Object.assign(device.ports.zones, zones);
-  const runtime = createRuntime(device.ports);
+  freezeTimers();
+  const fake = Object.assign(createFakeDevice({ database }), state);
+  Object.assign(fake.ports.zones, zones);
+  const runtime = createRuntime(fake.ports);
   await runtime.ready;
   await settle();
-  return { ...runtime, device, database };
+  return { ...runtime, fake, database };
 }
+
+export const launchOn = async (file, options) => ({
+  ...(await launch({ database: nodeDatabase(file), ...options })),
+  file,
+});

@@ -12,13 +12,11 @@
  */
 import { device, resetDevice } from './device';
 import { createLockScreen } from './lockScreen';
+import { freezeTimers, settle } from './timers';
 import { START_AT } from '../../dev/simulator/journey';
 
 // With a cold cache, the first test transpiles React Native and the whole app.
 jest.setTimeout(240_000);
-
-/** Lets everything happen that needs no time to pass. */
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 function subscribe(listeners, listener) {
   listeners.add(listener);
@@ -73,7 +71,8 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     else await jest.advanceTimersByTimeAsync(at - Date.now());
   }
 
-  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  freezeTimers();
+  jest.setSystemTime(now);
   device.process.isAlive = false;
   resetDevice();
   endProcess();

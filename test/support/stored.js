@@ -1,29 +1,17 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { insertTrip, selectTrip } from '@/runtime/history/tripTable';
-import { createRuntime } from '@/runtime/runtime';
 
 import { newFolder } from './disk';
-import { freezeTimers, settle } from './launch';
-import { createFakeDevice } from '../../dev/fakePorts';
-import { nodeDatabase } from '../../dev/nodeDatabase';
-import { START_AT } from '../../dev/simulator/journey';
 
 export const newDatabaseFile = () => path.join(newFolder(), 'tracker.db');
 
-/** The real runtime on a database file, once its first purge is over. */
-export async function launchOn(file, { now = START_AT, ...ports } = {}) {
-  // A write that keeps failing is tried again by a timer, which would keep Jest running.
-  freezeTimers();
-  const fake = createFakeDevice({ database: nodeDatabase(file), ...ports });
-  fake.now = now;
-  const runtime = createRuntime(fake.ports);
-  await runtime.ready;
-  await settle();
-  return { ...runtime, fake, file };
+/** All that is on the disk of a database, its logs included. */
+export function bytesOf(file) {
+  const folder = path.dirname(file);
+  return Buffer.concat(readdirSync(folder).map((name) => readFileSync(path.join(folder, name))));
 }
-
-export { settle };
 
 export const saveTrips = (storage, records) =>
   storage.write(async (database) => {

@@ -8,7 +8,7 @@ import { createHttpsSource } from '@/platform/zones/httpsSource';
 import { bundledDataset } from '../../dev/bundledZones';
 import { createFileSource } from '../../dev/fileZoneSource';
 import { serveFolder } from '../../dev/staticServer';
-import { freezeTimers, settle } from '../support/launch';
+import { freezeTimers, settle } from '../support/timers';
 
 const ASSETS = path.join(__dirname, '../../assets');
 const BODY = Buffer.from(JSON.stringify(bundledDataset));

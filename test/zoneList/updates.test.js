@@ -8,11 +8,10 @@ import { FOURTH, launchWith, list, SECOND, SHORT, THIRD } from './lists';
 import { bundledZones } from '../../dev/bundledZones';
 import { START_AT } from '../../dev/simulator/journey';
 import { serveFolder } from '../../dev/staticServer';
-import { freezeTimers, launch, settle } from '../support/launch';
+import { launch } from '../support/launch';
+import { settle } from '../support/timers';
 
 const WEEK_MS = 7 * 24 * HOUR_MS;
-
-beforeEach(freezeTimers);
 
 describe('a check on request', () => {
   test.each([
@@ -104,9 +103,9 @@ describe('a check on request', () => {
 });
 
 describe('the weekly check', () => {
-  async function reopen({ device }, afterMs) {
-    device.now += afterMs;
-    device.comeToForeground();
+  async function reopen({ fake }, afterMs) {
+    fake.now += afterMs;
+    fake.comeToForeground();
     await settle();
   }
 
@@ -128,6 +127,12 @@ describe('the weekly check', () => {
 
     await reopen(app, 0);
     expect(app.zoneUpdates.state.getState().outcome.kind).toBe('updated');
+  });
+
+  test('is not made while the time of the last one cannot be read', async () => {
+    const { database } = await launchWith({ isForeground: true });
+    database.failOn = /./;
+    expect((await launchWith({ isForeground: true, database })).server.requests).toBe(0);
   });
 
   test('stays due while offline', async () => {

@@ -3,12 +3,10 @@ import { createRuntime } from '@/runtime/runtime';
 import { launchWith, list, SECOND, SHORT, THIRD } from './lists';
 import { createFakeDevice } from '../../dev/fakePorts';
 import { simulate } from '../../dev/simulator/journey';
-import { freezeTimers, settle } from '../support/launch';
+import { settle } from '../support/timers';
 
-beforeEach(freezeTimers);
-
-async function deliver({ device }, fixes) {
-  for (const fix of fixes) await device.deliver(fix);
+async function deliver({ fake }, fixes) {
+  for (const fix of fixes) await fake.deliver(fix);
   await settle();
 }
 
@@ -26,8 +24,8 @@ async function expectTrip({ database }, zone) {
   expect(trips).toMatchObject([{ zoneId: zone.id, avgKmh: expect.closeTo(120, 0) }]);
 }
 
-const restart = ({ database, device }, options) =>
-  launchWith({ database, now: device.now, ...options });
+const restart = ({ database, fake }, options) =>
+  launchWith({ database, now: fake.now, ...options });
 
 async function launchUpdated() {
   const app = await launchWith({ answer: list('2027', THIRD) });
@@ -38,7 +36,7 @@ async function launchUpdated() {
 describe('at launch', () => {
   test('no list is opened until something needs it, and then only once', async () => {
     const app = await restart(await launchUpdated(), { isForeground: true });
-    app.device.comeToForeground();
+    app.fake.comeToForeground();
     await settle();
     expect(app.readBundled).not.toHaveBeenCalled();
 
@@ -139,6 +137,20 @@ describe('when the database fails', () => {
     const app = await restart(killed);
     await deliver(app, rest);
     await expectTrip(app, THIRD);
+  });
+
+  test('the swap waits until the end of the pass is stored, so a restart still gets its trip', async () => {
+    const killed = await launchWith({ answer: list('2027', THIRD) });
+    const rest = await driveInto(killed, SHORT);
+    await killed.zoneUpdates.check();
+    killed.database.failOn = /INSERT INTO trips/;
+    while (killed.drive.session.isMeasuring) await deliver(killed, [rest.shift()]);
+
+    killed.database.failOn = null;
+    const app = await restart(killed);
+    await deliver(app, rest);
+    await expectTrip(app, SHORT);
+    expect(app.zones.current.version).toBe('2027');
   });
 
   test('a download that is read late waits for a pass that began without it', async () => {

@@ -2,33 +2,24 @@ import * as z from 'zod';
 
 import {
   CHECKPOINT_VERSION,
-  HOUR_MS,
   SECOND_MS,
   Session,
+  toMps,
   translate,
   vectorAt,
   VEHICLE_CLASSES,
   type Checkpoint,
-  type Timestamp,
+  type DriveView,
+  type Fix,
   type ZoneIndex,
 } from '@/engine';
 
-/** A session that has been dead for longer belongs to another journey. */
-const MAX_RESUME_MS = 3 * HOUR_MS;
-
-const datedSchema = z.object({ context: z.object({ now: z.number() }) });
 const currentSchema = z.object({
   version: z.literal(CHECKPOINT_VERSION),
   context: z.object({ options: z.object({ vehicleClass: z.enum(VEHICLE_CLASSES) }) }),
 });
 const isCurrent = (stored: unknown): stored is Checkpoint =>
   currentSchema.safeParse(stored).success;
-
-/** Whether a stored checkpoint, of whatever version, is from the journey that is under way. */
-export function isRecent(stored: unknown, now: Timestamp): boolean {
-  const { data } = datedSchema.safeParse(stored);
-  return data !== undefined && now - data.context.now < MAX_RESUME_MS;
-}
 
 /**
  * Whether a session can carry on from it. Only the engine knows the shape that it needs, so a
@@ -43,10 +34,8 @@ export function isSound(stored: unknown, zones: ZoneIndex): stored is Checkpoint
     rehearsal.resume(stored, at);
     const outcome: unknown[] = [rehearsal.view];
 
-    const last = stored.context.track.trail?.last;
-    if (last) {
-      const place = translate(last, vectorAt(last.headingDeg ?? 0, last.speedMps ?? 0));
-      const fix = { ...last, ...place, at: last.at + SECOND_MS };
+    const fix = nextFixOf(rehearsal.view);
+    if (fix) {
       const effects = rehearsal.send({ type: 'fix', at, fix });
       if (effects.some(({ type }) => type === 'fault')) return false;
       outcome.push(effects, rehearsal.view);
@@ -56,6 +45,14 @@ export function isSound(stored: unknown, zones: ZoneIndex): stored is Checkpoint
   } catch {
     return false;
   }
+}
+
+function nextFixOf(view: DriveView): Fix | null {
+  if (view.state === 'off' || !view.position) return null;
+  const { headingDeg } = view.position;
+  const speedMps = toMps(view.speedKmh ?? 0);
+  const place = translate(view.position, vectorAt(headingDeg ?? 0, speedMps));
+  return { ...place, at: (view.fixAt ?? 0) + SECOND_MS, speedMps, headingDeg, accuracyM: null };
 }
 
 const isWhole = (value: unknown): boolean =>

@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
   type Fix,
+  type RunningDriveView,
   type Session,
   type SessionEffect,
   type SessionEvent,
@@ -11,27 +12,20 @@ import {
   type Timestamp,
 } from '@/engine';
 
-import { isRecent, isSound } from './checkpoint';
-import type { Journal } from './journal';
-import type { DriveObserver, DriveUpdate } from './observer';
-import type { Tracking, TrackingState } from './tracking';
+import { findLeftover, type Leftover, type LeftoverParts } from './leftover';
+import type { DriveObserver } from './observer';
+import type { TrackingState } from './tracking';
 import { Watchdog } from './watchdog';
 import type { Permissions } from '../permissions/permissions';
-import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 import type { Settings } from '../settings/settings';
 import type { Voice } from '../voice/voice';
-import type { ZoneList } from '../zones/zoneList';
 
-export interface DriveParts {
+interface DriveParts extends LeftoverParts {
   session: Session;
-  device: DevicePort;
   settings: Settings;
-  zones: ZoneList;
   permissions: Permissions;
   voice: Voice;
-  journal: Journal;
-  tracking: Tracking;
   /** Others to tell of every update. Nothing waits for them. */
   observers: readonly DriveObserver[];
 }
@@ -40,6 +34,8 @@ const SESSION_SETTINGS = ['vehicleClass', 'autoStopHours', 'isLoaded'] as const;
 
 /** How long fixes wait for a locked database, before the driver is told that nothing is measured. */
 const MAX_HOLD_MS = MINUTE_MS;
+/** After Stop there is no next fix to bring another try of a failed write. */
+const RETRY_MS = 10 * SECOND_MS;
 
 /** The real session: feeds the engine from the device and hands its updates to the observers. */
 export class Drive {
@@ -48,6 +44,8 @@ export class Drive {
   private readonly watchdog: Watchdog;
   private readonly observers: readonly DriveObserver[];
   private readonly inTurn = createSerial();
+  /** Whether the last command was Start. One that has waited its turn yields to a later Stop. */
+  private isWanted = false;
   /** What an earlier process left has been read, or superseded by Start or Stop. */
   private isReconciled = false;
   /** Fixes that came while a session may have been about to start or resume. */
@@ -60,15 +58,13 @@ export class Drive {
     this.session = session;
     this.state = tracking.state;
     this.watchdog = new Watchdog(permissions, tracking, voice, device);
-    this.observers = [voice.ofDrive, this.watchdog, ...parts.observers];
+    this.observers = [voice, this.watchdog, ...parts.observers];
 
     settings.state.subscribe((values, before) => {
       if (!this.isRunning) return;
       if (values.uiLang !== before.uiLang) tracking.renew();
-      // Settings that could not be read are defaults, and a resumed session knows better.
       if (SESSION_SETTINGS.every((name) => values[name] === before[name])) return;
-      this.configure(this.now);
-      void this.publish([]);
+      void this.publish(this.configure(this.now));
     });
     device.onForeground(() => {
       if (this.isRunning) tracking.renew();
@@ -80,10 +76,6 @@ export class Drive {
     return this.session.checkpoint !== null;
   }
 
-  get mayResume(): boolean {
-    return !this.isReconciled;
-  }
-
   /** Once the zones are loaded, carries on a session that was cut short or clears up after it. */
   launch(loaded: Promise<void>): Promise<void> {
     return this.inTurn(() => loaded.then(() => this.reconcile()));
@@ -92,25 +84,20 @@ export class Drive {
   /** Never rejects. If nothing starts, `state` or the permissions' state says why. */
   start(): Promise<void> {
     const { permissions, tracking, device } = this.parts;
+    this.isWanted = true;
     return this.inTurn(async () => {
       await this.reconcile();
-      if (this.isRunning) return;
+      if (this.isRunning || !this.isWanted) return;
       // If the check itself fails, the system's answer to tracking decides.
       const problem = await permissions.obtain().catch(device.log);
       if (problem || !(await tracking.begin())) return;
-
-      this.isReconciled = true;
-      this.send({ type: 'start', at: this.now, options: this.options });
-      await this.feedHeld();
+      await this.feedHeld(this.send({ type: 'start', at: this.now, options: this.options }));
     });
   }
 
   stop(): Promise<void> {
-    const stop = (): Promise<void> => {
-      this.isReconciled = true;
-      this.parts.journal.discard();
-      return this.publish(this.send({ type: 'stop', at: this.now }));
-    };
+    this.isWanted = false;
+    const stop = (): Promise<void> => this.feedHeld(this.send({ type: 'stop', at: this.now }));
     return this.isRunning ? stop() : this.inTurn(stop);
   }
 
@@ -133,72 +120,59 @@ export class Drive {
 
   private readonly send = (event: SessionEvent): SessionEffect[] => this.session.send(event);
 
-  private configure(at: Timestamp): void {
-    this.send({ type: 'configure', at, options: this.options });
+  private configure(at: Timestamp): SessionEffect[] {
+    return this.send({ type: 'configure', at, options: this.options });
   }
 
-  private take(events: SessionEvent[]): Promise<void> {
-    if (this.isRunning) return this.feed(events);
-    this.held = this.held.concat(events);
-    return this.inTurn(() => (this.isReconciled ? this.feedHeld() : this.reconcile()));
+  private take(fixes: SessionEvent[]): Promise<void> {
+    if (this.isRunning) {
+      const events = fixes.length > 0 ? fixes : [{ type: 'tick', at: this.now } as const];
+      return this.publish(events.flatMap(this.send));
+    }
+    this.held = this.held.concat(fixes);
+    return this.inTurn(() => (this.isReconciled ? this.feedHeld([]) : this.reconcile()));
   }
 
-  /** Call it as the session begins, so that no later fix overtakes these. */
-  private feedHeld(): Promise<void> {
-    return this.feed(this.held.splice(0));
-  }
-
-  private feed(events: SessionEvent[]): Promise<void> {
-    if (events.length > 0) return this.publish(events.flatMap(this.send));
-    return this.publish(this.isRunning ? this.send({ type: 'tick', at: this.now }) : []);
+  /** Call it the moment that the session begins or ends, so that no later fix overtakes these. */
+  private feedHeld(effectsSoFar: SessionEffect[]): Promise<void> {
+    this.isReconciled = true;
+    return this.publish([...effectsSoFar, ...this.held.splice(0).flatMap(this.send)]);
   }
 
   private async reconcile(): Promise<void> {
-    const { journal, tracking, settings, zones, device } = this.parts;
     if (this.isReconciled) return;
-
-    const [left, wasStopped] = await Promise.all([
-      // A checkpoint can be judged only against the list that it was made on.
-      zones
-        .load()
-        .then(() => journal.read())
-        .catch(device.log),
-      tracking.wasStopped(),
-    ]);
-    if (!left) return this.waitForCheckpoint(wasStopped);
-
-    this.isReconciled = true;
+    const leftover = await findLeftover(this.parts);
     const at = this.held[0]?.at ?? this.now;
-    let effects: SessionEffect[] = [];
-    if (left.checkpoint !== null) journal.discard();
-    if (!wasStopped && isRecent(left.checkpoint, at)) {
-      if (isSound(left.checkpoint, zones.index)) {
-        journal.carryOn(left.samples);
-        effects = this.session.resume(left.checkpoint, at);
-        if (settings.values.isLoaded) this.configure(at);
-      } else {
-        this.send({ type: 'start', at, options: this.options });
-      }
-    }
-    return this.publish([...effects, ...this.held.splice(0).flatMap(this.send)]);
+    // While there may be a session to resume, its tracking and its live display are left running.
+    if (leftover.kind === 'unreadable' && this.now - at < MAX_HOLD_MS) return;
+    await this.feedHeld(this.takeUp(leftover, at));
   }
 
-  /** While there may be a session to resume, its tracking and its live display are left running. */
-  private async waitForCheckpoint(wasStopped: boolean): Promise<void> {
-    const { voice } = this.parts;
-    const isOverdue = this.now - (this.held[0]?.at ?? Infinity) >= MAX_HOLD_MS;
-    if (!wasStopped && !isOverdue) return;
-
-    this.held = [];
-    if (isOverdue) voice.announce('interrupted');
-    await this.publish([]);
+  private takeUp(leftover: Leftover, at: Timestamp): SessionEffect[] {
+    const { journal, settings, voice } = this.parts;
+    switch (leftover.kind) {
+      case 'resumable': {
+        journal.carryOn(leftover.samples);
+        const effects = this.session.resume(leftover.checkpoint, at);
+        // Settings that could not be read are defaults, and the checkpoint knows better.
+        return settings.values.isLoaded ? [...effects, ...this.configure(at)] : effects;
+      }
+      case 'unsound':
+        return this.send({ type: 'start', at, options: this.options });
+      case 'lapsed':
+      case 'unreadable':
+        voice.announce('interrupted');
+        return [];
+      case 'nothing':
+        return [];
+    }
   }
 
   /** Settles once the update is stored and the location rate is set. It never rejects. */
   private async publish(effects: SessionEffect[]): Promise<void> {
-    const { journal, tracking, device } = this.parts;
+    const { journal, tracking, zones, device } = this.parts;
     const update = { now: this.now, view: this.session.view, effects };
-    this.setHeartbeat(update);
+    this.beatIn(update.view.state === 'off' ? null : nextBeatMs(update.view, update.now));
     for (const effect of effects) if (effect.type === 'fault') device.log(effect.error);
 
     for (const observer of this.observers) {
@@ -210,15 +184,20 @@ export class Drive {
     }
     const tracked = tracking.observe(update);
     await journal.observe(update);
+    if (journal.mustRetry && !this.isRunning) this.beatIn(RETRY_MS);
+    // After the journal, since a new list waits until the end of a pass is stored.
+    await zones.observe()?.catch(device.log);
     await tracked;
   }
 
-  private setHeartbeat({ now, view }: DriveUpdate): void {
+  private beatIn(waitMs: number | null): void {
     clearTimeout(this.heartbeat);
-    if (view.state === 'off') return;
-
-    const overdueMs = (view.gpsIntervalS + 1) * SECOND_MS;
-    const waitMs = view.signal === 'stale' ? overdueMs : Math.min(overdueMs, view.staleAt - now);
-    this.heartbeat = setTimeout(() => void this.take([]), waitMs);
+    if (waitMs !== null) this.heartbeat = setTimeout(() => void this.take([]), waitMs);
   }
+}
+
+/** Until the next fix is overdue, or the figures go stale. */
+function nextBeatMs({ gpsIntervalS, signal, staleAt }: RunningDriveView, now: Timestamp): number {
+  const overdueMs = (gpsIntervalS + 1) * SECOND_MS;
+  return signal === 'stale' ? overdueMs : Math.min(overdueMs, staleAt - now);
 }

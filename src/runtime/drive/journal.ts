@@ -3,14 +3,12 @@ import { SECOND_MS, type Checkpoint, type Session, type TripSample } from '@/eng
 import type { DriveObserver, DriveUpdate } from './observer';
 import { TripAssembler } from './tripAssembler';
 import type { History } from '../history/history';
-import { insertTrip, type TripRecord } from '../history/tripTable';
+import { insertTrip } from '../history/tripTable';
 import type { DevicePort } from '../ports';
+import { createSerial } from '../serial';
 import type { Settings } from '../settings/settings';
 import { readDocument, writeDocument } from '../storage/documents';
 import type { Storage } from '../storage/storage';
-
-/** After Stop there is no next fix to bring another try. */
-const RETRY_MS = 10 * SECOND_MS;
 
 /**
  * Keeps the session on disk. The checkpoint, the new samples and any finished trip go in one
@@ -18,15 +16,16 @@ const RETRY_MS = 10 * SECOND_MS;
  * failed write held goes into the next one.
  */
 export class Journal implements DriveObserver {
+  /** Whether a restart may find a pass to resume. */
+  mayHoldPass = true;
+  private readonly inTurn = createSerial();
   private readonly assembler = new TripAssembler();
-  private unsavedTrips: TripRecord[] = [];
   /** Which pass's samples the database holds, and how many. */
   private stored: { samples: TripSample[]; count: number } = { samples: [], count: 0 };
-  /** The last checkpoint that called for a write. While none has, the stored one is left alone. */
+  /** The last checkpoint that called for a write. */
   private noted: Checkpoint | null = null;
-  private isBehind = false;
-  private isWriting = false;
-  private retry: ReturnType<typeof setTimeout> | undefined;
+  /** True at first, so that the first update overwrites whatever an earlier process left. */
+  private isBehind = true;
 
   constructor(
     private readonly session: Session,
@@ -36,10 +35,16 @@ export class Journal implements DriveObserver {
     private readonly device: DevicePort,
   ) {}
 
+  /** Something is not stored yet, and another try may store it. */
+  get mustRetry(): boolean {
+    return this.isBehind && this.storage.state.getState().problem !== 'newer';
+  }
+
   /** What an earlier process left. The checkpoint is null if it left no session running. */
   read(): Promise<{ checkpoint: unknown; samples: TripSample[] }> {
     return this.storage.read(async (database) => {
       const checkpoint = (await readDocument(database, 'checkpoint')) ?? null;
+      if (checkpoint === null) this.isBehind = this.mayHoldPass = false;
       const rows = await database.getAllAsync<{ json: string }>(
         'SELECT json FROM passSamples WHERE json_valid(json) ORDER BY tOffsetS',
         [],
@@ -54,17 +59,12 @@ export class Journal implements DriveObserver {
     this.stored = { samples, count: samples.length };
   }
 
-  /** Has the next update overwrite what an earlier process left. */
-  discard(): void {
-    this.isBehind = true;
-  }
-
   observe(update: DriveUpdate): Promise<void> | undefined {
     for (const effect of update.effects) {
       const record = this.assembler.take(effect);
       if (!record) continue;
       this.history.recent = { ...record, isPractice: false };
-      this.unsavedTrips.push(record);
+      if (this.settings.values.retentionMonths > 0) this.history.unsaved.add(record);
     }
     if (update.view.state === 'off') this.assembler.samples = [];
 
@@ -73,33 +73,26 @@ export class Journal implements DriveObserver {
       this.noted = checkpoint;
       this.isBehind = true;
     }
-    return this.isBehind ? this.catchUp() : undefined;
+    return this.isBehind ? this.inTurn(() => this.catchUp()) : undefined;
   }
 
-  /** Updates that come during a write share the next one, so a slow disk builds no queue. */
+  /** The updates that come during one write share the next. */
   private async catchUp(): Promise<void> {
-    if (this.isWriting) return;
-    this.isWriting = true;
+    if (!this.isBehind) return;
+    this.isBehind = false;
     try {
-      while (this.isBehind) {
-        this.isBehind = false;
-        await this.write();
-      }
+      await this.write();
     } catch (error) {
       this.device.log(error);
       this.isBehind = true;
-      clearTimeout(this.retry);
-      if (!this.noted) this.retry = setTimeout(() => void this.catchUp(), RETRY_MS);
     }
-    this.isWriting = false;
   }
 
   private async write(): Promise<void> {
-    if (this.settings.values.retentionMonths === 0) this.unsavedTrips = [];
-    const { checkpoint } = this.session;
+    const { checkpoint, isMeasuring } = this.session;
     const { samples } = this.assembler;
     const count = samples.length;
-    const trips = [...this.unsavedTrips];
+    const trips = [...this.history.unsaved];
     const isSamePass = samples === this.stored.samples;
     const added = samples.slice(isSamePass ? this.stored.count : 0);
 
@@ -116,9 +109,10 @@ export class Journal implements DriveObserver {
     });
 
     this.stored = { samples, count };
-    if (trips.length === 0) return;
-    this.unsavedTrips = this.unsavedTrips.slice(trips.length);
-    this.history.noteChange();
+    this.mayHoldPass = isMeasuring;
+    this.history.noteSaved(trips);
+    // Every checkpoint had a position in it.
+    if (!checkpoint) await this.storage.emptyLog();
   }
 }
 

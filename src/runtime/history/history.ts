@@ -17,6 +17,7 @@ import {
   type TripRecord,
 } from './tripTable';
 import type { DevicePort } from '../ports';
+import { createSerial } from '../serial';
 import type { Storage } from '../storage/storage';
 
 export interface RecentTrip extends TripRecord {
@@ -44,6 +45,9 @@ export class History {
   readonly state = createStore<HistoryState>(() => ({ revision: 0, undoable: [] }));
   /** The pass just finished, which its summary opens whether or not it is stored. */
   recent: RecentTrip | null = null;
+  /** Finished passes that wait for the session's next write. */
+  readonly unsaved = new Set<TripRecord>();
+  private readonly inTurn = createSerial();
 
   constructor(
     private readonly storage: Storage,
@@ -53,10 +57,12 @@ export class History {
     storage.state.subscribe(({ wasSetAside }, before) => {
       if (wasSetAside !== before.wasSetAside) this.noteChange();
     });
+    device.onForeground(() => this.forgetDeleted());
   }
 
-  noteChange(): void {
-    this.state.setState(({ revision }) => ({ revision: revision + 1 }));
+  noteSaved(records: readonly TripRecord[]): void {
+    for (const record of records) this.unsaved.delete(record);
+    if (records.length > 0) this.noteChange();
   }
 
   /** Newest first. */
@@ -77,31 +83,38 @@ export class History {
   }
 
   /** Deletes from the disk at once, so that a trip stays deleted if the app is killed. */
-  async delete(id: string): Promise<void> {
-    const stored = await this.storage.read((database) => selectTrip(database, id));
-    if (!stored) return;
-    await this.erase([id]);
-    this.state.setState({ undoable: [...this.undoableBut(id), stored] });
+  delete(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = await this.storage.read((database) => selectTrip(database, id));
+      if (!stored) return;
+      await this.erase([id]);
+      this.state.setState(({ undoable }) => ({ undoable: [...undoable, stored] }));
+    });
   }
 
-  async undoDelete(): Promise<void> {
-    const stored = this.state.getState().undoable.at(-1);
-    if (!stored) return;
-    await this.storage.write((database) => insertTrip(database, stored, stored.createdAt));
-    this.state.setState({ undoable: this.undoableBut(stored.trip.id) });
-    this.noteChange();
+  undoDelete(): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = this.state.getState().undoable.at(-1);
+      if (!stored) return;
+      await this.storage.write((database) => insertTrip(database, stored, stored.createdAt));
+      this.state.setState(({ undoable }) => ({ undoable: undoable.slice(0, -1) }));
+      this.noteChange();
+    });
   }
 
   forgetDeleted(): void {
     if (this.state.getState().undoable.length > 0) this.state.setState({ undoable: [] });
   }
 
-  async deleteAll(): Promise<void> {
-    const ids = await this.storage.read((database) => selectTripIds(database));
-    this.forgetDeleted();
-    if (ids.length === 0) return;
-    await this.erase(ids);
-    await this.sharing.discardCopies().catch(this.device.log);
+  deleteAll(): Promise<void> {
+    return this.inTurn(async () => {
+      this.unsaved.clear();
+      const ids = await this.storage.read((database) => selectTripIds(database));
+      this.forgetDeleted();
+      if (ids.length === 0) return;
+      await this.erase(ids);
+      await this.sharing.discardCopies().catch(this.device.log);
+    });
   }
 
   /** Deletes trips for good, and leaves no trace of them in the database's files. */
@@ -129,7 +142,7 @@ export class History {
     await this.sharing.shareCsv(fileName, historyCsv(await this.list(NO_LIMIT), language));
   }
 
-  private undoableBut(id: string): StoredTrip[] {
-    return this.state.getState().undoable.filter(({ trip }) => trip.id !== id);
+  private noteChange(): void {
+    this.state.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 }

@@ -28,13 +28,13 @@ export class Retention {
     private readonly device: DevicePort,
   ) {
     settings.state.subscribe((values, before) => {
-      if (values.retentionMonths !== before.retentionMonths) void this.purge();
-    });
-    // A phone can keep the app alive for weeks without launching it again.
-    device.onForeground(() => {
-      history.forgetDeleted();
+      if (values.retentionMonths === before.retentionMonths) return;
+      // At once, since the purge may meet the failure that has kept them unsaved.
+      if (values.retentionMonths === 0) history.unsaved.clear();
       void this.purge();
     });
+    // A phone can keep the app alive for weeks without launching it again.
+    device.onForeground(() => void this.purge());
   }
 
   /** A purge that fails is logged, and the next one makes up for it. */

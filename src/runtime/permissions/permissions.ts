@@ -2,13 +2,22 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { LocationProblem, Permission, PermissionsPort, PermissionStatus } from './port';
+import type { DevicePort } from '../ports';
 
 /** What the system allows the app, as last seen. */
 export class Permissions {
   /** Null until the first check. */
   readonly state = createStore<PermissionStatus | null>(() => null);
 
-  constructor(private readonly port: PermissionsPort) {}
+  constructor(
+    private readonly port: PermissionsPort,
+    device: DevicePort,
+  ) {
+    const look = (): void => void this.check().catch(device.log);
+    look();
+    device.onForeground(look);
+    port.onChange?.(look);
+  }
 
   get canOpenSettings(): boolean {
     return this.port.openSettings !== null;

@@ -141,7 +141,7 @@ export class Practice {
       .filter((alert) => this.isWorthSaying(alert));
     const last = alerts.at(-1);
     if (last) this.lastSaid = { kind: last.kind, atMs: this.playedMs };
-    this.parts.voice.observe({
+    this.parts.voice.observePractice({
       now: this.parts.device.now(),
       view: this.session.view,
       effects: alerts.map((alert) => ({ type: 'alert', alert })),
@@ -159,6 +159,6 @@ export class Practice {
   private fallSilent(): void {
     const { device, drive, voice } = this.parts;
     if (!drive.isRunning)
-      voice.observe({ now: device.now(), view: drive.session.view, effects: [] });
+      voice.observePractice({ now: device.now(), view: drive.session.view, effects: [] });
   }
 }

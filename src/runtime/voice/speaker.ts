@@ -27,16 +27,15 @@ export class Speaker {
   constructor(
     private readonly port: SpeechPort,
     private readonly device: DevicePort,
-  ) {}
+  ) {
+    // A voice is installed in the system's settings, while the app is off screen.
+    const look = (): void => void this.findVoices().catch(device.log);
+    look();
+    device.onForeground(look);
+  }
 
   get isSpeaking(): boolean {
     return this.phrase !== null;
-  }
-
-  async findVoices(): Promise<void> {
-    const found = await Promise.all(LANGUAGES.map((language) => this.port.hasVoice(language)));
-    this.state.setState({ missing: LANGUAGES.filter((_, index) => !found[index]) });
-    this.hasLookedForVoices = true;
   }
 
   /** Bulgarian is no stand-in for English: a visitor would not understand it. */
@@ -73,6 +72,12 @@ export class Speaker {
     if (this.phrase && Math.abs(this.device.now() - this.phrase.startedAt) >= DEADLINE_MS) {
       this.giveUp();
     }
+  }
+
+  private async findVoices(): Promise<void> {
+    const found = await Promise.all(LANGUAGES.map((language) => this.port.hasVoice(language)));
+    this.state.setState({ missing: LANGUAGES.filter((_, index) => !found[index]) });
+    this.hasLookedForVoices = true;
   }
 
   private async speak(wording: Wording, chosen: Language, isWanted: () => boolean): Promise<void> {

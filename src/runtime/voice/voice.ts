@@ -24,8 +24,6 @@ const newChannel = (): Channel => ({ view: { state: 'off', wasAutoStopped: false
 /** Decides what is said when: one phrase at a time, and the real drive before anything else. */
 export class Voice implements DriveObserver {
   readonly state: StoreApi<VoiceState>;
-  /** For the real session. `observe` is for a practice drive. */
-  readonly ofDrive: DriveObserver = { observe: (update) => this.follow(this.drive, update) };
   private readonly speaker: Speaker;
   private readonly drive = newChannel();
   private readonly practice = newChannel();
@@ -53,11 +51,11 @@ export class Voice implements DriveObserver {
     return (this.speaker.isSpeaking && this.current?.channel === this.drive) || this.hasDriveNews;
   }
 
-  findVoices(): Promise<void> {
-    return this.speaker.findVoices();
+  observe(update: DriveUpdate): void {
+    this.follow(this.drive, update);
   }
 
-  observe(update: DriveUpdate): void {
+  observePractice(update: DriveUpdate): void {
     this.follow(this.practice, update);
   }
 

@@ -20,7 +20,7 @@ export interface ZoneListParts {
   storage: Storage;
   device: DevicePort;
   isMeasuring: () => boolean;
-  /** An earlier process may have left a pass that is still to be resumed. */
+  /** The database may hold a pass, which a restart would resume. */
   mayResume: () => boolean;
 }
 

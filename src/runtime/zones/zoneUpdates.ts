@@ -52,9 +52,10 @@ export class ZoneUpdates {
   /** For each time that the app is opened. The driver did not ask, so only news is reported. */
   async checkIfDue(): Promise<void> {
     const { device, settings } = this.parts;
-    const { lastUpdateCheck } = settings.values;
+    const { lastUpdateCheck, isLoaded } = settings.values;
     const answeredAt = lastUpdateCheck === null ? null : Date.parse(lastUpdateCheck);
     const isDue =
+      isLoaded &&
       this.hasPassed(CHECK_INTERVAL_MS, answeredAt) &&
       this.hasPassed(RETRY_INTERVAL_MS, this.requestedAt);
     if (!isDue || !this.hasAddress || !device.isForeground()) return;

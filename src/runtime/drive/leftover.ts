@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+import { HOUR_MS, type Checkpoint, type TripSample } from '@/engine';
+
+import { isSound } from './checkpoint';
+import type { Journal } from './journal';
+import type { Tracking } from './tracking';
+import type { DevicePort } from '../ports';
+import { settingsSchema } from '../settings/schema';
+import type { ZoneList } from '../zones/zoneList';
+
+/** What an earlier process left of its session. */
+export type Leftover =
+  /** It was stopped, or would have stopped itself by now. */
+  | { kind: 'nothing' }
+  | { kind: 'resumable'; checkpoint: Checkpoint; samples: TripSample[] }
+  /** It should be running, but cannot carry on from its checkpoint. */
+  | { kind: 'unsound' }
+  /** It is too old to carry on, and the driver may believe that it is running. */
+  | { kind: 'lapsed' }
+  | { kind: 'unreadable' };
+
+export interface LeftoverParts {
+  journal: Journal;
+  tracking: Tracking;
+  zones: ZoneList;
+  device: DevicePort;
+}
+
+/** Where there is no auto-stop to go by. A truck driver's daily rest is 11 hours. */
+const LONGEST_REST_HOURS = 12;
+
+/** What a checkpoint of any version has. */
+const datedSchema = z.object({
+  context: z.object({ now: z.number(), options: settingsSchema.pick({ autoStopHours: true }) }),
+});
+
+export async function findLeftover(parts: LeftoverParts): Promise<Leftover> {
+  const { journal, tracking, zones, device } = parts;
+  const [stored, wasStopped] = await Promise.all([
+    // A checkpoint can be judged only against the list that it was made on.
+    zones
+      .load()
+      .then(() => journal.read())
+      .catch(device.log),
+    tracking.wasStopped(),
+  ]);
+  if (wasStopped) return { kind: 'nothing' };
+  if (!stored) return { kind: 'unreadable' };
+
+  const { checkpoint, samples } = stored;
+  const last = datedSchema.safeParse(checkpoint).data?.context;
+  if (!last) return { kind: 'nothing' };
+
+  const { autoStopHours } = last.options;
+  if (device.now() - last.now >= (autoStopHours ?? LONGEST_REST_HOURS) * HOUR_MS) {
+    return { kind: autoStopHours === null && !device.isForeground() ? 'lapsed' : 'nothing' };
+  }
+  return isSound(checkpoint, zones.index)
+    ? { kind: 'resumable', checkpoint, samples }
+    : { kind: 'unsound' };
+}
