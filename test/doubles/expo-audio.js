@@ -23,6 +23,11 @@ export const isSessionDucking = () => mode.interruptionMode === 'duckOthers' && 
 export const isSessionAudible = () =>
   Boolean(mode.playsInSilentMode && (isInForeground() || mode.shouldPlayInBackground));
 
+/** For tests: when a call that interrupted the app ends, the module activates the session unasked. */
+export function endCall() {
+  isActive = true;
+}
+
 export const setAudioModeAsync = native((next) => {
   if (Platform.OS === 'android') throw new Error('This would switch the speakerphone on.');
   const needsPlayback = next.interruptionMode === 'duckOthers' || next.shouldPlayInBackground;

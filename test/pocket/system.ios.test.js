@@ -46,3 +46,15 @@ test('Stop during the lead-in says nothing and restores the music', async () => 
   expect(phone.speech.phrases).toEqual([]);
   expect(phone.isMusicDucked).toBe(false);
 });
+
+test('a call that interrupts a phrase does not leave the music low when it ends', async () => {
+  const phone = await startedPhone();
+  const fixes = journey().fixes();
+  while (!phone.isMusicDucked) await phone.drive([fixes.shift()]);
+  while (phone.isMusicDucked) await phone.drive([fixes.shift()]);
+  require('expo-audio').endCall();
+  expect(phone.isMusicDucked).toBe(false);
+
+  await phone.drive(fixes);
+  expect(phone.speech.phrases.map(({ wasDucked }) => wasDucked)).toEqual([true, true, true]);
+});

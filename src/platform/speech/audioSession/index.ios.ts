@@ -8,6 +8,8 @@ import type { AudioSession } from './port';
 /** The clip lasts half a second. A player that has not finished by now is not going to. */
 const LEAD_IN_DEADLINE_MS = 1500;
 
+const ALWAYS_AUDIBLE = { playsInSilentMode: true, shouldPlayInBackground: true };
+
 /** So that a stop during `open` closes the session after it has opened, not before. */
 const inTurn = createSerial();
 
@@ -31,13 +33,15 @@ async function leadIn(): Promise<void> {
 export const audioSession: AudioSession | null = {
   open: () =>
     inTurn(async () => {
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'duckOthers',
-      });
+      await setAudioModeAsync({ ...ALWAYS_AUDIBLE, interruptionMode: 'duckOthers' });
       await setIsAudioActiveAsync(true);
       await leadIn();
     }),
-  close: () => inTurn(() => setIsAudioActiveAsync(false)),
+  // When a phone call ends, expo-audio activates the session by itself. That must duck nothing.
+  close: () =>
+    inTurn(() =>
+      setIsAudioActiveAsync(false).finally(() =>
+        setAudioModeAsync({ ...ALWAYS_AUDIBLE, interruptionMode: 'mixWithOthers' }),
+      ),
+    ),
 };
