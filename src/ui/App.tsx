@@ -5,6 +5,7 @@ import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraB
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,6 +13,7 @@ import type { Runtime } from '@/runtime/runtime';
 
 import { RuntimeContext } from './hooks/useRuntime';
 import { Navigator } from './navigation/Navigator';
+import { ThemeContext, themes } from './theme';
 
 const FONTS = {
   Montserrat_500Medium,
@@ -22,6 +24,8 @@ const FONTS = {
 
 export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONTS);
+  // Read here alone: Chromium announces no change of scheme that a render has already seen.
+  const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   const [hasSettings, setHasSettings] = useState(false);
   useEffect(() => {
     void runtime.canRender.then(() => setHasSettings(true));
@@ -31,12 +35,14 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   if (!hasSettings || !(hasFonts || fontError)) return null;
   return (
     <RuntimeContext value={runtime}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StatusBar style="auto" />
-          <Navigator />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ThemeContext value={theme}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar style="auto" />
+            <Navigator />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeContext>
     </RuntimeContext>
   );
 }

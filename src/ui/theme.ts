@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { themes, type Theme } from '@/look/colors';
 
@@ -32,6 +33,5 @@ export const textStyles = {
   tag: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
-}
+export const ThemeContext = createContext(themes.light);
+export const useTheme = (): Theme => use(ThemeContext);

@@ -10,6 +10,7 @@ export const driveMessages = defineMessages({
     off: 'Tracking is off',
     purpose:
       'Tap Start before you set off. Between the cameras you will see and hear your average and the speed to hold.',
+    changeVehicle: (vehicle: string) => `${vehicle}. Change the vehicle`,
     autoStopped: 'Stopped automatically',
     autoStoppedWhy: 'The vehicle stood still for hours. Tap Start before you drive on.',
     zoneCount: (count: number) => `${count} ${count === 1 ? 'zone' : 'zones'} in Bulgaria`,
@@ -66,6 +67,7 @@ export const driveMessages = defineMessages({
     off: 'Следенето е спряно',
     purpose:
       'Натиснете „Старт“, преди да потеглите. Между камерите ще виждате и чувате средната си скорост и с колко да карате.',
+    changeVehicle: (vehicle) => `${vehicle}. Смени превозното средство`,
     autoStopped: 'Спряно автоматично',
     autoStoppedWhy: 'Автомобилът не се движи от часове. Натиснете „Старт“, преди да продължите.',
     zoneCount: (count) => `${count} ${count === 1 ? 'отсечка' : 'отсечки'} в България`,

@@ -1,6 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactElement } from 'react';
 
+import type { VehicleClass } from '@/engine';
+
 import { size as sizes } from '../theme';
 import { usePalette } from './Field';
 
@@ -14,6 +16,14 @@ export const STATUS_ICONS = {
   notMeasured: 'remove-circle-outline',
   stale: 'gps-off',
 } as const satisfies Record<string, IconName>;
+
+export const RESULT_STATUS = { under: 'safe', over: 'over' } as const;
+
+export const VEHICLE_ICONS: Record<VehicleClass, IconName> = {
+  car: 'directions-car',
+  bus: 'airport-shuttle',
+  truck: 'local-shipping',
+};
 
 interface Props {
   name: IconName;

@@ -8,7 +8,7 @@ import { vehicleMessages } from '@/i18n/messages/vehicles';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { space } from '../theme';
-import { Icon } from './Icon';
+import { Icon, VEHICLE_ICONS } from './Icon';
 import { LimitSign } from './LimitSign';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +33,10 @@ export function VehiclePicker(): ReactElement {
         >
           <Icon name={each === chosen ? 'radio-button-checked' : 'radio-button-unchecked'} />
           <View style={styles.words}>
-            <Text variant="label">{vehicles[each]}</Text>
+            <View style={styles.name}>
+              <Text variant="label">{vehicles[each]}</Text>
+              <Icon name={VEHICLE_ICONS[each]} />
+            </View>
             <Text variant="caption" isSoft>
               {words.includes[each]}
             </Text>
@@ -57,6 +60,7 @@ export function VehiclePicker(): ReactElement {
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
   words: { flex: 1, gap: space.xs },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   limits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.s },
   limit: { flexGrow: 1, alignItems: 'center', gap: space.xs },
   road: { fontSize: 11 },

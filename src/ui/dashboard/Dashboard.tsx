@@ -5,6 +5,7 @@ import type { DriveView, Session, Status, Summary, Trip } from '@/engine';
 
 import { Frame, type TitleBar } from './Frame';
 import { KeepAwake } from './KeepAwake';
+import { MuteButton } from './MuteButton';
 import { OpenRoadPanel } from './OpenRoadPanel';
 import { SummaryBand } from './SummaryBand';
 import { ZonePanel } from './ZonePanel';
@@ -76,6 +77,7 @@ export function Dashboard({
             <SummaryBand summary={shownSummary} onOpenTrip={onOpenTrip} />
           </Field>
         )}
+        <MuteButton />
       </View>
       {children}
     </Frame>
@@ -83,7 +85,7 @@ export function Dashboard({
 }
 
 const styles = StyleSheet.create({
-  mapRoom: { flexGrow: 1, overflow: 'hidden' },
+  mapRoom: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   // A rule of plain ground keeps the band apart from a flood of its own colour.
-  summary: { paddingTop: 2 },
+  summary: { position: 'absolute', top: 0, width: '100%', paddingTop: 2 },
 });

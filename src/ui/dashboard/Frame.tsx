@@ -32,7 +32,7 @@ const Scaled = ({ scale, children }: PropsWithChildren<{ scale: number }>): Reac
 
 /** A flooded panel, with its children below it or, on a wide screen, beside it. */
 export function Frame({ tone, panel, hasFigures, titleBar, children }: Props): ReactElement {
-  const { isWide, panelWidth, scale } = useLayout();
+  const { isWide, panelWidth, scale } = useLayout(titleBar !== undefined);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const paddingTop = titleBar ? 0 : top;
   const beside = { width: left + panelWidth, paddingLeft: left, paddingBottom: bottom };

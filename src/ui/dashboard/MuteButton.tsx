@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { Button } from '../components/Button';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
+import { space } from '../theme';
 
-export function MuteButton(): ReactElement {
+/** Stands in the corner of the map that is nearest the thumb. */
+export const MuteButton = memo(function MuteButton(): ReactElement {
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
   const { mute, unmute } = useMessages(dashboardMessages);
   return (
@@ -16,6 +19,11 @@ export function MuteButton(): ReactElement {
       icon={voiceOn ? 'volume-up' : 'volume-off'}
       label={voiceOn ? mute : unmute}
       onPress={() => setVoiceOn(!voiceOn)}
+      style={styles.corner}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  corner: { alignSelf: 'flex-end', marginVertical: space.s, marginRight: space.m },
+});

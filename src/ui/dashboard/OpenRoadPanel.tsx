@@ -81,14 +81,18 @@ function ZoneAheadRows({
   return (
     <PanelRows
       headline={
-        <Headline icon="videocam" title={words.zoneAhead} zoneName={format.name(ahead.zone)} />
+        <Headline
+          icon="videocam"
+          title={words.zoneAhead}
+          zoneName={format.name(ahead.zone)}
+          limitKmh={ahead.limitKmh}
+        />
       }
       hero={
         <Hero
           testID="to-entry"
           caption={`${words.toEntry}, ${format.km}`}
           value={format.kilometres(ahead.distanceM)}
-          limitKmh={ahead.limitKmh}
         />
       }
       detail={

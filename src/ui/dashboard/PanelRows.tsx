@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { useScale } from './layout';
+import { VehicleLine } from './VehicleLine';
 
 interface Props {
   headline: ReactNode;
   hero: ReactNode;
   detail: ReactNode;
+  /** Without one, its row names the vehicle. */
   bar?: ReactNode;
 }
 
@@ -21,7 +23,7 @@ export function PanelRows({ headline, hero, detail, bar }: Props): ReactElement 
         {hero}
         {detail}
       </View>
-      <View style={[styles.bar, { minHeight: space.xxl * scale }]}>{bar}</View>
+      <View style={[styles.bar, { minHeight: space.xxl * scale }]}>{bar ?? <VehicleLine />}</View>
     </>
   );
 }

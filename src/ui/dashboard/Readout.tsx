@@ -6,8 +6,9 @@ import { fonts, staleOpacity } from '../theme';
 import { useScale } from './layout';
 
 const RANKS = {
-  hero: { fontFamily: fonts.heavy, fontSize: 100, lineHeight: 100, letterSpacing: -3 },
-  longHero: { fontFamily: fonts.heavy, fontSize: 86, lineHeight: 100, letterSpacing: -3 },
+  hero: { fontFamily: fonts.heavy, fontSize: 132, lineHeight: 132, letterSpacing: -4 },
+  longHero: { fontFamily: fonts.heavy, fontSize: 116, lineHeight: 132, letterSpacing: -4 },
+  noHero: { fontFamily: fonts.heavy, fontSize: 64, lineHeight: 132, letterSpacing: 0 },
   major: { fontFamily: fonts.heavy, fontSize: 42, lineHeight: 48, letterSpacing: -1 },
   minor: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 32, letterSpacing: 0 },
   title: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 26, letterSpacing: 0 },

@@ -7,7 +7,7 @@ import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { Banner } from '../components/Banner';
 import { Field } from '../components/Field';
-import { Icon, STATUS_ICONS } from '../components/Icon';
+import { Icon, RESULT_STATUS, STATUS_ICONS } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useMessages } from '../hooks/useMessages';
 import { space } from '../theme';
@@ -39,7 +39,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
   }
 
   const { trip } = summary;
-  const status = trip.result === 'under' ? 'safe' : 'over';
+  const status = RESULT_STATUS[trip.result];
   return (
     <Field tone={status}>
       <Touchable

@@ -33,6 +33,7 @@ export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
           icon={STATUS_ICONS[status]}
           title={common.status[status]}
           zoneName={format.name(view.zone)}
+          limitKmh={view.limitKmh}
         />
       }
       hero={
@@ -40,7 +41,6 @@ export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
           testID="average"
           caption={`${figures && isStale ? words.lastAverage : common.average}, ${format.kmh}`}
           value={figures && Math.round(figures.avgKmh)}
-          limitKmh={view.limitKmh}
           isStale={isStale}
         />
       }

@@ -7,12 +7,10 @@ import { clamp } from '@/engine';
 import { size } from '../theme';
 
 /** The panel is drawn for the smallest phone, and everything on it grows by one factor. */
-export const PANEL = { width: 320, height: 288, gutter: 16 } as const;
+export const PANEL = { width: 320, height: 320, gutter: 16 } as const;
 
 /** What an upright screen keeps for the controls and a strip of map. */
-const BELOW_PANEL = 256;
-/** What a screen on its side keeps for a title bar. */
-const ABOVE_PANEL = size.control;
+const BELOW_PANEL = 208;
 const MIN_SCALE = 0.9;
 const MAX_SCALE = 1.9;
 
@@ -25,7 +23,7 @@ interface Layout {
   scale: number;
 }
 
-export function useLayout(): Layout {
+export function useLayout(hasTitleBar = false): Layout {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
@@ -35,7 +33,7 @@ export function useLayout(): Layout {
   const panelWidth = isWide
     ? clamp(width / 2, PANEL.width * MIN_SCALE, PANEL.width * MAX_SCALE)
     : width;
-  const panelHeight = height - (isWide ? ABOVE_PANEL : BELOW_PANEL);
+  const panelHeight = height - (hasTitleBar ? size.control : 0) - (isWide ? 0 : BELOW_PANEL);
   const fit = Math.min(panelWidth / PANEL.width, panelHeight / PANEL.height);
   return {
     isWide,

@@ -5,13 +5,14 @@ import { isInCoverage, type Position } from '@/engine';
 import { mapMessages } from '@/i18n/messages/map';
 
 import { useLanguage, useMessages } from '../hooks/useMessages';
+import { useRuntime } from '../hooks/useRuntime';
 import { useZones } from '../hooks/useZones';
 import { useTheme } from '../theme';
 import { CentreArrow } from './CentreArrow';
 import { MapFrame } from './MapFrame';
 import { MapView } from './MapView';
 import { zonesOverlay, driverOverlay, markedZoneOverlay, type ZoneTone } from './overlays';
-import { wholeCountry, type Size } from './viewpoint';
+import { inZone, onOpenRoad, wholeCountry, type Size } from './viewpoint';
 
 export interface DriveMapProps {
   /** Null before the first fix, when the map shows the whole country. */
@@ -20,18 +21,13 @@ export interface DriveMapProps {
   current: { zoneId: string; tone: ZoneTone } | null;
 }
 
-/**
- * A phone shows about 4 km each way. At 140 km/h the map moves two points a second, so one frame
- * for each fix looks smooth, and nothing needs animating.
- */
-const DRIVING_ZOOM = 11.5;
-
 type Props = DriveMapProps & { size: Size; isFocused: boolean };
 
 function FollowingMap({ position, current, size }: Props): ReactElement {
   const theme = useTheme();
   const language = useLanguage();
   const { zones } = useZones();
+  const { index } = useRuntime().zones;
   const [isFree, setIsFree] = useState(false);
 
   // A new session starts by following, wherever the map was left before it.
@@ -57,14 +53,14 @@ function FollowingMap({ position, current, size }: Props): ReactElement {
     ),
     useMemo(() => driverOverlay(unfollowed, theme), [unfollowed, theme]),
   ];
-  const home = followed ? { ...followed, zoom: DRIVING_ZOOM } : wholeCountry(size);
+  const aroundCar = followed && (current ? inZone(followed) : onOpenRoad(followed, index, size));
 
   return (
     <MapView
       label={useMessages(mapMessages).driveMap}
       size={size}
       overlays={overlays}
-      viewpoint={isFree ? null : home}
+      viewpoint={isFree ? null : (aroundCar ?? wholeCountry(size))}
       onGesture={() => setIsFree(true)}
       onRecentre={() => setIsFree(false)}
     >

@@ -50,17 +50,17 @@ export function MapView({
       {children}
       {/* With its own provider, only the edges where the map meets a notch are padded. */}
       <SafeAreaProvider style={[StyleSheet.absoluteFill, styles.seeThrough]}>
-        <SafeAreaView style={[styles.corners, styles.seeThrough]}>
-          <Field tone="plain" style={styles.credit}>
-            <Text variant="caption" isSoft maxFontSizeMultiplier={1.3} style={styles.creditText}>
-              {words.credit}
-            </Text>
-          </Field>
+        <SafeAreaView style={[styles.corner, styles.seeThrough]}>
           {!canvas.viewpoint && (
             <Field tone="plain" style={styles.recentre}>
               <Button isIconOnly icon="my-location" label={words.recentre} onPress={onRecentre} />
             </Field>
           )}
+          <Field tone="plain" style={styles.credit}>
+            <Text variant="caption" isSoft maxFontSizeMultiplier={1.3} style={styles.creditText}>
+              {words.credit}
+            </Text>
+          </Field>
         </SafeAreaView>
       </SafeAreaProvider>
     </>
@@ -69,19 +69,13 @@ export function MapView({
 
 const styles = StyleSheet.create({
   seeThrough: { pointerEvents: 'box-none' },
-  corners: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
+  corner: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end' },
   credit: {
-    flexShrink: 1,
     margin: space.xs,
     paddingHorizontal: space.s,
     borderRadius: space.s,
     pointerEvents: 'none',
   },
   creditText: { fontSize: 10, lineHeight: 16 },
-  recentre: { margin: space.m, borderRadius: sizes.pillRadius },
+  recentre: { marginLeft: space.m, marginBottom: space.xs, borderRadius: sizes.pillRadius },
 });

@@ -1,4 +1,12 @@
-import { clamp, COVERAGE, type Point } from '@/engine';
+import {
+  clamp,
+  COVERAGE,
+  distanceBetween,
+  translate,
+  vectorAt,
+  type Point,
+  type ZoneIndex,
+} from '@/engine';
 
 import { TILE_ZOOMS } from './style/tileLayers';
 
@@ -54,6 +62,28 @@ const COUNTRY_CORNERS = [
 ];
 
 export const wholeCountry = (size: Size): Viewpoint => fit(COUNTRY_CORNERS, size, 12);
+
+/**
+ * A phone shows about 4 km each way. At 140 km/h the map moves two points a second, so one frame
+ * for each fix looks smooth, and nothing needs animating.
+ */
+const ZONE_ZOOM = 11.5;
+/** Still names the towns. */
+const OPEN_ROAD_ZOOM = 8;
+/** A quarter of an hour's driving. */
+const HORIZON_M = 30_000;
+const COMPASS_DEG = [0, 90, 180, 270];
+
+export const inZone = ({ lat, lon }: Point): Viewpoint => ({ lat, lon, zoom: ZONE_ZOOM });
+
+/** Wide enough to show the nearest camera, so it closes in as the camera comes nearer. */
+export function onOpenRoad(car: Point, zones: ZoneIndex, size: Size): Viewpoint {
+  const nearest = zones.nearestEntry(car, HORIZON_M);
+  const reachM = nearest ? distanceBetween(car, nearest.entry) : HORIZON_M;
+  const around = COMPASS_DEG.map((bearingDeg) => translate(car, vectorAt(bearingDeg, reachM)));
+  const zoom = clamp(fit(around, size, 24).zoom, OPEN_ROAD_ZOOM, ZONE_ZOOM);
+  return { lat: car.lat, lon: car.lon, zoom };
+}
 
 /** A viewpoint as both renderers take it. */
 export const toCamera = ({

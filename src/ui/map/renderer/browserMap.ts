@@ -53,8 +53,11 @@ export class BrowserMap {
   }
 
   update(props: CanvasProps): void {
+    const isResized = props.minZoom !== this.props.minZoom;
     this.props = props;
     if (!this.isResting) this.show(props);
+    // A map that is resized draws a frame anyway, which must not be of the view that fitted before.
+    else if (isResized && props.viewpoint) this.lookAt(toCamera(props.viewpoint));
   }
 
   remove(): void {

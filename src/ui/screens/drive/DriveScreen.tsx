@@ -34,7 +34,12 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
     <View testID="drive-screen" style={styles.screen}>
       <Dashboard
         session={drive.session}
-        offPanel={<OffPanel onPractise={() => navigation.navigate('Practice')} />}
+        offPanel={
+          <OffPanel
+            onPractise={() => navigation.navigate('Practice')}
+            onChangeVehicle={() => navigation.navigate('Settings')}
+          />
+        }
         onOpenTrip={openTrip}
       >
         <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>

@@ -12,14 +12,22 @@ import { useDriveView } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useDeferredZones } from '@/ui/hooks/useZones';
-import { space } from '@/ui/theme';
+import { size, space } from '@/ui/theme';
+import { VEHICLE_ICONS } from '@/ui/components/Icon';
+import { useSetting } from '@/ui/hooks/useSetting';
 
-/** What the app will do once it is started, and on what data. */
-export function OffPanel({ onPractise }: { onPractise: () => void }): ReactElement {
+interface Props {
+  onPractise: () => void;
+  onChangeVehicle: () => void;
+}
+
+/** What the app will do once it is started, for what vehicle and on what data. */
+export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
   const { drive } = useRuntime();
   const view = useDriveView(drive.session);
   const list = useDeferredZones();
-  const { screens } = useMessages(commonMessages);
+  const [vehicleClass] = useSetting('vehicleClass');
+  const { screens, vehicles } = useMessages(commonMessages);
   const words = useMessages(driveMessages);
   const format = useMessages(formats);
   const wasAutoStopped = view.state === 'off' && view.wasAutoStopped;
@@ -29,12 +37,22 @@ export function OffPanel({ onPractise }: { onPractise: () => void }): ReactEleme
       <Headline title={wasAutoStopped ? words.autoStopped : words.off} />
       <View style={styles.body}>
         <Readout rank="body">{wasAutoStopped ? words.autoStoppedWhy : words.purpose}</Readout>
-        <Button
-          testID="open-Practice"
-          icon="play-arrow"
-          label={screens.Practice}
-          onPress={onPractise}
-        />
+        <View style={styles.buttons}>
+          <Button
+            icon={VEHICLE_ICONS[vehicleClass]}
+            label={vehicles[vehicleClass]}
+            aria-label={words.changeVehicle(vehicles[vehicleClass])}
+            onPress={onChangeVehicle}
+            style={styles.button}
+          />
+          <Button
+            testID="open-Practice"
+            icon="play-arrow"
+            label={screens.Practice}
+            onPress={onPractise}
+            style={styles.button}
+          />
+        </View>
       </View>
       {list && (
         <View accessible style={styles.data}>
@@ -49,6 +67,8 @@ export function OffPanel({ onPractise }: { onPractise: () => void }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, alignItems: 'flex-start', gap: space.l },
-  data: { paddingTop: space.l, paddingBottom: space.xs },
+  body: { flexGrow: 1, gap: space.m },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: size.minControl },
+  data: { paddingTop: space.m, paddingBottom: space.xs },
 });

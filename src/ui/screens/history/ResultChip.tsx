@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { TripResult } from '@/engine';
 import { commonMessages } from '@/i18n/messages/common';
 import { Field } from '@/ui/components/Field';
-import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
+import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { size, space } from '@/ui/theme';
-
-export const RESULT_STATUS = { under: 'safe', over: 'over' } as const;
 
 export function ResultChip({ result }: { result: TripResult }): ReactElement {
   const status = RESULT_STATUS[result];

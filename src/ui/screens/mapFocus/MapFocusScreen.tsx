@@ -11,7 +11,7 @@ import { ZoneMap } from '@/ui/map/ZoneMap';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
 import { ZonePanel } from './ZonePanel';
-import { RESULT_STATUS } from '../history/ResultChip';
+import { RESULT_STATUS } from '@/ui/components/Icon';
 
 export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): ReactElement {
   const { zoneId, result } = route.params;

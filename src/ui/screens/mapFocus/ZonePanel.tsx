@@ -8,14 +8,12 @@ import { commonMessages } from '@/i18n/messages/common';
 import { mapMessages } from '@/i18n/messages/map';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
-import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
+import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { size, space } from '@/ui/theme';
-
-import { RESULT_STATUS } from '../history/ResultChip';
 
 interface Props {
   zone: Zone;

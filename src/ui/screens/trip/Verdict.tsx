@@ -7,14 +7,12 @@ import { commonMessages } from '@/i18n/messages/common';
 import { tripMessages } from '@/i18n/messages/trip';
 import { secondsToSpare } from '@/runtime/history/analysis';
 import { Field } from '@/ui/components/Field';
-import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
+import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
-
-import { RESULT_STATUS } from '../history/ResultChip';
 
 /** Where and when the pass was, and how it ended, on the colour of its result. */
 export function Verdict({ trip }: { trip: Trip }): ReactElement {

@@ -14,7 +14,7 @@ export function Divider({ isSharedCamera }: { isSharedCamera: boolean }): ReactE
   const { line } = usePalette();
   return (
     <View aria-hidden style={styles.row}>
-      <View style={styles.rail}>{isSharedCamera && <Icon name="photo-camera" />}</View>
+      <View style={styles.rail}>{isSharedCamera && <Icon name="videocam" />}</View>
       {isSharedCamera && (
         <Text variant="caption" isSoft>
           {sharedCamera}

@@ -82,7 +82,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }:
           onPress={() => navigation.navigate('Practice', { zoneId: zone.id })}
           style={styles.practise}
         >
-          <Icon name="school" color={practice} />
+          <Icon name="play-arrow" color={practice} />
           <Text variant="tag" style={{ color: practice }}>
             {words.practise}
           </Text>
