@@ -20,6 +20,14 @@
       #root {
         display: flex;
       }
+      /* Ink and ground together, so that the ring shows on every field. */
+      :is(button, [aria-checked]):focus-visible {
+        outline: 3px solid #101114;
+        outline-offset: -3px;
+        box-shadow:
+          inset 0 0 0 4px #ffffff,
+          0 0 0 2px #ffffff;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b0c0e;

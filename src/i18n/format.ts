@@ -5,6 +5,7 @@ import type { Language, Messages } from './language';
 export interface Format {
   kmh: string;
   km: string;
+  timeUnits: { h: string; min: string; s: string };
   /** "120 km/h". */
   speed: (kmh: number) => string;
   /** Kilometres with one decimal and no unit: "4.2", or "4,2" in Bulgarian. */
@@ -43,6 +44,7 @@ function createFormat(language: Language): Format {
   return {
     kmh,
     km,
+    timeUnits: { h, min, s },
     speed: (value) => withUnit(Math.round(value), kmh),
     kilometres,
     distance: (metres) => withUnit(kilometres(metres), km),

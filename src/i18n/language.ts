@@ -7,4 +7,6 @@ export type Messages<T> = Record<Language, T>;
 export const defineMessages = <T>(messages: { en: T; bg: NoInfer<T> }): Messages<T> => messages;
 
 /** Each in its own words, so that a reader of only one can find it. */
-export const LANGUAGE_NAMES: Messages<string> = { bg: 'Български', en: 'English' };
+const LANGUAGE_NAMES: Messages<string> = { bg: 'Български', en: 'English' };
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

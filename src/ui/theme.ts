@@ -24,7 +24,7 @@ export const fonts = {
 } as const;
 
 export const textStyles = {
-  figure: { fontFamily: fonts.heavy, fontSize: 40, lineHeight: 46, fontVariant: ['tabular-nums'] },
+  figure: { fontFamily: fonts.heavy, fontSize: 72, lineHeight: 76, fontVariant: ['tabular-nums'] },
   title: { fontFamily: fonts.heavy, fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 25 },
   label: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },

@@ -134,7 +134,7 @@ test('figures go grey without a signal, and a gap over the exit gives no result'
       .filter((fix) => journey.alongAt(fix.at) > 3000)
       .slice(0, 4),
   );
-  await expect(page.getByRole('alert')).toContainText('Signal lost at the exit');
+  await expect(page.getByRole('alert')).toContainText('No signal at the exit');
 });
 
 test('turning off the road ends the pass with no result', async ({ page }) => {

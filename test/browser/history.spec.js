@@ -124,7 +124,6 @@ test('acceptance 7: a pass is in History after a reload, with its figures and gr
   await button(page, 'Delete').click();
   await expect(button(page, 'Undo')).toBeVisible();
   await page.reload();
-  await page.getByTestId('open-History').click();
   await expect(page.getByText('No trips yet')).toBeVisible();
 });
 

@@ -1,12 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { goBack, openDrive, setOff } from './support/app';
+import { goBack, openDrive, setOff, startDrive } from './support/app';
+import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
-import { LONE_ZONE } from './support/journeys';
+import { createReceiver } from './support/geolocation';
+import { LONE_ZONE, PLACES } from './support/journeys';
 import { pictureOf, solid, within } from './support/picture';
+import { madeUpTrip } from '../../dev/madeUpTrip';
 import { simulate } from '../../dev/simulator/journey';
 import { serveFolder } from '../../dev/staticServer';
-import { angleBetween, bearingOf, vectorAt, vectorBetween } from '../../src/engine';
+import { angleBetween, bearingOf, HOUR_MS, vectorAt, vectorBetween } from '../../src/engine';
 import { themes } from '../../src/look/colors';
 import { mapColours } from '../../src/ui/map/style/colours';
 import { DAMAGE } from '../map/damage';
@@ -166,6 +169,32 @@ for (const [title, speedKmh, word, colour] of [
     ).toEqual([]);
   });
 }
+
+test('a trip’s map keeps its own limit after the vehicle has changed', async ({ page }) => {
+  const record = madeUpTrip({
+    zone: LONE_ZONE,
+    entryAt: Date.now() - HOUR_MS,
+    speedKmh: () => 120,
+  });
+  await openOnDatabase(page, await databaseWith([record], { vehicleClass: 'truck' }));
+  await page.getByTestId('open-History').click();
+  await page.getByTestId('trip-row').click();
+  await button(page, 'Show on map').click();
+  await expect(page.getByTestId('map-focus')).toContainText(
+    /Under120\skm\/h.*140Car or motorcycle/,
+  );
+});
+
+test('18 km before a zone the map is wide enough to show it', async ({ page }) => {
+  await (await createReceiver(page)).place(PLACES.farZone);
+  await openDrive(page);
+  await startDrive(page);
+  await expectMap(page, (picture) => {
+    expectArrow(picture, middleOf(picture), marks.practice, PLACES.farZone.headingDeg);
+    const ahead = solid(picture.pixelsOf(softInk)).filter(({ x }) => x > picture.width / 2);
+    expect(ahead.length).toBeGreaterThan(30);
+  });
+});
 
 test('a zone from the list is drawn grey, with its facts and a practice drive', async ({
   page,

@@ -59,7 +59,7 @@ test.each(['notMeasured', 'stale'])('%s has no figures', (name) => {
 
 test('Bulgarian has its own units and a decimal comma', () => {
   expect(wordsOf(contentOf('watch', 'bg'))).toBe(
-    'Внимание | Средна 150 км/ч | Карайте с до 114 км/ч | Остават 4,2 км | Ограничение 130 | Вакарел – Ихтиман',
+    'Внимание | Средна 150 км/ч | Карайте с до 114 км/ч | Още 4,2 км | Ограничение 130 | Вакарел – Ихтиман',
   );
 });
 

@@ -164,7 +164,7 @@ test('the screen follows the system’s language on return', async () => {
   require('react-native-localize').system.languageTags = ['bg-BG'];
   await act(() => phone.toForeground());
 
-  expectText('Гласови известия');
+  expectText('Гласови съобщения');
 });
 
 test('the licence on screen is the project’s own', async () => {

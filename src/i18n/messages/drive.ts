@@ -14,8 +14,11 @@ export const driveMessages = defineMessages({
     autoStopped: 'Stopped automatically',
     autoStoppedWhy: 'The vehicle stood still for hours. Tap Start before you drive on.',
     zoneCount: (count: number) => `${count} ${count === 1 ? 'zone' : 'zones'} in Bulgaria`,
-    dataDate: (date: string) => `Data from ${date}`,
     problems: {
+      notAsked: {
+        title: 'Waiting for your permission',
+        detail: 'Allow location when asked. If you are not asked, tap Start again.',
+      },
       denied: {
         title: 'Location is not allowed',
         detail: 'Your speed cannot be measured without it.',
@@ -35,6 +38,7 @@ export const driveMessages = defineMessages({
     },
     openSettings: 'Open settings',
     allowInBrowser: 'Allow it for this site, from the icon beside the address bar.',
+    stillBlocked: 'Still blocked. In this site’s settings, set Location to Allow, then reload.',
     tracking: {
       trackingRefused: {
         title: 'The system refused to start tracking',
@@ -56,7 +60,6 @@ export const driveMessages = defineMessages({
         failing: 'The last alert could not be spoken.',
       },
     },
-    dismiss: 'Dismiss',
   },
   bg: {
     start: 'Старт',
@@ -71,8 +74,12 @@ export const driveMessages = defineMessages({
     autoStopped: 'Спряно автоматично',
     autoStoppedWhy: 'Автомобилът не се движи от часове. Натиснете „Старт“, преди да продължите.',
     zoneCount: (count) => `${count} ${count === 1 ? 'отсечка' : 'отсечки'} в България`,
-    dataDate: (date) => `Данни от ${date}`,
     problems: {
+      notAsked: {
+        title: 'Нужно е разрешението ви',
+        detail:
+          'Разрешете достъпа до местоположението. Ако не виждате въпрос, натиснете „Старт“ пак.',
+      },
       denied: {
         title: 'Няма достъп до местоположението',
         detail: 'Без него скоростта не може да се измери.',
@@ -90,8 +97,9 @@ export const driveMessages = defineMessages({
         detail: 'Включете го за целия телефон.',
       },
     },
-    openSettings: 'Към настройките',
+    openSettings: 'Отвори настройките',
     allowInBrowser: 'Разрешете го за този сайт от иконата до адресната лента.',
+    stillBlocked: 'Още е блокирано. Разрешете го в настройките на сайта и презаредете.',
     tracking: {
       trackingRefused: {
         title: 'Системата отказа следенето',
@@ -104,15 +112,14 @@ export const driveMessages = defineMessages({
     },
     notices: {
       liveDisplay: {
-        disabled: 'Данните на заключения екран са спрени от телефона.',
+        disabled: 'Данните на заключения екран са изключени в настройките на телефона.',
         failed: 'Данните не могат да се покажат на заключения екран.',
       },
       voice: {
-        noBulgarian: 'Няма български глас, затова говори на английски.',
-        none: 'Няма инсталиран глас за известията.',
-        failing: 'Последното известие не беше изговорено.',
+        noBulgarian: 'Няма български глас, затова съобщенията са на английски.',
+        none: 'Няма инсталиран глас за съобщенията.',
+        failing: 'Последното съобщение не беше изговорено.',
       },
     },
-    dismiss: 'Скрий',
   },
 });

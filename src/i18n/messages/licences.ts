@@ -8,7 +8,7 @@ export const licenceMessages = defineMessages({
       {
         title: 'Zones',
         paragraphs: [
-          'Sections, lengths and limits are those published by the National Toll Administration (BG TOLL), read from the data of the SrednaBG project (MIT). The cameras are cross-checked with TollTracker’s community positions.',
+          'Zones, lengths and limits are those published by the National Toll Administration (BG TOLL), read from the data of the SrednaBG project (MIT). The cameras are cross-checked with TollTracker’s community positions.',
           'The app is independent of all three.',
         ],
       },
@@ -35,7 +35,7 @@ export const licenceMessages = defineMessages({
       {
         title: 'Отсечки',
         paragraphs: [
-          'Участъците, дължините и ограниченията са публикувани от Националното тол управление (БГ ТОЛ) и са взети от данните на проекта SrednaBG (MIT). Камерите са сверени с позициите от общността на TollTracker.',
+          'Отсечките, дължините и ограниченията са публикувани от Националното тол управление (БГ ТОЛ) и са взети от данните на проекта SrednaBG (MIT). Камерите са сверени с позициите от общността на TollTracker.',
           'Приложението не е свързано с никого от тях.',
         ],
       },

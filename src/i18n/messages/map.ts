@@ -8,8 +8,7 @@ export const mapMessages = defineMessages({
     recentre: 'Recentre the map',
     credit: '© OpenStreetMap © OpenMapTiles',
     atLeast: (time: string) => `Take at least ${time}`,
-    zoneGoneDetail: 'It has left the zone list, so it cannot be drawn. Your trips are kept.',
-    goBack: 'Go back',
+    zoneGoneDetail: 'It cannot be drawn on the map. Your trips are kept.',
   },
   bg: {
     driveMap: 'Карта на отсечките около вас',
@@ -17,8 +16,7 @@ export const mapMessages = defineMessages({
     unavailable: 'Картата не е достъпна',
     recentre: 'Центрирай картата',
     credit: '© OpenStreetMap © OpenMapTiles',
-    atLeast: (time) => `Най-малко ${time}`,
-    zoneGoneDetail: 'Затова не може да се покаже на картата. Преминаванията ви са запазени.',
-    goBack: 'Назад',
+    atLeast: (time) => `Поне ${time}`,
+    zoneGoneDetail: 'Не може да се покаже на картата. Преминаванията ви са запазени.',
   },
 });

@@ -3,9 +3,7 @@ import { defineMessages } from '../language';
 export const welcomeMessages = defineMessages({
   en: {
     next: 'Continue',
-    back: 'Back',
     skip: 'Not now',
-    finish: 'Done',
     practise: 'Try a practice drive',
     step: (number: number, count: number) => `Step ${number} of ${count}`,
     language: 'Language',
@@ -27,7 +25,7 @@ export const welcomeMessages = defineMessages({
       always: {
         title: 'Location in the background',
         detail:
-          'Choose “always”, so that tracking is at its most reliable and frugal while the phone is locked.',
+          'Choose “always”, so that tracking is most reliable, and easiest on the battery, while the phone is locked.',
         note: 'Optional. Tracking still runs only between Start and Stop.',
         allow: 'Allow always',
       },
@@ -48,9 +46,7 @@ export const welcomeMessages = defineMessages({
   },
   bg: {
     next: 'Напред',
-    back: 'Назад',
     skip: 'Не сега',
-    finish: 'Готово',
     practise: 'Пробно каране',
     step: (number, count) => `Стъпка ${number} от ${count}`,
     language: 'Език',
@@ -58,7 +54,7 @@ export const welcomeMessages = defineMessages({
     purpose:
       'За отсечките със средна скорост в България. Говори, докато ползвате навигация, и работи без интернет.',
     legend: {
-      safe: 'Средната скорост е в ограничението.',
+      safe: 'Средната скорост не е над ограничението.',
       watch: 'Твърде висока е. Ще чуете с колко да карате.',
       over: 'Ще остане над ограничението. Не спирайте рязко.',
     },
@@ -80,7 +76,7 @@ export const welcomeMessages = defineMessages({
         title: 'Данни на заключения екран',
         detail:
           'Беззвучно известие показва средната скорост и оставащото разстояние, без да отключвате телефона.',
-        note: 'По желание. Гласовите известия работят и без него.',
+        note: 'По желание. Гласовите съобщения работят и без него.',
         allow: 'Разреши известията',
       },
     },

@@ -9,7 +9,6 @@ interface Changes {
 export const zoneUpdateMessages = defineMessages({
   en: {
     title: 'Zone data',
-    dataFrom: (date: string) => `Data from ${date}`,
     source: { bundled: 'came with the app', downloaded: 'downloaded' },
     version: (version: string, source: string) => `List ${version}, ${source}`,
     lastChecked: (date: string) => `Last checked on ${date}`,
@@ -42,7 +41,6 @@ export const zoneUpdateMessages = defineMessages({
   },
   bg: {
     title: 'Данни за отсечките',
-    dataFrom: (date) => `Данни от ${date}`,
     source: { bundled: 'вграден в приложението', downloaded: 'изтеглен' },
     version: (version, source) => `Списък ${version}, ${source}`,
     lastChecked: (date) => `Последна проверка на ${date}`,

@@ -12,7 +12,6 @@ export const zoneMessages = defineMessages({
     atLeast: (duration: string) => `at least ${duration}`,
     sharedCamera: 'Shared camera',
     sharesCamera: 'The next zone starts at its exit camera',
-    showOnMap: 'Show on map',
     practise: 'Practise',
     noMatch: 'No zone found',
     noMatchDetail:
@@ -26,11 +25,10 @@ export const zoneMessages = defineMessages({
     searchHint: 'Място или път',
     clear: 'Изчисти търсенето',
     roads: 'Пътища',
-    limitsFor: (vehicle) => `${vehicle}: ограничение и най-кратко позволено време`,
+    limitsFor: (vehicle) => `${vehicle}: ограничение и минимално време`,
     atLeast: (duration) => `поне ${duration}`,
     sharedCamera: 'Обща камера',
-    sharesCamera: 'Следващата отсечка започва от изходната ѝ камера',
-    showOnMap: 'Покажи на картата',
+    sharesCamera: 'Следващата отсечка започва от крайната ѝ камера',
     practise: 'Пробвай',
     noMatch: 'Няма резултати',
     noMatchDetail:

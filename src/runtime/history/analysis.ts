@@ -49,7 +49,9 @@ export function secondsToSpare(trip: Trip): number {
 }
 
 export const durationOf = (trip: Trip): number => secondsBetween(trip.entryAt, trip.exitAt);
-export const leastTimeOf = (trip: Trip): number =>
+
+/** Rounded up, since a second less would be over the limit. */
+export const leastTimeOf = (trip: Pick<Trip, 'lengthM' | 'limitKmh'>): number =>
   Math.ceil(leastLawfulTimeS(trip.lengthM, trip.limitKmh));
 
 export function marginOf(readings: Reading[], { limitKmh, lengthM }: Trip): Margin {

@@ -59,13 +59,14 @@ const limitOf = (kmh: number, language: Language): Pick<LiveContent, 'limit' | '
 });
 
 function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
+  const common = commonMessages[language];
   const words = liveDisplayMessages[language];
   const short = formats[language].distance(ahead.distanceM);
   const { isNearby } = ahead;
   return {
-    ...notice('idle', isNearby ? words.zoneAhead : commonMessages[language].noZoneNearby),
+    ...notice('idle', isNearby ? common.zoneAhead : common.noZoneNearby),
     ...(isNearby && limitOf(ahead.limitKmh, language)),
-    distance: { short, long: isNearby ? words.startsIn(short) : words.nextIn(short) },
+    distance: { short, long: isNearby ? words.startsIn(short) : common.nextIn(short) },
     footnote: formats[language].name(ahead.zone),
   };
 }
@@ -93,7 +94,7 @@ function inside(view: ZoneView, language: Language): LiveContent {
     }),
     remainingKm: toKm(remainingM),
     lengthKm: toKm(view.zone.lengthM),
-    distance: { short, long: words.left(short) },
+    distance: { short, long: common.left(short) },
   };
 }
 
@@ -112,7 +113,7 @@ function afterZone(summary: Summary, language: Language): LiveContent {
   const words = liveDisplayMessages[language];
   if (summary.kind !== 'completed') {
     return {
-      ...notice('notMeasured', common.status.notMeasured, words.unfinished[summary.kind]),
+      ...notice('notMeasured', common.status.notMeasured, common.unfinished[summary.kind]),
       footnote: formats[language].name(summary.zone),
     };
   }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonMessages } from '@/i18n/messages/common';
 
+import { useIsRoomy } from '../hooks/useGutters';
 import { useMessages } from '../hooks/useMessages';
 import { scrim, space } from '../theme';
 import { Button } from './Button';
@@ -29,6 +30,7 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const { cancel } = useMessages(commonMessages);
   const { bottom } = useSafeAreaInsets();
+  const isRoomy = useIsRoomy();
   return (
     <Modal
       transparent
@@ -36,13 +38,21 @@ export function ConfirmDialog({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim}>
+      <View style={[styles.scrim, isRoomy && styles.centred]}>
         <Field tone="quiet" style={[styles.sheet, { paddingBottom: bottom }]}>
           <ScrollView>
             <Section title={title}>
               <Text>{detail}</Text>
-              <Button kind="destructive" label={confirmLabel} onPress={onConfirm} />
-              <Button label={cancel} onPress={onCancel} />
+              {/* Cancel comes first, and so takes the focus: a second Enter destroys nothing. */}
+              <View style={styles.answers}>
+                <Button label={cancel} onPress={onCancel} style={styles.answer} />
+                <Button
+                  kind="destructive"
+                  label={confirmLabel}
+                  onPress={onConfirm}
+                  style={styles.answer}
+                />
+              </View>
             </Section>
           </ScrollView>
         </Field>
@@ -53,5 +63,8 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: scrim },
+  centred: { justifyContent: 'center' },
+  answers: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.s },
+  answer: { flexGrow: 1, flexBasis: 240 },
   sheet: { maxHeight: '90%', paddingTop: space.s },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGutters } from '../hooks/useGutters';
 import { size, space } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -16,7 +17,7 @@ interface Props {
 /** Says why there is nothing to show, and what to do next. */
 export function EmptyState({ icon, title, detail, action }: Props): ReactElement {
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, useGutters()]}>
       <Icon name={icon} size={size.control} />
       <Text variant="title" role="heading">
         {title}

@@ -3,12 +3,9 @@ import { View } from 'react-native';
 
 import { DASH, Readout } from './Readout';
 
-/** As many as fit across the panel at full size. */
-const MAX_DIGITS = 3;
-
 interface Props {
   caption: string;
-  /** Null draws a dash. */
+  /** A whole number, or the text of one with a decimal, which needs more room. Null draws a dash. */
   value: string | number | null;
   isStale?: boolean;
   testID?: string;
@@ -16,7 +13,7 @@ interface Props {
 
 /** The one huge figure. */
 export const Hero = memo(function Hero({ caption, value, isStale, testID }: Props): ReactElement {
-  const rank = String(value).length > MAX_DIGITS ? 'longHero' : 'hero';
+  const rank = typeof value === 'number' ? 'hero' : 'longHero';
   return (
     <View>
       <Readout rank="caption" isSoft>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { RunningDriveView, ZoneAhead } from '@/engine';
 import { formats } from '@/i18n/format';
@@ -31,6 +32,10 @@ function doubtOf({ view, isEntering }: Props): Doubt | null {
   return view.position.headingDeg === null ? 'headingUnknown' : null;
 }
 
+/** A computer gives one rough position or none, and is never seen to move. */
+const mayLackReceiver = ({ signal, position }: RunningDriveView): boolean =>
+  Platform.OS === 'web' && signal !== 'live' && (position?.headingDeg ?? null) === null;
+
 /** Outside the zones. */
 export function OpenRoadPanel({ view, isEntering }: Props): ReactElement {
   const common = useMessages(commonMessages);
@@ -58,11 +63,12 @@ export function OpenRoadPanel({ view, isEntering }: Props): ReactElement {
       detail={
         <DetailRow>
           {ahead && (
-            <Readout rank="label">{words.nextZone(format.distance(ahead.distanceM))}</Readout>
+            <Readout rank="label">{common.nextIn(format.distance(ahead.distanceM))}</Readout>
           )}
           <Readout rank="caption" isSoft>
             {ahead ? format.name(ahead.zone) : words.hints[doubt ?? 'none']}
           </Readout>
+          {mayLackReceiver(view) && <Readout rank="caption">{words.hints.noReceiver}</Readout>}
         </DetailRow>
       }
     />
@@ -76,6 +82,7 @@ function ZoneAheadRows({
   ahead: ZoneAhead;
   speedKmh: number | null;
 }): ReactElement {
+  const { zoneAhead } = useMessages(commonMessages);
   const words = useMessages(dashboardMessages);
   const format = useMessages(formats);
   return (
@@ -83,7 +90,7 @@ function ZoneAheadRows({
       headline={
         <Headline
           icon="videocam"
-          title={words.zoneAhead}
+          title={zoneAhead}
           zoneName={format.name(ahead.zone)}
           limitKmh={ahead.limitKmh}
         />

@@ -23,8 +23,8 @@ interface Props {
 
 /** How a pass ended. A completed one opens its trip. */
 export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Props): ReactElement {
-  const { result } = useMessages(commonMessages);
-  const words = useMessages(dashboardMessages).summary;
+  const { result, unfinished } = useMessages(commonMessages);
+  const words = useMessages(dashboardMessages);
   const scale = useScale();
 
   if (summary.kind !== 'completed') {
@@ -32,7 +32,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
       <Banner
         tone="neutral"
         icon={STATUS_ICONS.notMeasured}
-        title={words[summary.kind]}
+        title={unfinished[summary.kind]}
         detail={words.noResult}
       />
     );
@@ -51,7 +51,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
           {Math.round(trip.avgKmh)}
         </Readout>
         <View style={styles.words}>
-          <Readout rank="caption">{words.completed}</Readout>
+          <Readout rank="caption">{words.finalAverage}</Readout>
           <View style={styles.result}>
             <Icon name={STATUS_ICONS[status]} size={RESULT_ICON_SIZE * scale} />
             <Readout rank="longTitle">{result[trip.result]}</Readout>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { Icon } from '../components/Icon';
@@ -24,25 +25,22 @@ interface Props {
 /** The zone from camera to camera, and the distance left. */
 export function ZoneBar({ lengthM, remainingM }: Props): ReactElement {
   const scale = useScale();
-  const words = useMessages(dashboardMessages);
+  const { progress } = useMessages(dashboardMessages);
+  const { left } = useMessages(commonMessages);
   const { distance } = useMessages(formats);
   const camera = <Icon name="videocam" size={CAMERA_SIZE * scale} />;
 
   return (
     <View style={styles.row}>
       {camera}
-      <ProgressBar
-        label={words.progress}
-        share={1 - remainingM / lengthM}
-        height={BAR_HEIGHT * scale}
-      />
+      <ProgressBar label={progress} share={1 - remainingM / lengthM} height={BAR_HEIGHT * scale} />
       {camera}
       <Readout
         testID="remaining"
         rank="label"
         style={[styles.distance, { minWidth: DISTANCE_WIDTH * scale }]}
       >
-        {words.left(distance(remainingM))}
+        {left(distance(remainingM))}
       </Readout>
     </View>
   );

@@ -12,3 +12,9 @@ export function useGutters(): { paddingLeft: number; paddingRight: number } {
     paddingRight: Math.max(right + space.l, centring),
   };
 }
+
+/** A tablet or a desktop window. */
+export function useIsRoomy(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= size.maxContent;
+}

@@ -5,15 +5,17 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { commonMessages } from '@/i18n/messages/common';
 
+import { addressesFrom } from './addresses';
 import { useDocumentLanguage } from '../hooks/useDocumentLanguage';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { MapFocusScreen } from '../screens/mapFocus/MapFocusScreen';
+import { MapFocusScreen, TripMapScreen } from '../screens/mapFocus/MapFocusScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -23,6 +25,7 @@ import { ZonesScreen } from '../screens/zones/ZonesScreen';
 import { fonts, useTheme } from '../theme';
 import type { Routes } from './routes';
 import { useDriveLinks } from './useDriveLinks';
+import { IconButton } from '../components/IconButton';
 
 const Stack = createNativeStackNavigator<Routes>();
 const FULL_SCREEN = { headerShown: false };
@@ -32,7 +35,8 @@ export function Navigator(): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   useDriveLinks(navigation);
   const [hasFinishedWelcome] = useSetting('hasFinishedWelcome');
-  const { appName, screens } = useMessages(commonMessages);
+  const home = hasFinishedWelcome ? 'Drive' : 'Welcome';
+  const { appName, screens, back } = useMessages(commonMessages);
   const { isDark, tones, marks } = useTheme();
   const { ground, ink, line } = tones.plain;
   const colors = {
@@ -48,7 +52,11 @@ export function Navigator(): ReactElement {
     <NavigationContainer
       ref={navigation}
       theme={{ ...DefaultTheme, dark: isDark, colors }}
-      documentTitle={{ formatter: () => appName }}
+      linking={addressesFrom(home)}
+      documentTitle={{
+        formatter: (options, route) =>
+          options && route?.name !== home ? `${options.title} · ${appName}` : appName,
+      }}
     >
       <Stack.Navigator
         screenOptions={({ route }) => ({
@@ -56,6 +64,12 @@ export function Navigator(): ReactElement {
           headerTitleStyle: { fontFamily: fonts.heavy, fontWeight: 'normal' },
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
+          // The library's arrow for browsers is small, and named in English only.
+          headerLeft: Platform.select({
+            web: () => (
+              <IconButton icon="arrow-back" label={back} onPress={() => navigation.goBack()} />
+            ),
+          }),
         })}
       >
         {hasFinishedWelcome ? (
@@ -72,6 +86,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Practice" component={PracticeScreen} options={FULL_SCREEN} />
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
         <Stack.Screen name="MapFocus" component={MapFocusScreen} />
+        <Stack.Screen name="TripMap" component={TripMapScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -35,7 +35,7 @@ export async function stopDrive(page) {
 }
 
 /** Taps the arrow in the navigation bar. */
-export const goBack = (page) => page.getByLabel(/back$/i).filter({ visible: true }).click();
+export const goBack = (page) => page.getByRole('button', { name: /^(Back|Назад)$/ }).click();
 
 /** Opens the app and starts a session at the beginning of a journey. */
 export async function setOff(page, journey) {

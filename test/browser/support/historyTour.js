@@ -44,7 +44,7 @@ export async function history(page, visit) {
   await visit('undo');
   await page.getByTestId('delete-all').click();
   await visit('confirm');
-  await page.getByRole('dialog').getByRole('button').first().click();
+  await page.getByRole('dialog').getByRole('button').last().click();
   await expect(rows).toHaveCount(0);
   await visit('empty');
 }

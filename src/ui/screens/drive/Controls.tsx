@@ -17,12 +17,13 @@ const QUESTION_MS = 6 * SECOND_MS;
 
 interface Props {
   canStart: boolean;
+  onStart: () => void;
 
   onOpen: (name: Destination) => void;
 }
 
 /** Start or Stop, and the way to the other screens. Stop asks first if it would lose a pass. */
-export function Controls({ canStart, onOpen }: Props): ReactElement {
+export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
   const { drive } = useRuntime();
 
   const words = useMessages(driveMessages);
@@ -77,7 +78,7 @@ export function Controls({ canStart, onOpen }: Props): ReactElement {
           kind="primary"
           label={words.start}
           disabled={!canStart}
-          onPress={() => void drive.start()}
+          onPress={onStart}
           style={styles.grow}
         />
       )}

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
 import { Controls } from './Controls';
-import { LocationBanner, useLocationObstacle } from './LocationBanner';
+import { LocationBanner } from './LocationBanner';
 import { Notices } from './Notices';
 import { OffPanel } from './OffPanel';
 
@@ -19,9 +19,12 @@ import { OffPanel } from './OffPanel';
 const NOTICES_SHARE = 0.4;
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
-  const { drive } = useRuntime();
+  const { drive, permissions } = useRuntime();
   const { tracking } = useMessages(driveMessages);
-  const obstacle = useLocationObstacle();
+  const [hasTappedStart, setHasTappedStart] = useState(false);
+  const location = useStore(permissions.state, (status) => status?.problem ?? null);
+  // A permission that was never asked for, Start asks for.
+  const obstacle = location === 'notAsked' && !hasTappedStart ? null : location;
   const { problem } = useStore(drive.state);
   const maxHeight = useWindowDimensions().height * NOTICES_SHARE;
 
@@ -29,6 +32,10 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
     ({ id }: Trip) => navigation.navigate('TripDetail', { tripId: id }),
     [navigation],
   );
+  const start = (): void => {
+    setHasTappedStart(true);
+    void drive.start();
+  };
 
   return (
     <View testID="drive-screen" style={styles.screen}>
@@ -43,12 +50,13 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
         onOpenTrip={openTrip}
       >
         <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>
-          {obstacle && <LocationBanner obstacle={obstacle} />}
+          {obstacle && <LocationBanner problem={obstacle} />}
           {!obstacle && problem && <Banner tone="watch" icon="error" {...tracking[problem]} />}
           <Notices />
         </ScrollView>
         <Controls
-          canStart={!obstacle}
+          canStart={location === null || location === 'notAsked'}
+          onStart={start}
 
           onOpen={(name) => navigation.navigate(name)}
         />

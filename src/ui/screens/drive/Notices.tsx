@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { driveMessages } from '@/i18n/messages/drive';
 import { storageMessages } from '@/i18n/messages/storage';
 import { usePalette } from '@/ui/components/Field';
@@ -47,7 +48,7 @@ export function Notices(): ReactElement[] {
 /** Once dismissed it stays away until its cause has gone and come back. */
 function Notice({ icon, text }: { icon: IconName; text: string }): ReactElement | null {
   const [isDismissed, setIsDismissed] = useState(false);
-  const { dismiss } = useMessages(driveMessages);
+  const { dismiss } = useMessages(commonMessages);
   const { line } = usePalette();
   if (isDismissed) return null;
   return (

@@ -6,15 +6,15 @@ import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { driveMessages } from '@/i18n/messages/drive';
 import { Button } from '@/ui/components/Button';
+import { VEHICLE_ICONS } from '@/ui/components/Icon';
 import { Headline } from '@/ui/dashboard/Headline';
 import { Readout } from '@/ui/dashboard/Readout';
 import { useDriveView } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useSetting } from '@/ui/hooks/useSetting';
 import { useDeferredZones } from '@/ui/hooks/useZones';
 import { size, space } from '@/ui/theme';
-import { VEHICLE_ICONS } from '@/ui/components/Icon';
-import { useSetting } from '@/ui/hooks/useSetting';
 
 interface Props {
   onPractise: () => void;
@@ -27,7 +27,7 @@ export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
   const view = useDriveView(drive.session);
   const list = useDeferredZones();
   const [vehicleClass] = useSetting('vehicleClass');
-  const { screens, vehicles } = useMessages(commonMessages);
+  const { screens, vehicles, dataFrom } = useMessages(commonMessages);
   const words = useMessages(driveMessages);
   const format = useMessages(formats);
   const wasAutoStopped = view.state === 'off' && view.wasAutoStopped;
@@ -39,17 +39,17 @@ export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
         <Readout rank="body">{wasAutoStopped ? words.autoStoppedWhy : words.purpose}</Readout>
         <View style={styles.buttons}>
           <Button
-            icon={VEHICLE_ICONS[vehicleClass]}
-            label={vehicles[vehicleClass]}
-            aria-label={words.changeVehicle(vehicles[vehicleClass])}
-            onPress={onChangeVehicle}
-            style={styles.button}
-          />
-          <Button
             testID="open-Practice"
             icon="play-arrow"
             label={screens.Practice}
             onPress={onPractise}
+            style={styles.button}
+          />
+          <Button
+            icon={VEHICLE_ICONS[vehicleClass]}
+            label={vehicles[vehicleClass]}
+            aria-label={words.changeVehicle(vehicles[vehicleClass])}
+            onPress={onChangeVehicle}
             style={styles.button}
           />
         </View>
@@ -58,7 +58,7 @@ export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
         <View accessible style={styles.data}>
           <Readout rank="label">{words.zoneCount(list.zones.length)}</Readout>
           <Readout rank="caption" isSoft>
-            {words.dataDate(format.date(parseISO(list.dataDate)))}
+            {dataFrom(format.date(parseISO(list.dataDate)))}
           </Readout>
         </View>
       )}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { historyMessages } from '@/i18n/messages/history';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { Section } from '@/ui/components/Page';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 
@@ -10,13 +9,9 @@ export function NoTrips({ onOpenSettings }: { onOpenSettings: () => void }): Rea
   const [retentionMonths] = useSetting('retentionMonths');
   const { empty, off, openSettings } = useMessages(historyMessages);
   const action = { label: openSettings, onPress: onOpenSettings };
-  return (
-    <Section>
-      {retentionMonths === 0 ? (
-        <EmptyState icon="history-toggle-off" {...off} action={action} />
-      ) : (
-        <EmptyState icon="history" {...empty} />
-      )}
-    </Section>
+  return retentionMonths === 0 ? (
+    <EmptyState icon="history-toggle-off" {...off} action={action} />
+  ) : (
+    <EmptyState icon="history" {...empty} />
   );
 }

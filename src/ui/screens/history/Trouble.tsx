@@ -21,18 +21,16 @@ export function Unread(props: { hasFailed: boolean; onRetry: () => void }): Reac
   const { tryAgain } = useMessages(commonMessages);
   const { problem } = useStore(useRuntime().storage.state);
   const { softInk } = usePalette();
-  return (
+  return props.hasFailed ? (
+    <EmptyState
+      icon="sd-card-alert"
+      title={unreadable.title}
+      detail={problem ? problems[problem] : unreadable.detail}
+      action={{ label: tryAgain, onPress: props.onRetry }}
+    />
+  ) : (
     <Section>
-      {props.hasFailed ? (
-        <EmptyState
-          icon="sd-card-alert"
-          title={unreadable.title}
-          detail={problem ? problems[problem] : unreadable.detail}
-          action={{ label: tryAgain, onPress: props.onRetry }}
-        />
-      ) : (
-        <ActivityIndicator aria-label={loading} color={softInk} />
-      )}
+      <ActivityIndicator aria-label={loading} color={softInk} />
     </Section>
   );
 }

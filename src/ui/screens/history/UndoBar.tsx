@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/engine';
 import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
 import { historyMessages } from '@/i18n/messages/history';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
@@ -21,7 +22,8 @@ interface Props {
 
 /** Has no time limit, which a driver who has looked back at the road would miss. */
 export function UndoBar({ trip, onUndo, onDismiss }: Props): ReactElement {
-  const { deleted, undo, dismiss } = useMessages(historyMessages);
+  const { deleted, undo } = useMessages(historyMessages);
+  const { dismiss } = useMessages(commonMessages);
   const name = useMessages(formats).name(trip.zoneNameSnapshot);
   const paddingBottom = useSafeAreaInsets().bottom + space.s;
   useEffect(() => {

@@ -1,36 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { Trip } from '@/engine';
+import { commonMessages } from '@/i18n/messages/common';
 import { mapMessages } from '@/i18n/messages/map';
-import { tripMessages } from '@/i18n/messages/trip';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { Page, Section } from '@/ui/components/Page';
+import { RESULT_STATUS } from '@/ui/components/Icon';
+import { Page } from '@/ui/components/Page';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useZones } from '@/ui/hooks/useZones';
 import { ZoneMap } from '@/ui/map/ZoneMap';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
-import { ZonePanel } from './ZonePanel';
-import { RESULT_STATUS } from '@/ui/components/Icon';
+import { ZoneDetails } from './ZoneDetails';
+import { WithTrip } from '../trip/WithTrip';
 
-export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): ReactElement {
-  const { zoneId, result } = route.params;
-  const words = useMessages(mapMessages);
-  const { zoneGone } = useMessages(tripMessages);
+export const MapFocusScreen = ({ route }: ScreenProps<'MapFocus'>): ReactElement => (
+  <MapFocus zoneId={route.params.zoneId} />
+);
+
+export const TripMapScreen = ({ route }: ScreenProps<'TripMap'>): ReactElement => (
+  <WithTrip id={route.params.tripId}>
+    {({ trip }) => <MapFocus zoneId={trip.zoneId} trip={trip} />}
+  </WithTrip>
+);
+
+function MapFocus({ zoneId, trip }: { zoneId: string; trip?: Trip }): ReactElement {
+  const { zoneGone } = useMessages(commonMessages);
+  const { zoneGoneDetail } = useMessages(mapMessages);
   const { width, height } = useWindowDimensions();
   const zone = useZones().zones.find(({ id }) => id === zoneId);
 
   if (!zone) {
     return (
       <Page>
-        <Section>
-          <EmptyState
-            icon="wrong-location"
-            title={zoneGone}
-            detail={words.zoneGoneDetail}
-            action={{ label: words.goBack, onPress: () => navigation.goBack() }}
-          />
-        </Section>
+        <EmptyState icon="wrong-location" title={zoneGone} detail={zoneGoneDetail} />
       </Page>
     );
   }
@@ -39,14 +43,10 @@ export function MapFocusScreen({ route, navigation }: ScreenProps<'MapFocus'>): 
   return (
     <View testID="map-focus" style={[styles.fill, isWide && styles.sideBySide]}>
       <View style={styles.fill}>
-        <ZoneMap key={zoneId} zone={zone} tone={result ? RESULT_STATUS[result] : 'neutral'} />
+        <ZoneMap key={zoneId} zone={zone} tone={trip ? RESULT_STATUS[trip.result] : 'neutral'} />
       </View>
       <View style={isWide ? styles.sidePanel : styles.bottomPanel}>
-        <ZonePanel
-          zone={zone}
-          result={result}
-          onPractise={() => navigation.navigate('Practice', { zoneId })}
-        />
+        <ZoneDetails zone={zone} trip={trip} />
       </View>
     </View>
   );

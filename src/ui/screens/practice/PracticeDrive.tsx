@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/engine';
+import { commonMessages } from '@/i18n/messages/common';
 import { practiceMessages } from '@/i18n/messages/practice';
 import { Practice } from '@/runtime/practice/practice';
 import type { Route } from '@/runtime/practice/route';
@@ -28,7 +29,8 @@ interface Props {
 /** One run through the route. It pauses while another screen is in front. */
 export function PracticeDrive({ route, onOpenTrip, onAgain, onClose }: Props): ReactElement {
   const runtime = useRuntime();
-  const words = useMessages(practiceMessages);
+  const { again } = useMessages(practiceMessages);
+  const { done } = useMessages(commonMessages);
   const [practice] = useState(() => new Practice(runtime, route));
   const { summary, passes } = useStore(practice.state);
   const isRunning = useIsRunning(practice.session);
@@ -55,11 +57,11 @@ export function PracticeDrive({ route, onOpenTrip, onAgain, onClose }: Props): R
             <Button
               kind="primary"
               icon="replay"
-              label={words.again}
+              label={again}
               onPress={onAgain}
               style={styles.grow}
             />
-            <Button label={words.done} onPress={onClose} style={styles.grow} />
+            <Button label={done} onPress={onClose} style={styles.grow} />
           </ControlRow>
         )}
       </Dashboard>

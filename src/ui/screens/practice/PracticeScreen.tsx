@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { practiceMessages } from '@/i18n/messages/practice';
 import { chooseRoute } from '@/runtime/practice/route';
 import { EmptyState } from '@/ui/components/EmptyState';
-import { Page, Section } from '@/ui/components/Page';
+import { Page } from '@/ui/components/Page';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -19,6 +20,7 @@ export function PracticeScreen({
   const { drive, zones } = useRuntime();
   const words = useMessages(practiceMessages);
 
+  const { back, zoneGone } = useMessages(commonMessages);
   const isTracking = useIsRunning(drive.session);
   const [attempt, setAttempt] = useState(0);
   const [route] = useState(() => chooseRoute(zones.current.zones, zones.index, params?.zoneId));
@@ -28,13 +30,11 @@ export function PracticeScreen({
     return (
       <SafeAreaView edges={['top']}>
         <Page>
-          <Section>
-            <EmptyState
-              icon={isTracking ? 'gps-fixed' : 'wrong-location'}
-              {...(isTracking ? words.tracking : words.noZone)}
-              action={{ label: words.back, onPress: close }}
-            />
-          </Section>
+          <EmptyState
+            icon={isTracking ? 'gps-fixed' : 'wrong-location'}
+            {...(isTracking ? words.tracking : { title: zoneGone, detail: words.chooseAnother })}
+            action={{ label: back, onPress: close }}
+          />
         </Page>
       </SafeAreaView>
     );

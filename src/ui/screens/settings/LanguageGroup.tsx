@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
+import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { Choice } from '@/ui/components/Choice';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 
 import { Group } from './Group';
-
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function LanguageGroup(): ReactElement {
   const [language, setLanguage] = useSetting('uiLang');

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
@@ -10,7 +11,6 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
 import { Group } from './Group';
-import { LANGUAGE_OPTIONS } from './LanguageGroup';
 import { Note } from './Note';
 
 export function VoiceGroup(): ReactElement {

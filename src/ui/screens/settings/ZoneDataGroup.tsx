@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formats } from '@/i18n/format';
+import { commonMessages } from '@/i18n/messages/common';
 import { zoneMessages } from '@/i18n/messages/zones';
 import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
 import { isOld, OLD_AFTER_DAYS } from '@/runtime/zones/age';
@@ -24,6 +25,7 @@ export function ZoneDataGroup(): ReactElement {
   const { isChecking, outcome } = useStore(zoneUpdates.state);
   const [lastCheck] = useSetting('lastUpdateCheck');
   const words = useMessages(zoneUpdateMessages);
+  const { dataFrom } = useMessages(commonMessages);
   const { count } = useMessages(zoneMessages);
   const format = useMessages(formats);
   // Unlike `new Date`, it reads a bare date as local midnight, so no time zone shifts the day.
@@ -35,7 +37,7 @@ export function ZoneDataGroup(): ReactElement {
     <Group title={words.title}>
       <View accessible>
         <Text variant="title">{count(zones.length)}</Text>
-        <Text>{words.dataFrom(date)}</Text>
+        <Text>{dataFrom(date)}</Text>
         <Text variant="caption" isSoft>
           {words.version(version, words.source[source])}
         </Text>

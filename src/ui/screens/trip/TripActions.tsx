@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { historyMessages } from '@/i18n/messages/history';
-import { tripMessages } from '@/i18n/messages/trip';
 import type { FoundTrip } from '@/runtime/history/history';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
@@ -22,7 +22,8 @@ interface Props {
 export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElement {
   const { history } = useRuntime();
   const language = useLanguage();
-  const words = { ...useMessages(historyMessages), ...useMessages(tripMessages) };
+  const words = useMessages(historyMessages);
+  const { showOnMap, zoneGone } = useMessages(commonMessages);
   const { trip, origin } = found;
   const isListed = useZones().zones.some(({ id }) => id === trip.zoneId);
   const { isBusy, failed, attempt } = useAttempt();
@@ -30,11 +31,11 @@ export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElem
     <>
       <FailedAction action={failed} />
       <Section>
-        {!isListed && <Text isSoft>{words.zoneGone}</Text>}
+        {!isListed && <Text isSoft>{zoneGone}</Text>}
         <Button
           kind="primary"
           icon="map"
-          label={words.showOnMap}
+          label={showOnMap}
           disabled={!isListed}
           onPress={onShowOnMap}
         />

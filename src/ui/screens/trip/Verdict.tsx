@@ -39,7 +39,7 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
         </View>
         <View style={styles.row}>
           <View accessible style={styles.wide}>
-            <Text variant="figure" allowFontScaling={false} style={styles.average}>
+            <Text variant="figure" allowFontScaling={false}>
               {Math.round(trip.avgKmh)}
             </Text>
             <Text variant="tag">
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   when: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   wide: { flex: 1 },
-  average: { fontSize: 72, lineHeight: 76 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
+import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import { Button } from '@/ui/components/Button';
@@ -18,7 +18,6 @@ import { space } from '@/ui/theme';
 import { stepButtonStyle, StepPage } from './StepPage';
 
 const STATUSES = ['safe', 'watch', 'over'] as const;
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface Props {
   onNext: () => void;

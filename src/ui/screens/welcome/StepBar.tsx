@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import { IconButton } from '@/ui/components/IconButton';
 import { ProgressBar } from '@/ui/components/ProgressBar';
@@ -16,7 +17,8 @@ interface Props {
 }
 
 export function StepBar({ done, left, onBack }: Props): ReactElement {
-  const { back, step } = useMessages(welcomeMessages);
+  const { back } = useMessages(commonMessages);
+  const { step } = useMessages(welcomeMessages);
   const number = done + 1;
   const count = number + left;
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { commonMessages } from '@/i18n/messages/common';
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
@@ -10,14 +11,15 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { stepButtonStyle, StepPage } from './StepPage';
 
 export function VehicleStep({ onNext }: { onNext: () => void }): ReactElement {
-  const { vehicle, finish } = useMessages(welcomeMessages);
+  const { done } = useMessages(commonMessages);
+  const { vehicle } = useMessages(welcomeMessages);
   return (
     <StepPage
       buttons={
         <Button
           testID="welcome-next"
           kind="primary"
-          label={finish}
+          label={done}
           onPress={onNext}
           style={stepButtonStyle}
         />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { zoneMessages } from '@/i18n/messages/zones';
 import { Button } from '@/ui/components/Button';
-import { useGutters } from '@/ui/hooks/useGutters';
+import { useGutters, useIsRoomy } from '@/ui/hooks/useGutters';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { size, space } from '@/ui/theme';
 
@@ -15,8 +15,8 @@ interface Props {
 
 /** Searches for a road with one tap. A second tap shows every road again. */
 export function RoadPills({ roads, query, onChange }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const hasRoom = Math.min(width, height) >= size.maxContent;
+  const { width } = useWindowDimensions();
+  const isRoomy = useIsRoomy();
   return (
     <ScrollView
       horizontal
@@ -24,7 +24,7 @@ export function RoadPills({ roads, query, onChange }: Props): ReactElement {
       aria-label={useMessages(zoneMessages).roads}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={[styles.row, useGutters(), hasRoom && { width, flexWrap: 'wrap' }]}
+      contentContainerStyle={[styles.row, useGutters(), isRoomy && { width, flexWrap: 'wrap' }]}
     >
       {roads.map((road) => (
         <Button

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { leastLawfulTimeS, type Zone } from '@/engine';
+import type { Zone } from '@/engine';
 import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { zoneMessages } from '@/i18n/messages/zones';
+import { leastTimeOf } from '@/runtime/history/analysis';
 import { usePalette } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
@@ -43,8 +44,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }:
   const limitKmh = zone.limits[vehicleClass];
   const name = format.name(zone);
   const length = format.distance(zone.lengthM);
-  // Rounded up, since a second less would be over the limit.
-  const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh));
+  const leastS = leastTimeOf({ lengthM: zone.lengthM, limitKmh });
   const leastTime = words.atLeast(format.duration(leastS));
   const limit = `${common.limit} ${format.speed(limitKmh)}`;
   const label = [
@@ -53,7 +53,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }:
     limit,
     leastTime,
     hasSuccessor && words.sharesCamera,
-    words.showOnMap,
+    common.showOnMap,
   ];
 
   return (

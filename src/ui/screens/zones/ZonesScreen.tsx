@@ -75,14 +75,12 @@ export function ZonesScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={
-          <View style={gutters}>
-            <EmptyState
-              icon="search-off"
-              title={words.noMatch}
-              detail={words.noMatchDetail}
-              action={{ label: words.showAll, onPress: () => search('') }}
-            />
-          </View>
+          <EmptyState
+            icon="search-off"
+            title={words.noMatch}
+            detail={words.noMatchDetail}
+            action={{ label: words.showAll, onPress: () => search('') }}
+          />
         }
       />
     </>

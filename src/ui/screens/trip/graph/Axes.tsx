@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { formats } from '@/i18n/format';
-import { tripMessages } from '@/i18n/messages/trip';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { space, textStyles } from '@/ui/theme';
@@ -22,7 +21,6 @@ export function Axes({
   limitKmh: number;
 }): ReactElement {
   const format = useMessages(formats);
-  const { timeUnits } = useMessages(tripMessages);
   const [unit, unitS] = unitFor(layout.timeTicksS);
   const { limit } = useInks();
   const { xAt, yAt, limitY, height } = layout;
@@ -49,7 +47,7 @@ export function Axes({
           {...label}
           style={[styles.time, { left: xAt(seconds) - LABEL.width / 2, top: height + space.s }]}
         >
-          {`${seconds / unitS} ${timeUnits[unit]}`}
+          {`${seconds / unitS} ${format.timeUnits[unit]}`}
         </Text>
       ))}
     </View>

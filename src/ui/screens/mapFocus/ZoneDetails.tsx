@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { leastLawfulTimeS, type TripResult, type Zone } from '@/engine';
+import type { Trip, Zone } from '@/engine';
 import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { mapMessages } from '@/i18n/messages/map';
+import { leastTimeOf } from '@/runtime/history/analysis';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
@@ -13,32 +15,38 @@ import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
+import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
 
 interface Props {
   zone: Zone;
-  result: TripResult | undefined;
-  onPractise: () => void;
+  /** Its vehicle and limit are shown, whatever is in force today. */
+  trip: Trip | undefined;
 }
 
-export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
+export function ZoneDetails({ zone, trip }: Props): ReactElement {
+  const navigation = useNavigation<ScreenProps<'MapFocus'>['navigation']>();
   const common = useMessages(commonMessages);
   const words = useMessages(mapMessages);
   const format = useMessages(formats);
-  const [vehicleClass] = useSetting('vehicleClass');
+  const [chosenClass] = useSetting('vehicleClass');
   const insets = useSafeAreaInsets();
 
-  const limitKmh = zone.limits[vehicleClass];
-  const leastS = Math.ceil(leastLawfulTimeS(zone.lengthM, limitKmh));
+  const vehicleClass = trip?.vehicleClass ?? chosenClass;
+  const limitKmh = trip?.limitKmh ?? zone.limits[chosenClass];
+  const leastS = leastTimeOf({ lengthM: zone.lengthM, limitKmh });
   const facts = [zone.road, format.direction(zone.direction), format.distance(zone.lengthM)];
   const gutters = { paddingLeft: insets.left + space.l, paddingRight: space.l };
 
   return (
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-      {result && (
-        <Field tone={RESULT_STATUS[result]} style={[styles.result, gutters]}>
-          <Icon name={STATUS_ICONS[RESULT_STATUS[result]]} />
-          <Text variant="heading">{common.result[result]}</Text>
+      {trip && (
+        <Field tone={RESULT_STATUS[trip.result]} style={[styles.result, gutters]}>
+          <Icon name={STATUS_ICONS[RESULT_STATUS[trip.result]]} />
+          <Text variant="heading" style={styles.words}>
+            {common.result[trip.result]}
+          </Text>
+          <Text variant="heading">{format.speed(trip.avgKmh)}</Text>
         </Field>
       )}
       <View style={[styles.body, gutters]}>
@@ -63,7 +71,7 @@ export function ZonePanel({ zone, result, onPractise }: Props): ReactElement {
           kind="primary"
           icon="play-arrow"
           label={common.screens.Practice}
-          onPress={onPractise}
+          onPress={() => navigation.navigate('Practice', { zoneId: zone.id })}
         />
       </View>
     </ScrollView>
