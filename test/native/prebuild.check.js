@@ -129,8 +129,16 @@ describe('Android', () => {
   });
 
   test('builds each patched module from source, since a precompiled one ignores its patch', () => {
-    const patched = readdirSync(projectPath('patches')).map((file) => file.split('+')[0]);
-    expect(linked('resolve').configuration.buildFromSource).toEqual(patched);
+    const patched = readdirSync(projectPath('patches'))
+      .filter((file) => read(projectPath('patches', file)).includes('/android/'))
+      .map((file) => file.split('+')[0]);
+    expect(linked('resolve').configuration.buildFromSource).toEqual([...new Set(patched)]);
+  });
+
+  test('links none of the modules that only iOS uses', () => {
+    const names = linked('resolve').modules.map(({ packageName }) => packageName);
+    expect(names).toContain('expo-location');
+    expect(names.filter((name) => /^(@expo\/ui|expo-audio|expo-widgets)$/.test(name))).toEqual([]);
   });
 
   test('has its name in Bulgarian', () => {
@@ -211,7 +219,7 @@ describe('iOS', () => {
     expect(info.NSMotionUsageDescription).toContain('never asks');
   });
 
-  test('writes a source map, as the check of its size assumes', () => {
+  test('writes a source map, which keeps the debug tables out of the app', () => {
     expect(read('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
   });
 
