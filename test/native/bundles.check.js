@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { expo, scratchFolder } from './run';
+import { expo, exportBundle, scratchFolder } from './run';
 import { projectPath } from '../../tools/paths';
 
 const MAX_BYTECODE_BYTES = 4_500_000;
@@ -11,10 +11,8 @@ const output = scratchFolder();
 const linesOf = (file) => readFileSync(projectPath(file), 'utf8').split('\n');
 
 test.each(['ios', 'android'])('the %s bundle is at most 4.5 MB of Hermes bytecode', (platform) => {
-  expo(['export', '--platform', platform, '--output-dir', output]);
-  const { fileMetadata } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'));
-  const { bundle } = fileMetadata[platform];
-  const { size } = statSync(path.join(output, bundle));
+  const { bundle } = exportBundle(platform, output);
+  const { size } = statSync(bundle);
   process.stdout.write(`${platform}: ${size} bytes of bytecode\n`);
 
   expect(bundle).toMatch(/\.hbc$/);

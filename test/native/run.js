@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -17,6 +17,13 @@ export const run = (script, args, { cwd = projectPath(), env } = {}) =>
   });
 
 export const expo = (args, options) => run('expo/bin/cli', args, options);
+
+export function exportBundle(platform, folder, ...flags) {
+  expo(['export', '--platform', platform, '--output-dir', folder, ...flags]);
+  const { fileMetadata } = JSON.parse(readFileSync(path.join(folder, 'metadata.json'), 'utf8'));
+  const bundle = path.join(folder, fileMetadata[platform].bundle);
+  return { platform, bundle, assetFolder: path.join(folder, 'assets') };
+}
 
 /** An empty folder that is deleted after the file's tests. */
 export function scratchFolder() {
