@@ -104,7 +104,7 @@ export type Advice =
 export interface Figures {
   status: Status;
   avgKmh: number;
-  /** Null once the least lawful time has passed. Displays show `advice` instead. */
+  /** Null above the limit + 30, and once the least lawful time has passed. Displays show `advice` instead. */
   maxToEndKmh: number | null;
   remainingM: number;
   advice: Advice;

@@ -93,15 +93,15 @@ describe('--json', () => {
       remainingM: null,
       gpsIntervalS: 1,
     });
-    // 30 s in: 1,433 m are left, and 30 s of the least lawful time.
-    expect(ticks[80]).toEqual({
+    // 20 s in: 1,733 m are left, and 40 s of the least lawful time.
+    expect(ticks[70]).toEqual({
       at: ISO_TIME,
       state: 'inZone',
       zoneId: zone.id,
       status: 'safe',
       avgKmh: expect.closeTo(108, 0),
-      maxToEndKmh: expect.closeTo(172, 0),
-      remainingM: expect.closeTo(1433, -1),
+      maxToEndKmh: expect.closeTo(156, 0),
+      remainingM: expect.closeTo(1733, -1),
       gpsIntervalS: 1,
     });
   });

@@ -19,6 +19,12 @@ test.each(
     'a minute of fixes delivered again': (fixes) => [...fixes.slice(0, 200), ...fixes.slice(140)],
     'single jumps of a kilometre': atCamerasAndMiddle(18, (fix) => moved(fix, 600, 800)),
     'single jumps of 45 m to the side': atCamerasAndMiddle(18, (fix) => moved(fix, 36, -27)),
+    'single jumps of 70 m ahead': atCamerasAndMiddle(18, (fix) => moved(fix, 42, 56)),
+    'a jump of 50 m ahead just before the exit, with no headings': (fixes) =>
+      fixes.map((fix) => ({
+        ...(isNear(fix, 9900, 18) ? moved(fix, 30, 40) : fix),
+        headingDeg: null,
+      })),
     'jumps that last six seconds': atCamerasAndMiddle(105, (fix) => moved(fix, 300, 400)),
     'poor fixes': atCamerasAndMiddle(300, (fix) => ({ ...moved(fix, 70, 90), accuracyM: 120 })),
     'a first fix in the wrong place': ([first, ...rest]) => [moved(first, 90_000, 0), ...rest],

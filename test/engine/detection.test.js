@@ -1,6 +1,6 @@
 import { findSuccessor, ZoneIndex } from '@/engine';
 
-import { fixesOf, NEXT, OPPOSITE, play, straightZone, without, ZONE } from './support';
+import { fixesOf, legs, NEXT, OPPOSITE, play, straightZone, without, ZONE } from './support';
 import { bundledZones } from '../../dev/bundledZones';
 import { simulate, START_AT } from '../../dev/simulator/journey';
 
@@ -42,6 +42,43 @@ describe('an entry', () => {
     const offsetM = (alongM) => 15 + Math.max(0, alongM - 30) * 0.6;
 
     expect(play(fixesOf({ speedKmh: 30, toM: 1000, offsetM })).states).toEqual(['approaching']);
+  });
+
+  test.each([
+    ['A9', 28],
+    ['I-9', 18],
+  ])(
+    'is not made by a road that keeps beside %s, %d m from the line, for 200 m',
+    (road, asideM) => {
+      const offsetM = (alongM) => asideM + Math.max(0, alongM - 200) * 0.3;
+      const zones = [straightZone('z', 0, 10_000, { road })];
+
+      expect(play(fixesOf({ speedKmh: 50, toM: 1000, offsetM }), zones).states).toEqual([
+        'approaching',
+      ]);
+    },
+  );
+
+  test('counts a queue that creeps under the camera', () => {
+    const { trips } = play(legs(-50, [100, 3], [10_200, 108]));
+
+    // 50 m at 3 km/h take a minute.
+    expect((trips[0].entryAt - START_AT) / 1000).toBeCloseTo(60, 0);
+  });
+
+  test('is timed right just after a turn, with speeds but no headings', () => {
+    const fixes = legs(-50, [-300, 108], [10_200, 108]).map((fix) => ({
+      ...fix,
+      headingDeg: null,
+    }));
+
+    expect(play(fixes).trips).toMatchObject(STEADY_TRIP);
+  });
+
+  test('is timed afresh for a car that turns back and comes through the camera again', () => {
+    const { trips } = play(legs(-500, [200, 54], [-100, 54], [10_200, 108]));
+
+    expect(trips).toMatchObject(STEADY_TRIP);
   });
 
   test('outlasts a drift of the receiver beyond the far carriageway', () => {
@@ -155,6 +192,17 @@ describe('a gap in the fixes', () => {
     expect(viewAt(10_700).summary).toMatchObject({ kind: 'exitUnseen' });
   });
 
+  test('after which the car is further along than it could have driven ends the pass', () => {
+    // 8 km in 67 s.
+    const fixes = without(steady(), 500, 8500).map((fix) =>
+      fix.alongM > 500 ? { ...fix, at: fix.at - 200_000 } : fix,
+    );
+    const { trips, viewAt } = play(fixes);
+
+    expect(viewAt(9500).state).toBe('notMeasured');
+    expect(trips).toEqual([]);
+  });
+
   test('long enough to have driven round and come again ends the pass', () => {
     const fixes = without(steady(), 2000, 6000).map((fix) =>
       fix.alongM > 2000 ? { ...fix, at: fix.at + 7_200_000 } : fix,
@@ -199,6 +247,19 @@ describe('away from the line', () => {
 
     expect(trips).toEqual([]);
     expect(viewAt(10_200).state).toBe('approaching');
+  });
+
+  test.each([5, 10])('nor does it with a fix every %d s', (stepS) => {
+    const fixes = fixesOf({ speedKmh: 108, offsetM: bulge(60, 8000, 99_000) });
+
+    expect(play(fixes.filter((_, index) => index % stepS === 3)).trips).toEqual([]);
+  });
+
+  test('the 30 s count from the first fix away, also if it was not believed at once', () => {
+    const fixes = fixesOf({ speedKmh: 108, offsetM: (alongM) => (alongM < 2985 ? 0 : 500) });
+    const { viewAt } = play(fixes);
+
+    expect([viewAt(3870).state, viewAt(3900).state]).toEqual(['inZone', 'idle']);
   });
 
   test('joining by a ramp is not measured, and said once', () => {

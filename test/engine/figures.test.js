@@ -1,4 +1,6 @@
-import { fixesOf, play, straightZone, without } from './support';
+import { translate } from '@/engine';
+
+import { fixesOf, onTestRoad, play, straightZone, without, ZONE } from './support';
 import { createRandom } from '../../dev/simulator/random';
 import { createNoise } from '../../dev/simulator/receiver';
 
@@ -18,13 +20,19 @@ describe('the figures', () => {
   });
 
   test('advise no more than 30 above the limit', () => {
-    const { views, viewAt } = play(fixesOf({ speedKmh: 120 }));
+    const { viewAt } = play(fixesOf({ speedKmh: 120 }));
 
-    expect(viewAt(9000).figures).toMatchObject({
-      maxToEndKmh: expect.closeTo(520, 0),
-      advice: { kind: 'keepToLimit' },
+    // Max-to-end passes 160 at 6,923 m, and would be 520 at 9 km.
+    expect(viewAt(6900).figures).toMatchObject({
+      maxToEndKmh: expect.closeTo(159.6, 1),
+      advice: { kind: 'upTo', speedKmh: 159 },
     });
-    expect(Math.max(...views.map((view) => view.figures?.advice.speedKmh ?? 0))).toBe(160);
+    for (const alongM of [6930, 9000]) {
+      expect(viewAt(alongM).figures).toMatchObject({
+        maxToEndKmh: null,
+        advice: { kind: 'keepToLimit' },
+      });
+    }
   });
 
   test.each([
@@ -64,6 +72,26 @@ describe('the warnings', () => {
 
     expect(statuses).toEqual(['safe']);
     expect(kinds).toEqual(['approach', 'entry', 'exit']);
+  });
+
+  test('come before the exit to a pass that ends barely over', () => {
+    const { kinds, viewAt } = play(fixesOf({ speedKmh: 130.6 }));
+
+    expect(viewAt(9000).figures.status).toBe('watch');
+    expect(kinds).toContain('watch');
+  });
+
+  test('do not come from a road that cuts across a bend of the line', () => {
+    const { entry, exit } = ZONE;
+    const corner = translate(onTestRoad(500), { east: 80, north: -60 });
+    const polyline = [entry, onTestRoad(200), corner, onTestRoad(3000), exit];
+    const zone = straightZone('bent', 0, 10_000, {
+      polyline: polyline.map(({ lat, lon }) => [lat, lon]),
+      lengthM: 10_018,
+    });
+
+    // The line's detour adds 20 m, which is 3 km/h of the average after 800 m.
+    expect(play(fixesOf({ speedKmh: 130, toM: 1500 }), [zone]).statuses).toEqual(['safe']);
   });
 
   test('name the speed to hold once a minute while it is ignored, then say "over"', () => {
@@ -131,6 +159,15 @@ describe('a trip', () => {
       ]);
     },
   );
+
+  test.each([-50, 50])('nor from one fix %d m out, where speeds come from positions', (errorM) => {
+    const fixes = fixesOf({ speedKmh: 120 }).map((fix) => ({ ...fix, speedMps: null }));
+    Object.assign(fixes[150], onTestRoad(fixes[150].alongM + errorM));
+
+    expect(play(fixes).trips).toMatchObject([
+      { maxKmh: expect.closeTo(120, 0), minKmh: expect.closeTo(120, 0) },
+    ]);
+  });
 
   test('counts a hold-up in a tunnel towards the lowest speed', () => {
     const fixes = without(fixesOf({ speedKmh: 108, stop: { atM: 4500, forS: 187.5 } }), 3001, 5999);

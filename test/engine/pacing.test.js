@@ -43,6 +43,15 @@ describe('the location rate', () => {
     expect(missed).toEqual([]);
   });
 
+  test.each([
+    ['in mid-zone', 5000, 1],
+    ['just past the camera, with the entry unconfirmed', 40, 5],
+  ])('for a car that stands %s (at %d m) is %d s', (_, atM, gpsIntervalS) => {
+    const { views } = play(fixesOf({ speedKmh: 108, toM: 5100, stop: { atM, forS: 1500 } }));
+
+    expect([views[600], views[1500]]).toMatchObject([{ gpsIntervalS }, { gpsIntervalS }]);
+  });
+
   test('steps down for a car parked near a camera, which still catches the entry', () => {
     const journey = simulate({ zones: [ZONE], speedKmh: 108, stop: { atM: -40, forS: 3600 } });
     const steps = driveAtAskedRate(journey, [ZONE], createRandom(1));

@@ -1,4 +1,13 @@
-import { createPlayback, parseZoneDataset, Session, translate, ZoneIndex } from '@/engine';
+import {
+  bearingOf,
+  createPlayback,
+  lerp,
+  parseZoneDataset,
+  Session,
+  translate,
+  vectorBetween,
+  ZoneIndex,
+} from '@/engine';
 
 import { simulate, START_AT } from '../../dev/simulator/journey';
 
@@ -37,6 +46,24 @@ export const NEXT = straightZone('next', 10_000, 15_000, {
 export function fixesOf(plan) {
   const journey = simulate({ zones: [ZONE], ...plan });
   return journey.fixes().map((fix) => ({ ...fix, alongM: journey.alongAt(fix.at) }));
+}
+
+/** Perfect fixes along the test road. Each leg, forward or back, is `[toM, speedKmh]`. */
+export function legs(fromM, ...plan) {
+  const fixes = [];
+  let [startM, startS] = [fromM, 0];
+  for (const [toM, speedKmh] of plan) {
+    const speedMps = speedKmh / 3.6;
+    const endS = startS + Math.abs(toM - startM) / speedMps;
+    const headingDeg = bearingOf(vectorBetween(onTestRoad(startM), onTestRoad(toM)));
+    for (let timeS = fixes.length; timeS < endS; timeS++) {
+      const alongM = lerp(startM, toM, (timeS - startS) / (endS - startS));
+      const at = START_AT + timeS * 1000;
+      fixes.push({ ...onTestRoad(alongM), at, speedMps, headingDeg, accuracyM: 5, alongM });
+    }
+    [startM, startS] = [toM, endS];
+  }
+  return fixes;
 }
 
 export const without = (fixes, fromM, toM) =>

@@ -70,13 +70,14 @@ const runsParallel = (from: Reading, to: Reading, bearingDeg: number): boolean =
 
 /** How far to the side of the camera the car passed. */
 function offsetAtCamera(start: LinePosition, end: LinePosition, isParallel: boolean): number {
-  const [startM, endM] = [unbent(start), unbent(end)];
-  // A car that runs parallel keeps its offset, so a difference is an error in the further fix.
-  if (isParallel && Math.abs(startM - endM) <= 2 * CAMERA_RADIUS_M) {
-    return Math.abs(startM) < Math.abs(endM) ? startM : endM;
-  }
-  return lerp(startM, endM, clamp(-start.alongM / (end.alongM - start.alongM), 0, 1));
+  const share = clamp(-start.alongM / (end.alongM - start.alongM), 0, 1);
+  const betweenM = lerp(unbent(start), unbent(end), share);
+  // A car that runs parallel keeps its offset, so a difference is an error in the outer fix.
+  const keepsOffset = isParallel && Math.abs(start.offsetM - end.offsetM) <= 2 * CAMERA_RADIUS_M;
+  return keepsOffset ? nearer(betweenM, nearer(start.offsetM, end.offsetM)) : betweenM;
 }
+
+const nearer = (aM: number, bM: number): number => (Math.abs(aM) < Math.abs(bM) ? aM : bM);
 
 /** The part of an offset that a bend between the fix and the camera cannot explain. */
 function unbent({ alongM, offsetM }: LinePosition): number {

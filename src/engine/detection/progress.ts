@@ -1,7 +1,8 @@
 import { MAX_GAP_S, type Move } from '../fixes/track';
-import { MAX_SPEED_MPS, type Reading } from '../fixes/trail';
+import { MAX_SPEED_MPS, type Reading, type TimedPoint } from '../fixes/trail';
 import type { Line, LinePosition } from '../geometry/line';
 import { angleBetween, distanceBetween, type Point } from '../geometry/plane';
+import { clamp } from '../math';
 import { secondsBetween, type Timestamp } from '../units';
 import { findCrossing, type Crossing } from './crossing';
 
@@ -10,15 +11,21 @@ export interface Progress {
   at: Timestamp;
   alongM: number;
   furthestM: number;
-  /** Set while the car is away from the line. `isUnseen` if it got there during a silence. */
-  astray: { forS: number; isUnseen: boolean } | null;
+  /** Set while the car is away from the line. */
+  astray: Astray | null;
+}
+
+interface Astray {
+  forS: number;
+  /** No believed fixes show how the car got there. */
+  isUnseen: boolean;
 }
 
 export type Outcome =
   | { kind: 'onLine' | 'astray'; progress: Progress; position: LinePosition }
   | { kind: 'exited'; crossing: Crossing }
   | { kind: 'left' | 'exitUnseen' }
-  /** Back on the line, but too late or too far behind for this to be the same pass. */
+  /** Back on the line, but too late, too far on or too far back for this to be the same pass. */
   | { kind: 'lapsed' };
 
 /** Real roads stray up to 112 m from the agency's line. */
@@ -41,7 +48,7 @@ export const startProgress = (at: Timestamp, alongM: number): Progress => ({
 });
 
 /** Projects a point onto the stretch of line that the car can have reached. */
-export function locateNear(line: Line, { alongM }: Progress, point: Point): LinePosition {
+function locateNear(line: Line, { alongM }: Progress, point: Point): LinePosition {
   // A road is at most a few times as long as the straight way, hairpins included.
   const reachM = 3 * distanceBetween(line.pointAt(alongM), point) + CORRIDOR_M / 3;
   return line.locate(point, alongM - reachM, alongM + reachM);
@@ -62,19 +69,40 @@ export function followLine(progress: Progress, line: Line, move: Move): Outcome 
 
   const isPastEnd = position.alongM > line.lengthM;
   if (isPastEnd || position.distanceM > CORRIDOR_M || hasTurnedBack(progress, line, position, to)) {
-    const astray = progress.astray
-      ? { ...progress.astray, forS: progress.astray.forS + secondsBetween(move.from.at, to.at) }
-      : { forS: 0, isUnseen: silenceS > MAX_GAP_S || move.from.at !== progress.at };
+    const astray = strayOn(progress, move);
     if (astray.forS < (isPastEnd ? PAST_END_S : ASTRAY_S)) {
       return { kind: 'astray', progress: { ...progress, astray }, position };
     }
     return { kind: astray.isUnseen ? 'exitUnseen' : 'left' };
   }
 
-  if (!isSamePass(silenceS, gainM)) return { kind: 'lapsed' };
+  const isBackAtEntry = position.alongM < 0 && progress.furthestM - position.alongM > CORRIDOR_M;
+  if (isBackAtEntry || !isSamePass(silenceS, gainM)) return { kind: 'lapsed' };
   const alongM = gainM < 0 && gainM > -BACKSLIDE_M ? progress.alongM : position.alongM;
   const furthestM = Math.max(progress.furthestM, alongM);
   return { kind: 'onLine', progress: { at: to.at, alongM, furthestM, astray: null }, position };
+}
+
+/** How far along the car is if it kept its speed, as far as a position known within `errorM` allows. */
+export function reckonAlongM(
+  progress: Progress,
+  line: Line,
+  speedMps: number,
+  point: TimedPoint,
+  errorM: number,
+): number {
+  const silenceS = secondsBetween(progress.at, point.at);
+  const { alongM, distanceM } = locateNear(line, progress, point);
+  const slackM = 2 * Math.max(errorM, distanceM);
+  const reckonedM = clamp(progress.alongM + speedMps * silenceS, alongM - slackM, alongM + slackM);
+  return clamp(reckonedM, progress.alongM, progress.alongM + MAX_SPEED_MPS * silenceS);
+}
+
+function strayOn({ at, astray }: Progress, { from, to }: Move): Astray {
+  const stepS = secondsBetween(from.at, to.at);
+  if (astray) return { ...astray, forS: astray.forS + stepS };
+  // A move that does not start where the car was last seen is a rival trail that took over.
+  return { forS: from.at > at ? stepS : 0, isUnseen: from.at !== at || stepS > MAX_GAP_S };
 }
 
 function locateAfterSilence(
@@ -100,5 +128,6 @@ function hasTurnedBack(
 
 function isSamePass(silenceS: number, gainM: number): boolean {
   if (silenceS <= MAX_GAP_S) return silenceS >= 0;
-  return gainM > -CORRIDOR_M && silenceS <= (gainM < CORRIDOR_M ? MAX_REST_S : MAX_SILENCE_S);
+  if (gainM <= -CORRIDOR_M || gainM > MAX_SPEED_MPS * silenceS) return false;
+  return silenceS <= (gainM < CORRIDOR_M ? MAX_REST_S : MAX_SILENCE_S);
 }

@@ -18,9 +18,12 @@ export interface Trial {
 const GOOD_FIXES = 3;
 /** Side roads keep beside a camera for three fixes, but seldom for this far. */
 const PROGRESS_M = 90;
+/** At the edge of the band they do, and a receiver's drift takes them inside it. */
+const EDGE_PROGRESS_M = 250;
 /** A near miss is watched for longer, since a receiver's drift takes a minute to average out. */
 const PATIENCE_M = { clearMiss: 300, nearMiss: 2000 };
-const NEAR_MISS_M = 5;
+/** A receiver drifts by this much, so an offset this near the band's edge could be on either side. */
+const EDGE_M = 5;
 /** One fix speaks for no more road than a second of driving. */
 const MAX_FIX_WEIGHT_M = 50;
 
@@ -63,11 +66,12 @@ export function weighEvidence(
   };
 
   // The mean offset decides, so that one stray fix neither makes nor breaks an entry.
-  const keptToRoad = isGood && next.areaM2 <= bandOf(course) * next.watchedM;
+  const outsideM = (next.watchedM > 0 ? next.areaM2 / next.watchedM : 0) - bandOf(course);
+  const keptToRoad = isGood && outsideM <= 0 && next.goodFixes >= GOOD_FIXES;
   const progressM = position.alongM - trial.fromM;
-  if (keptToRoad && next.goodFixes >= GOOD_FIXES && progressM >= PROGRESS_M) return 'confirmed';
+  const neededM = outsideM > -EDGE_M ? EDGE_PROGRESS_M : PROGRESS_M;
+  if (keptToRoad && progressM >= neededM) return 'confirmed';
 
-  const isNearMiss = next.areaM2 <= (bandOf(course) + NEAR_MISS_M) * next.watchedM;
-  const hasFailed = next.watchedM > PATIENCE_M[isNearMiss ? 'nearMiss' : 'clearMiss'];
+  const hasFailed = next.watchedM > PATIENCE_M[outsideM <= EDGE_M ? 'nearMiss' : 'clearMiss'];
   return hasFailed || progressM < -CAMERA_RADIUS_M ? 'rejected' : next;
 }

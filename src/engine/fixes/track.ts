@@ -1,7 +1,15 @@
 import type { Fix } from '../types';
 import { secondsBetween, type Timestamp } from '../units';
 import { clockSetBackMs, clockStepMs } from './clockStep';
-import { canReach, CRAWL_MPS, extendTrail, startTrail, type Reading, type Trail } from './trail';
+import {
+  canReach,
+  CRAWL_MPS,
+  extendTrail,
+  shiftTrail,
+  startTrail,
+  type Reading,
+  type Trail,
+} from './trail';
 
 /**
  * Decides which fixes to believe. A fix that the car could not have reached is not thrown away but
@@ -47,45 +55,26 @@ export const MAX_GAP_S = 60;
 const SILENCE_S = 3;
 /** Reflections displace a receiver for a few seconds on end. A rival that outlasts them is right. */
 const MAX_SUPPORT = 7;
+/** Waiting brings any place within the trail's reach, so a rival of this many fixes is asked first. */
+const STRONG_DISSENT = 3;
 /** Older fixes are repeats to wait out. Older still, it is the trail's own time that is wrong. */
 const MAX_LATENESS_S = 30 * 60;
 /** A receiver opens with its last known position, however old. */
 const MAX_FIRST_AGE_S = 10;
 
 export function trackFix(track: Track, fix: Fix, receivedAt: Timestamp): Tracked {
-  const { trail, rival, dissent } = track;
+  const { trail } = track;
   if (!trail) {
+    // A fresh first fix is believed at once, and an old one when a second bears it out.
     const isFresh = secondsBetween(fix.at, receivedAt) <= MAX_FIRST_AGE_S;
     return dispute(isFresh ? NO_TRACK : { ...track, support: 1 }, fix, receivedAt);
   }
+  if (isRepeat(trail.last, fix)) return { track, move: null };
+  if (sidesWithRival(track, fix)) return dispute(track, fix, receivedAt);
 
-  const { last } = trail;
-  if (isRepeat(last, fix)) return { track, move: null };
-  // Waiting brings any place within the trail's reach, which is no reason to prefer it.
-  if (dissent > 2 && rival && canReach(rival.trail, fix)) return dispute(track, fix, receivedAt);
-
-  const stepMs =
-    (dissent === 0 && clockStepMs(last, fix)) ||
-    clockSetBackMs(last, fix, receivedAt - track.receivedAt);
-  const before = stepMs ? { ...trail, last: { ...last, at: last.at + stepMs } } : trail;
-  if (canReach(before, fix)) {
-    const after = extendTrail(before, fix);
-    const wasSilent = secondsBetween(before.last.at, fix.at) > SILENCE_S;
-    return {
-      track: {
-        trail: after,
-        support: wasSilent ? 1 : Math.min(track.support + 1, MAX_SUPPORT),
-        receivedAt,
-        rival: wasSilent ? asRival(before) : recent(rival, fix),
-        dissent: 0,
-      },
-      move: { from: before.last, to: after.last, clockStepMs: stepMs },
-    };
-  }
-
-  const latenessS = secondsBetween(fix.at, last.at);
-  const isLate = trail.count > 1 && latenessS >= 0 && latenessS <= MAX_LATENESS_S;
-  return isLate ? { track, move: null } : dispute(track, fix, receivedAt);
+  const followed = follow(track, trail, fix, receivedAt);
+  if (followed) return followed;
+  return isLate(trail, fix) ? { track, move: null } : dispute(track, fix, receivedAt);
 }
 
 /** The same fix again, or the same position restamped although the car is moving. */
@@ -94,11 +83,44 @@ function isRepeat(last: Reading, fix: Fix): boolean {
   return isSamePlace && (fix.at === last.at || (fix.speedMps ?? 0) >= CRAWL_MPS);
 }
 
+function isLate({ last, count }: Trail, fix: Fix): boolean {
+  const latenessS = secondsBetween(fix.at, last.at);
+  return count > 1 && latenessS >= 0 && latenessS <= MAX_LATENESS_S;
+}
+
+const sidesWithRival = ({ rival, dissent }: Track, fix: Fix): boolean =>
+  dissent >= STRONG_DISSENT && rival !== null && canReach(rival.trail, fix);
+
 const asRival = (trail: Trail): Rival => ({ trail, origin: trail.last });
 
 const recent = (rival: Rival | null, fix: Fix): Rival | null =>
   rival && secondsBetween(rival.trail.last.at, fix.at) <= MAX_GAP_S ? rival : null;
 
+/** Adds the fix to the believed trail. Null if the car could not have got there. */
+function follow(track: Track, trail: Trail, fix: Fix, receivedAt: Timestamp): Tracked | null {
+  // While fixes are in dispute, the car's motion is no measure of the clock.
+  const stepMs =
+    (track.dissent === 0 && clockStepMs(trail.last, fix)) ||
+    clockSetBackMs(trail.last, fix, receivedAt - track.receivedAt);
+  const before = stepMs === 0 ? trail : shiftTrail(trail, stepMs);
+  if (!canReach(before, fix)) return null;
+
+  const after = extendTrail(before, fix);
+  // The first fix after a silence may be wrong, so the trail without it stays on as the rival.
+  const wasSilent = secondsBetween(before.last.at, fix.at) > SILENCE_S;
+  return {
+    track: {
+      trail: after,
+      support: wasSilent ? 1 : Math.min(track.support + 1, MAX_SUPPORT),
+      receivedAt,
+      rival: wasSilent ? asRival(before) : recent(track.rival, fix),
+      dissent: 0,
+    },
+    move: { from: before.last, to: after.last, clockStepMs: stepMs },
+  };
+}
+
+/** Adds the fix to the rival, or starts one. A rival that outnumbers the support swaps places. */
 function dispute(track: Track, fix: Fix, receivedAt: Timestamp): Tracked {
   const rival = recent(track.rival, fix);
   const joined = rival && canReach(rival.trail, fix) ? rival : null;

@@ -10,9 +10,12 @@ import {
 import type { Fix } from '../types';
 import { secondsBetween, toMps, type Timestamp } from '../units';
 
-/** A believed fix, with what the receiver left out or got wrong derived from positions. */
-export interface Reading extends Point {
+export interface TimedPoint extends Point {
   at: Timestamp;
+}
+
+/** A believed fix, with what the receiver left out or got wrong derived from positions. */
+export interface Reading extends TimedPoint {
   accuracyM: number;
   speedMps: number | null;
   headingDeg: number | null;
@@ -23,11 +26,13 @@ export interface Reading extends Point {
 /** A run of fixes that one car could have made. */
 export interface Trail {
   last: Reading;
+  /** Where the car was in the few seconds before, oldest first. */
+  wake: TimedPoint[];
   count: number;
   /** From positions alone, over the last `spanS` seconds. */
   velocity: Vector;
   spanS: number;
-  /** How many readings in a row came promptly and with a measured speed. */
+  /** How many readings in a row came promptly, straight on and with a measured speed. */
   measuredCount: number;
 }
 
@@ -37,12 +42,17 @@ export const MAX_ACCELERATION_MPS2 = 8;
 /** Below this, a parked phone's drift is as large as the movement. */
 export const CRAWL_MPS = 3;
 
+/** A car that has braked its hardest for this long has all but stopped. */
+const FULL_BRAKING_S = 4;
 /** Phones stamp a fix up to this much early or late. */
 const JITTER_S = 0.7;
 /** Stated accuracy is a 68% radius, so an honest fix can lie this much beyond it. */
 const SCATTER_M = 10;
 const ASSUMED_ACCURACY_M = 10;
-const VELOCITY_MEMORY_S = 3;
+/** Velocity is taken between two fixes this far apart, so a bad fix spoils no two readings in a row. */
+const WAKE_S = 7.5;
+/** A logger at ten fixes a second leaves no longer a wake than a phone. */
+const WAKE_STEP_S = 0.75;
 /** Over a longer step, the speeds at its ends no longer tell the distance. */
 const PROMPT_S = 4.5;
 /** Long enough to average position noise out, too short for a speed error to add up. */
@@ -62,6 +72,7 @@ export function startTrail({ lat, lon, at, accuracyM, speedMps, headingDeg }: Fi
       headingDeg,
       leadM: 0,
     },
+    wake: [],
     count: 1,
     velocity: { east: 0, north: 0 },
     spanS: 0,
@@ -81,7 +92,9 @@ export function canReach({ last, count, velocity, spanS }: Trail, fix: Fix): boo
     east: step.east - velocity.east * stepS,
     north: step.north - velocity.north * stepS,
   });
-  const manoeuvreM = (MAX_ACCELERATION_MPS2 * stepS * (spanS + stepS)) / 2;
+  // The mean velocity across a gap says little about the velocity after it.
+  const earlierS = spanS > WAKE_S ? spanS : Math.min(spanS, FULL_BRAKING_S);
+  const manoeuvreM = (MAX_ACCELERATION_MPS2 * stepS * (earlierS + stepS)) / 2;
   return surpriseM <= noiseM + lengthOf(velocity) * JITTER_S + manoeuvreM;
 }
 
@@ -91,24 +104,22 @@ export function extendTrail(trail: Trail, fix: Fix): Trail {
   const step = vectorBetween(last, fix);
   const stepM = lengthOf(step);
 
-  // The mean velocity across a gap says little about the velocity after it.
-  const memoryS =
-    trail.spanS > 3 * VELOCITY_MEMORY_S ? 0 : Math.min(trail.spanS, VELOCITY_MEMORY_S);
-  const spanS = memoryS + stepS;
-  const velocity = {
-    east: (trail.velocity.east * memoryS + step.east) / spanS,
-    north: (trail.velocity.north * memoryS + step.north) / spanS,
-  };
+  const wake = extendWake(trail, fix.at);
+  const [oldest = last] = wake;
+  const spanS = secondsBetween(oldest.at, fix.at);
+  const span = vectorBetween(oldest, fix);
+  const velocity = { east: span.east / spanS, north: span.north / spanS };
   const derivedMps = Math.min(lengthOf(velocity), MAX_SPEED_MPS);
   const measuredMps = believedSpeed(trail, fix.speedMps, stepS, stepM, derivedMps);
   const speedMps = measuredMps ?? derivedMps;
 
   // Speed is measured by Doppler shift and is far steadier than position, so the distance that it
-  // adds up to shows how much of a step is noise.
-  const measuredCount = measuredMps === null ? 0 : stepS > PROMPT_S ? 1 : trail.measuredCount + 1;
-  const excessM =
-    forwardM(step, fix.headingDeg ?? bearingOf(trail.count > 1 ? trail.velocity : step)) -
-    (((last.speedMps ?? 0) + speedMps) / 2) * stepS;
+  // adds up to shows how much of a step is noise. Round a corner, the step is not the car's way.
+  const courseDeg = fix.headingDeg ?? bearingOf(step);
+  const isStraightOn =
+    stepS <= PROMPT_S && angleBetween(last.headingDeg ?? courseDeg, courseDeg) <= MAX_SWERVE_DEG;
+  const measuredCount = measuredMps === null ? 0 : isStraightOn ? trail.measuredCount + 1 : 1;
+  const excessM = forwardM(step, courseDeg) - (((last.speedMps ?? 0) + speedMps) / 2) * stepS;
   const trust = 1 - 1 / Math.min(measuredCount, ODOMETER_MEMORY_FIXES);
   const isMoving = speedMps >= CRAWL_MPS;
 
@@ -124,11 +135,26 @@ export function extendTrail(trail: Trail, fix: Fix): Trail {
         : last.headingDeg,
       leadM: measuredCount > 1 && isMoving ? (last.leadM + excessM) * trust : 0,
     },
+    wake,
     count: trail.count + 1,
     velocity,
     spanS,
     measuredCount,
   };
+}
+
+/** The same trail on a clock that has been set by `stepMs`. */
+export const shiftTrail = (trail: Trail, stepMs: number): Trail => ({
+  ...trail,
+  last: { ...trail.last, at: trail.last.at + stepMs },
+  wake: trail.wake.map((point) => ({ ...point, at: point.at + stepMs })),
+});
+
+function extendWake({ wake, last: { lat, lon, at } }: Trail, now: Timestamp): TimedPoint[] {
+  const recent = wake.filter((point) => secondsBetween(point.at, now) <= WAKE_S);
+  const newest = recent.at(-1);
+  if (!newest || secondsBetween(newest.at, at) >= WAKE_STEP_S) recent.push({ lat, lon, at });
+  return recent;
 }
 
 /** A step's length, or if it swerves, which is a fix's error, only its part along the heading. */

@@ -1,6 +1,7 @@
 import type { Crossing } from '../detection/crossing';
+import { clamp } from '../math';
 import type { AlertContent, Figures, TripSample } from '../types';
-import type { Timestamp } from '../units';
+import { secondsBetween, type Timestamp } from '../units';
 import { figuresOf, judge, measure, type Mark, type Terms } from './figures';
 import { meanSpeedMps, samplesBetween } from './samples';
 import { include, NO_SPEEDS, widen, type SpeedRange } from './speedRange';
@@ -23,7 +24,7 @@ export interface Pass {
 const LONG_GAP_S = 60;
 
 export function beginPass({ at, speedMps }: Crossing, terms: Terms): Pass {
-  const mark = { elapsedS: 0, distanceM: 0, speedMps };
+  const mark = { elapsedS: 0, distanceM: 0, speedMps, asideM: 0 };
   return {
     entryAt: at,
     mark,
@@ -33,6 +34,18 @@ export function beginPass({ at, speedMps }: Crossing, terms: Terms): Pass {
     isSuspect: false,
     warnings: NO_WARNINGS,
   };
+}
+
+/** Turns a moment at `alongM` on the line into the time and distance that the cameras count. */
+export function markOf(
+  { entryAt }: Pass,
+  { scale, lengthM }: Terms,
+  { at, speedMps }: Crossing,
+  alongM: number,
+  asideM = 0,
+): Mark {
+  const distanceM = clamp(alongM * scale, 0, lengthM);
+  return { elapsedS: secondsBetween(entryAt, at), distanceM, speedMps, asideM };
 }
 
 export function advancePass(

@@ -1,21 +1,9 @@
-import type { Progress } from '../detection/progress';
-import type { Trial } from '../detection/trial';
 import { NO_TRACK, type Track } from '../fixes/track';
 import type { Point } from '../geometry/plane';
-import type { Pass } from '../pass/pass';
-import type { SessionEffect, SessionOptions, Summary, ZoneFacts } from '../types';
+import type { SessionEffect, SessionOptions, Summary } from '../types';
 import { SECOND_MS, type Timestamp } from '../units';
 import type { Surroundings } from './surroundings';
-
-/** The car's stay on one zone's road. */
-export interface Visit {
-  zone: ZoneFacts;
-  progress: Progress;
-  /** Null once it is sure that the car is on this road. Until then the driver is told nothing. */
-  trial: Trial | null;
-  /** Null if the entry camera was not seen. */
-  pass: Pass | null;
-}
+import type { Visit } from './visit';
 
 /**
  * All that a session knows: plain JSON of a fixed size, without geometry. Waiting times are kept as

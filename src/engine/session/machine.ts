@@ -3,17 +3,16 @@ import { assign, emit, enqueueActions, setup } from 'xstate';
 import type { SessionEffect, SessionEvent } from '../types';
 import type { Timestamp } from '../units';
 import { newContext, type SessionContext } from './context';
+import { say } from './effects';
 import { isAutoStopDue, isNearEntry, passTime } from './pacing';
 import { configure, takeFix } from './steps';
-import { say } from './visit';
+import { isConfirmed, isMeasured } from './visit';
 import type { ZoneIndex } from '../zones/zoneIndex';
 
 /** The zones arrive with each event, which keeps geometry out of the context. */
 export type MachineEvent = { zones: ZoneIndex } & (
   SessionEvent | { type: 'resume'; at: Timestamp; context: SessionContext }
 );
-
-const isOutside = ({ visit }: SessionContext): boolean => visit === null || visit.trial !== null;
 
 const toIdle = { guard: 'isFarFromEntries', target: 'idle' } as const;
 const toApproaching = { guard: 'isNearEntry', target: 'approaching' } as const;
@@ -27,10 +26,10 @@ export const sessionMachine = setup({
     emitted: {} as SessionEffect,
   },
   guards: {
-    isFarFromEntries: ({ context }) => isOutside(context) && !isNearEntry(context),
-    isNearEntry: ({ context }) => isOutside(context) && isNearEntry(context),
-    hasEntered: ({ context }) => !isOutside(context) && context.visit?.pass !== null,
-    hasJoined: ({ context }) => !isOutside(context) && context.visit?.pass === null,
+    isFarFromEntries: ({ context }) => !isConfirmed(context.visit) && !isNearEntry(context),
+    isNearEntry: ({ context }) => !isConfirmed(context.visit) && isNearEntry(context),
+    hasEntered: ({ context }) => isMeasured(context.visit),
+    hasJoined: ({ context }) => isConfirmed(context.visit) && !isMeasured(context.visit),
     isAutoStopDue: ({ context }) => isAutoStopDue(context),
   },
 }).createMachine({

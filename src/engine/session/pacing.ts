@@ -6,15 +6,15 @@ import type { GpsIntervalS } from '../types';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, secondsBetween, toMps, type Timestamp } from '../units';
 import type { SessionContext } from './context';
 import { APPROACH_M, NEARBY_M } from './surroundings';
+import { isMeasured } from './visit';
 
 export const SUMMARY_MS = 10 * SECOND_MS;
 
 const WALKING_MPS = toMps(5);
 /** A parked phone's position wanders, at times faster than walking, but not this far. */
 const DRIFT_M = 50;
-/** Longer than a red light outside a zone, and than a queue inside one. */
+/** Longer than a red light. */
 const PARKED_MS = 2 * MINUTE_MS;
-const PARKED_IN_ZONE_MS = 15 * MINUTE_MS;
 
 /** At each rate, long enough for a fix or two to go missing. */
 const FRESH_MS = { 1: 5 * SECOND_MS, 5: 15 * SECOND_MS, 30: 75 * SECOND_MS } as const;
@@ -68,9 +68,8 @@ export function gpsIntervalOf(context: SessionContext): GpsIntervalS {
   const isRemote =
     !visit && surroundings !== null && (surroundings.nearestM ?? Infinity) > NEARBY_M;
   const restingS = isRemote ? 30 : 5;
-  const isParked =
-    stillForMs >= (visit?.pass ? PARKED_IN_ZONE_MS : PARKED_MS) && !isMoving(context);
-  if (isParked) return restingS;
+  const isParked = stillForMs >= PARKED_MS && !isMoving(context);
+  if (isParked && !isMeasured(visit)) return restingS;
 
   // A car whose place is in doubt could be about to pass a camera.
   const isLost = !track.trail || track.dissent > 0 || freshForMs === 0;

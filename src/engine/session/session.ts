@@ -10,7 +10,7 @@ import type { ZoneIndex } from '../zones/zoneIndex';
 export type SessionActor = Actor<typeof sessionMachine>;
 
 /** Raise it when the context changes shape: a checkpoint of another shape is not resumed. */
-export const CHECKPOINT_VERSION = 1;
+export const CHECKPOINT_VERSION = 2;
 
 export interface Checkpoint {
   version: typeof CHECKPOINT_VERSION;

@@ -7,7 +7,8 @@ import type { Fix, SessionOptions } from '../types';
 import { newContext, type SessionContext, type Step } from './context';
 import { refresh } from './pacing';
 import { travel } from './travel';
-import { estimateVisit, settingOf } from './visit';
+import { settingOf } from './visit';
+import { estimateVisit } from './visitSteps';
 import type { ZoneIndex } from '../zones/zoneIndex';
 
 /** One fix can be at fault. After this many in a row, it is the session's own state. */

@@ -1,18 +1,18 @@
 /** One move among all the zones: carries the visit on, or finds the next one. */
 
-import type { SessionContext, Step, Visit } from './context';
+import type { SessionContext, Step } from './context';
+import { say } from './effects';
 import { SUMMARY_MS } from './pacing';
 import { APPROACH_M, survey } from './surroundings';
 import {
-  announce,
-  continueVisit,
-  say,
+  isMeasured,
   settingOf,
-  shiftClock,
+  shiftVisit,
   visitFromEntry,
   visitFromRoad,
-  type VisitStep,
+  type Visit,
 } from './visit';
+import { confirmVisit, continueVisit, followedBy, NO_VISIT, type VisitStep } from './visitSteps';
 import { findEntry, findRoad, findSuccessor, handOver } from '../detection/arrival';
 import type { Move } from '../fixes/track';
 import { CRAWL_MPS } from '../fixes/trail';
@@ -28,7 +28,7 @@ interface Journey {
 
 export function travel(context: SessionContext, zones: ZoneIndex, move: Move): Step {
   const journey = { zones, vehicleClass: context.options.vehicleClass, move };
-  const stay = context.visit ? stayOrLeave(context.visit, journey) : { visit: null, effects: [] };
+  const stay = context.visit ? stayOrLeave(context.visit, journey) : NO_VISIT;
   const { visit, effects, summary } = followedBy(stay, arrive(stay.visit, journey));
   const next = {
     ...context,
@@ -38,29 +38,25 @@ export function travel(context: SessionContext, zones: ZoneIndex, move: Move): S
   return lookAhead({ context: next, effects }, journey);
 }
 
-const followedBy = (first: VisitStep, second: VisitStep | null): VisitStep =>
-  second ? { ...first, ...second, effects: [...first.effects, ...second.effects] } : first;
-
 function stayOrLeave(visit: Visit, { zones, vehicleClass, move }: Journey): VisitStep {
   const course = zones.get(visit.zone.id);
   // A checkpoint can outlive the zone list that it was made with.
-  if (course?.facts.lengthM !== visit.zone.lengthM) return { visit: null, effects: [] };
+  if (course?.facts.lengthM !== visit.zone.lengthM) return NO_VISIT;
 
-  const current = move.clockStepMs === 0 ? visit : shiftClock(visit, move.clockStepMs);
+  const current = move.clockStepMs === 0 ? visit : shiftVisit(visit, move.clockStepMs);
   const step = continueVisit(current, settingOf(course, vehicleClass), move);
   const successor = step.exit && findSuccessor(zones, course);
   if (!step.exit || !successor) return step;
 
   // The car is known to be on this road, so the zone after a shared camera needs no trial.
   const setting = settingOf(successor, vehicleClass);
-  const next = { ...visitFromEntry(setting, handOver(step.exit, course, successor)), trial: null };
-  const entered = { visit: next, effects: [announce(next, setting, move.to.at)] };
-  return followedBy(followedBy(step, entered), continueVisit(next, setting, move));
+  const next = visitFromEntry(setting, handOver(step.exit, course, successor));
+  const entered = confirmVisit(next, setting, move.to.at);
+  return followedBy(followedBy(step, entered), continueVisit(entered.visit, setting, move));
 }
 
 function arrive(visit: Visit | null, { zones, vehicleClass, move }: Journey): VisitStep | null {
-  const isSettled = visit?.pass && !visit.trial && !visit.progress.astray;
-  if (isSettled) return null;
+  if (isMeasured(visit) && !visit?.progress.astray) return null;
 
   const entry = findEntry(zones, move);
   if (entry) {
