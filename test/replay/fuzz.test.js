@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { read } from './support';
 import { toCsv, toGpx } from '../../dev/driveLogs';
-import { InputError } from '../../tools/replay/errors';
+import { InputError } from '../../tools/inputError';
 
 const SETTINGS = { seed: 20260914, numRuns: 400 };
 

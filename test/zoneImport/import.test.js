@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, statSync } from 'node:fs';
+import fs, { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { findSuccessor, Line, parseZoneDataset, ZoneIndex } from '@/engine';
@@ -266,6 +266,11 @@ describe('nothing is written', () => {
       /Сопот - Голец.*ordinary road: car 140 km\/h \(at most 90\)/,
     ],
     ['150 km/h on a motorway', withCarLimit(150), /Вакарел - Ихтиман.*motorway: car 150/],
+    [
+      'a lower limit for cars than for buses',
+      withCarLimit(40),
+      /Вакарел - Ихтиман.*car 40, bus 100/,
+    ],
     ['14 km/h', withCarLimit(14), /Вакарел - Ихтиман.*impossible limit of 14/],
     [
       'motorway limits on a new section of the I-8',
@@ -330,8 +335,15 @@ describe('nothing is written', () => {
   test('if the second file cannot be written', async () => {
     const project = createProject();
     const before = project.files();
-    mkdirSync(path.join(project.folder, `data/sections.json.${process.pid}.new`));
-    expect((await project.import(withCarLimit(120))).status).toBe(2);
+    const { rename } = fs;
+    const disk = jest
+      .spyOn(fs, 'rename')
+      .mockImplementation((from, to, done) =>
+        to.endsWith('sections.json') ? done(new Error('the disk is full')) : rename(from, to, done),
+      );
+    const { status } = await project.import(withCarLimit(120));
+    disk.mockRestore();
+    expect(status).toBe(2);
     expect(project.files()).toEqual(before);
     expect(readdirSync(path.join(project.folder, 'assets'))).toEqual(['zones.json']);
   });

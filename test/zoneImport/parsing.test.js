@@ -4,7 +4,7 @@ import { Line } from '@/engine';
 
 import { allDrawings, allSections, pointAlong, shifted } from './support';
 import { writeKml, writeKmz } from '../../dev/agencyMap';
-import { InputError } from '../../tools/zones/errors';
+import { InputError } from '../../tools/inputError';
 import { withoutBackwardSteps } from '../../tools/zones/lines';
 import { splitTitle } from '../../tools/zones/map/title';
 import { nameKey, toLatin } from '../../tools/zones/spelling';

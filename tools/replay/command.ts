@@ -5,7 +5,7 @@ import { Option, type Command } from 'commander';
 import { VEHICLE_CLASSES, ZoneIndex, type VehicleClass } from '@/engine';
 import { LANGUAGES, type Language } from '@/i18n/language';
 
-import { InputError } from './errors';
+import { causeOf } from '../inputError';
 import { DATE_ORDERS, type DateOrder } from './log/day';
 import { jsonLayout } from './output/json';
 import type { Layout } from './output/layout';
@@ -15,7 +15,6 @@ import { replay } from './replay';
 import { readText } from './textFile';
 import { readZoneFile } from './zoneFile';
 import { bundledZones } from '../../dev/bundledZones';
-import { describeSystemError, isSystemError } from '../systemError';
 import { complain, ExitStatus, warn } from '../terminal';
 
 const MAX_LOG_MB = 200;
@@ -27,11 +26,6 @@ interface Options {
   lang: Language;
   zones?: string;
   dateOrder?: DateOrder;
-}
-
-function causeOf(error: unknown): string {
-  if (error instanceof InputError) return error.message;
-  return isSystemError(error) ? describeSystemError(error) : `internal error: ${String(error)}`;
 }
 
 const refuse = (file: string, error: unknown, status?: number): void =>

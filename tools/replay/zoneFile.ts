@@ -2,7 +2,7 @@ import { json } from 'node:stream/consumers';
 
 import { InvalidZonesError, parseZoneDataset, type Zone } from '@/engine';
 
-import { InputError } from './errors';
+import { InputError } from '../inputError';
 import { readText } from './textFile';
 
 const MAX_ZONES_MB = 5;

@@ -1,5 +1,5 @@
 import { crossCheck } from './crossCheck';
-import { within } from './errors';
+import { within } from '../inputError';
 import { download, readBytes, readJson } from './input';
 import {
   DATASET_FILE,
@@ -9,7 +9,7 @@ import {
   writeDataset,
   writeZoneData,
 } from './project';
-import { impossibleLimits, prepareRelease, type ReleaseOptions } from './release';
+import { prepareRelease, sectionRefusals, type ReleaseOptions } from './release';
 import { changeRows, correctionRow, counted, row } from './report';
 import type { SectionSource } from './source';
 import { surveySchema } from './survey';
@@ -55,9 +55,9 @@ async function compareAndReport(
 }
 
 export async function check(options: MapOptions, output: Output): Promise<ExitStatus> {
-  const { changes } = (await compareAndReport(options, output)).update;
-  for (const problem of changes.flatMap(impossibleLimits)) output.log(row('blocked', problem));
-  return changes.length === 0 ? EXIT.ok : EXIT.differs;
+  const { source, update } = await compareAndReport(options, output);
+  for (const refusal of sectionRefusals(update, source)) output.log(row('blocked', refusal));
+  return update.changes.length === 0 ? EXIT.ok : EXIT.differs;
 }
 
 export async function importMap(

@@ -2,14 +2,13 @@
 
 import { distanceBetween, toPoint } from '@/engine';
 
-import { quote } from './errors';
+import { quote } from '../inputError';
 import type { MapCamera } from './map/officialMap';
 import { Nearby } from './nearby';
-import { titleOf } from './report';
+import { metres, titleOf } from './report';
 import type { Section } from './source';
 import { mentions } from './spelling';
 import type { SurveyPoint } from './survey';
-import { metres } from './update/compare';
 import { endsOf, NAMESAKE_M, SURVEY_ERROR_M, type End } from './update/ends';
 import type { Update } from './update/update';
 

@@ -1,34 +1,21 @@
 import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 
 import type * as z from 'zod';
 
 import { SECOND_MS } from '@/engine';
 
-import { describeSystemError, isSystemError } from '../systemError';
-import { InputError, messageOf, within } from './errors';
+import { causeOf, InputError, messageOf, within } from '../inputError';
+import { limited } from '../sizeLimit';
 
-const MEGABYTE = 1_000_000;
 /** For every file, download and unzipped KML. The agency's map is a small fraction of this. */
-export const MAX_INPUT_BYTES = 50 * MEGABYTE;
-export const TOO_LARGE = `larger than the limit of ${MAX_INPUT_BYTES / MEGABYTE} MB`;
-
-async function collect(chunks: AsyncIterable<Uint8Array>): Promise<Uint8Array> {
-  const collected = [];
-  let sizeBytes = 0;
-  for await (const chunk of chunks) {
-    sizeBytes += chunk.length;
-    if (sizeBytes > MAX_INPUT_BYTES) throw new InputError(TOO_LARGE);
-    collected.push(chunk);
-  }
-  return Buffer.concat(collected);
-}
+export const MAX_INPUT_MB = 50;
 
 export async function readBytes(file: string): Promise<Uint8Array> {
   try {
-    return await collect(createReadStream(file));
+    return await buffer(limited(createReadStream(file), MAX_INPUT_MB));
   } catch (error) {
-    const cause = isSystemError(error) ? describeSystemError(error) : messageOf(error);
-    throw new InputError(`${file}: cannot be read: ${cause}`);
+    throw new InputError(`${file}: cannot be read: ${causeOf(error)}`);
   }
 }
 
@@ -36,7 +23,7 @@ export async function download(url: string, deadlineS: number): Promise<Uint8Arr
   const signal = AbortSignal.timeout(Math.ceil(deadlineS * SECOND_MS));
   try {
     const { status, body } = await fetch(url, { signal });
-    if (status === 200 && body) return await collect(body);
+    if (status === 200 && body) return await buffer(limited(body, MAX_INPUT_MB));
     await body?.cancel();
     throw new InputError(`the server answered with status ${status}`);
   } catch (error) {

@@ -13,7 +13,7 @@ import {
   type MapOptions,
   type Output,
 } from './commands';
-import { InputError, messageOf } from './errors';
+import { InputError, messageOf } from '../inputError';
 
 const AGENCY_MAP_URL = 'https://www.google.com/maps/d/kml?mid=1bydr93x-u18Oz3lm7ngmWhVTgsP2Eys';
 const DEADLINE_S = 30;

@@ -1,13 +1,15 @@
 /** The three files of the zone data, inside a project folder. */
 
-import { copyFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import writeFileAtomic from 'write-file-atomic';
 
 import { InvalidZonesError, type ZoneDataset } from '@/engine';
 
 import { correctionsSchema, type Correction } from './corrections';
 import { buildDataset, formatDataset } from './dataset';
-import { InputError } from './errors';
+import { InputError } from '../inputError';
 import { readJson } from './input';
 import { formatSource, sourceSchema, type SectionSource } from './source';
 
@@ -34,18 +36,8 @@ export async function readZoneData(folder: string): Promise<ZoneData> {
 export const readCorrections = (folder: string): Promise<Correction[]> =>
   readJson(path.join(folder, CORRECTIONS_FILE), correctionsSchema);
 
-async function replaceFile(file: string, text: string): Promise<void> {
-  const draft = `${file}.${process.pid}.new`;
-  try {
-    await writeFile(draft, text, { flush: true });
-    await rename(draft, file);
-  } finally {
-    await rm(draft, { force: true });
-  }
-}
-
 export const writeDataset = (folder: string, { source, dataset }: ZoneData): Promise<void> =>
-  replaceFile(path.join(folder, DATASET_FILE), formatDataset(dataset, source.credit));
+  writeFileAtomic(path.join(folder, DATASET_FILE), formatDataset(dataset, source.credit));
 
 /**
  * Writes both files or neither. The source goes last, so that after a kill between the two the
@@ -53,16 +45,12 @@ export const writeDataset = (folder: string, { source, dataset }: ZoneData): Pro
  */
 export async function writeZoneData(folder: string, data: ZoneData): Promise<void> {
   const datasetFile = path.join(folder, DATASET_FILE);
-  const backup = `${datasetFile}.${process.pid}.old`;
-  const sourceText = formatSource(data.source);
+  const previous = await readFile(datasetFile);
+  await writeDataset(folder, data);
   try {
-    await copyFile(datasetFile, backup);
-    await writeDataset(folder, data);
-    await replaceFile(path.join(folder, SOURCE_FILE), sourceText).catch(async (error: unknown) => {
-      await rename(backup, datasetFile);
-      throw error;
-    });
-  } finally {
-    await rm(backup, { force: true });
+    await writeFileAtomic(path.join(folder, SOURCE_FILE), formatSource(data.source));
+  } catch (error) {
+    await writeFileAtomic(datasetFile, previous);
+    throw error;
   }
 }

@@ -6,7 +6,7 @@ import { InvalidZonesError, isMotorway, STATUTORY_LIMITS, VEHICLE_CLASSES } from
 
 import { buildDataset } from './dataset';
 import { CORRECTIONS_FILE, type ZoneData } from './project';
-import { titleOf } from './report';
+import { describeLimits, titleOf } from './report';
 import type { SectionSource } from './source';
 import { testDrive } from './testDrive';
 import type { Revision } from './update/merge';
@@ -31,21 +31,24 @@ export function nextVersion(current: string, today: Date): string {
 }
 
 /** A road's number does not show that it is an expressway, so only a correction can say so. */
-export function impossibleLimits({ section, drawn }: Revision): string[] {
-  if (!drawn) return [];
+function excessiveLimits({ section, drawn }: Revision): string | undefined {
   const { motorway, expressway, other } = STATUTORY_LIMITS;
   const [roadClass, highest] = isMotorway(section.road)
     ? ['a motorway', motorway]
-    : drawn.hasCorrectedLimits
+    : drawn?.hasCorrectedLimits
       ? ['an expressway', expressway]
       : ['an ordinary road', other];
   const excesses = VEHICLE_CLASSES.filter((each) => section.limits[each] > highest[each]).map(
     (each) => `${each} ${section.limits[each]} km/h (at most ${highest[each]})`,
   );
-  if (excesses.length === 0) return [];
-  return [
-    `${titleOf(section)}: impossible limit for ${roadClass}: ${excesses.join(', ')}; correct it in ${CORRECTIONS_FILE}`,
-  ];
+  if (excesses.length === 0) return undefined;
+  return `impossible limit for ${roadClass}: ${excesses.join(', ')}; correct it in ${CORRECTIONS_FILE}`;
+}
+
+/** A lost digit or two swapped rows leave each limit possible by itself. */
+function disorderedLimits({ section: { limits } }: Revision): string | undefined {
+  if (limits.car >= limits.bus && limits.car >= limits.truck) return undefined;
+  return `a lower limit for cars than for heavy vehicles: ${describeLimits(limits)}; correct it in ${CORRECTIONS_FILE}`;
 }
 
 function massRemoval({ changes }: Update, { sections }: SectionSource): string[] {
@@ -57,15 +60,25 @@ function massRemoval({ changes }: Update, { sections }: SectionSource): string[]
 }
 
 /** Builds one section alone, so that the app's own refusal comes with the section's name. */
-function invalidZones({ section, drawn }: Revision, source: SectionSource): string[] {
+function invalidZones({ section }: Revision, source: SectionSource): string | undefined {
   try {
-    if (drawn) buildDataset({ ...source, sections: [section] });
-    return [];
+    buildDataset({ ...source, sections: [section] });
+    return undefined;
   } catch (error) {
-    if (error instanceof InvalidZonesError) return [`${titleOf(section)}: ${error.message}`];
+    if (error instanceof InvalidZonesError) return error.message;
     throw error;
   }
 }
+
+/** The first fault of each added or changed section that cannot be published. */
+export const sectionRefusals = ({ changes }: Update, source: SectionSource): string[] =>
+  changes
+    .filter(({ drawn }) => drawn)
+    .flatMap((change) => {
+      const fault =
+        excessiveLimits(change) ?? invalidZones(change, source) ?? disorderedLimits(change);
+      return fault ? `${titleOf(change.section)}: ${fault}` : [];
+    });
 
 export function prepareRelease(
   update: Update,
@@ -73,9 +86,7 @@ export function prepareRelease(
   { allowRemovals, today }: ReleaseOptions,
 ): Release {
   const refusals = [
-    ...update.changes.flatMap((change) =>
-      [...impossibleLimits(change), ...invalidZones(change, current)].slice(0, 1),
-    ),
+    ...sectionRefusals(update, current),
     ...(allowRemovals ? [] : massRemoval(update, current)),
   ];
   if (refusals.length > 0) return { refusals };

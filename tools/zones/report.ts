@@ -1,3 +1,5 @@
+import type { Limits } from '@/engine';
+
 import type { Correction } from './corrections';
 import type { Section } from './source';
 import type { Revision } from './update/merge';
@@ -9,6 +11,11 @@ export const row = (kind: string, text: string): string => `${kind.padEnd(KIND_W
 /** As the agency names a section, then in Latin letters. */
 export const titleOf = ({ from, to, road }: Section): string =>
   `${from.nameBg} - ${to.nameBg} (${from.nameEn} - ${to.nameEn}, ${road})`;
+
+export const metres = (lengthM: number): string => `${Math.round(lengthM)} m`;
+
+export const describeLimits = ({ car, bus, truck }: Limits): string =>
+  `car ${car}, bus ${bus}, truck ${truck} km/h`;
 
 export const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,7 +1,7 @@
 import { isInCoverage, MINUTE_MS, type Fix } from '@/engine';
 
-import { InputError } from '../errors';
 import type { Stage, Warn } from './types';
+import { InputError } from '../../inputError';
 
 /** Fewer odd steps than this are a receiver's hiccups, however short the log. */
 const MIN_ODD_STEPS = 5;

@@ -1,4 +1,3 @@
-import { quoted } from '../errors';
 import type { Field } from './csvColumns';
 import { HeaderSearch, type Header } from './csvHeader';
 import { RowJoiner } from './csvRows';
@@ -7,6 +6,7 @@ import { Flaw } from './flaws';
 import { splitLines } from './lines';
 import { isClockOnly } from './time';
 import { EXTRAS, type Entry, type Scales, type Stage, type Warn } from './types';
+import { quote } from '../../inputError';
 
 function entryOf(cells: readonly string[], columns: Header['columns']): Entry {
   const cell = (field: Field): string => {
@@ -32,7 +32,7 @@ function readRows(header: Header, entries: Entries, warn: Warn): RowJoiner {
     const column = columns[name];
     scales[name] = column?.scale;
     if (column && column.scale === undefined) {
-      warn(`ignored the column ${quoted(headings[column.index] ?? name)}: its unit is not known`);
+      warn(`ignored the column ${quote(headings[column.index] ?? name)}: its unit is not known`);
       columns[name] = undefined;
     }
   }

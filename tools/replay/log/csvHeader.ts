@@ -1,6 +1,6 @@
-import { InputError, quoted } from '../errors';
 import { recogniseColumn, type Column, type Field } from './csvColumns';
 import { splitCells } from './csvRows';
+import { InputError, quote } from '../../inputError';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED = ['time', 'lat', 'lon'] as const;
@@ -43,7 +43,7 @@ function checkUnique({ line, headings, columns }: Header): void {
   for (const { index } of Object.values(columns)) {
     const name = names[index] ?? '';
     if (names.lastIndexOf(name) !== index) {
-      throw new InputError(`the header on line ${line} has two columns named ${quoted(name)}`);
+      throw new InputError(`the header on line ${line} has two columns named ${quote(name)}`);
     }
   }
 }
@@ -75,8 +75,8 @@ export class HeaderSearch {
     const { closest, firstText = '' } = this;
     return new InputError(
       closest
-        ? `no ${missingFrom(closest).join(' or ')} column in the header on line ${closest.line}: ${quoted(closest.headings.join(closest.delimiter))}`
-        : `neither GPX nor CSV with a header that names the columns time, lat and lon; it starts ${quoted(firstText)}`,
+        ? `no ${missingFrom(closest).join(' or ')} column in the header on line ${closest.line}: ${quote(closest.headings.join(closest.delimiter))}`
+        : `neither GPX nor CSV with a header that names the columns time, lat and lon; it starts ${quote(firstText)}`,
     );
   }
 }

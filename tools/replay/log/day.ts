@@ -3,7 +3,7 @@ import { parse } from 'date-fns/parse';
 
 import type { Timestamp } from '@/engine';
 
-import { InputError, quoted } from '../errors';
+import { InputError, quote } from '../../inputError';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -61,7 +61,7 @@ export class DayReader {
     if (dayFirst === monthFirst) return dayFirst;
     if (dayFirst !== null && monthFirst !== null) {
       throw new InputError(
-        `the date ${quoted(text)} is ambiguous: add --date-order dmy if the day comes first, or mdy if the month does`,
+        `the date ${quote(text)} is ambiguous: add --date-order dmy if the day comes first, or mdy if the month does`,
       );
     }
     this.order = dayFirst === null ? 'mdy' : 'dmy';

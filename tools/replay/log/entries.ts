@@ -1,9 +1,9 @@
-import { InputError } from '../errors';
 import type { DateOrder } from './day';
 import { Flaw, Flaws, type FlawGroup } from './flaws';
 import { parseCoordinate, parseExtra } from './numbers';
 import { TimeReader } from './time';
 import type { Entry, Extra, FixListener, Scales } from './types';
+import { InputError } from '../../inputError';
 
 /** With less than this left of a log, "no zone was passed" would mean nothing. */
 const MIN_USABLE_SHARE = 0.1;

@@ -1,4 +1,4 @@
-import { quoted } from '../errors';
+import { quote } from '../../inputError';
 
 /** Something wrong with one value or row. The rest of the file may well be sound. */
 export class Flaw {
@@ -9,7 +9,7 @@ export class Flaw {
   ) {}
 
   toString(): string {
-    return `the ${this.subject} ${this.text && `${quoted(this.text)} `}${this.problem}`;
+    return `the ${this.subject} ${this.text && `${quote(this.text)} `}${this.problem}`;
   }
 }
 

@@ -1,8 +1,8 @@
 import { SaxesParser } from 'saxes';
 
-import { InputError, quoted } from '../errors';
 import type { Entries } from './entries';
 import type { Entry, Stage } from './types';
+import { InputError, quote } from '../../inputError';
 
 /**
  * What apps call each value, in a point or in its extensions. Left out are hdop, which is a ratio
@@ -80,7 +80,7 @@ export class GpxReader implements Stage<string> {
     this.depth += 1;
     const { depth, point } = this;
     if (depth === 1 && name !== 'gpx')
-      throw new InputError(`not GPX: its root element is ${quoted(name)}`);
+      throw new InputError(`not GPX: its root element is ${quote(name)}`);
     if (depth > MAX_DEPTH || (point && name === 'trkpt')) {
       throw new InputError(
         `broken XML on line ${this.parser.line}: an earlier element was never closed`,

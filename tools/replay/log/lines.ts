@@ -1,5 +1,5 @@
-import { InputError } from '../errors';
 import type { Stage } from './types';
+import { InputError } from '../../inputError';
 
 export const LINE_END = /\r\n|\r|\n/;
 const MAX_LINE_LENGTH = 1_000_000;

@@ -1,4 +1,3 @@
-import { InputError } from '../errors';
 import { Audit } from './audit';
 import { createCsvReader } from './csv';
 import type { DateOrder } from './day';
@@ -7,6 +6,7 @@ import { GpxReader } from './gpx';
 import { LINE_END } from './lines';
 import { SpeedUnitCheck } from './speedUnit';
 import type { FixListener, Stage, Warn } from './types';
+import { InputError } from '../../inputError';
 
 /** XML allows nothing before its declaration, but a tab before a CSV header is an empty cell. */
 const LEADING_BLANK_LINES = /^\s*([\r\n]|(?=<)|$)/;

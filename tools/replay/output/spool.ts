@@ -3,8 +3,8 @@ import { appendFileSync, closeSync, openSync, readSync, unlinkSync } from 'node:
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { InputError } from '../../inputError';
 import { describeSystemError, isSystemError } from '../../systemError';
-import { InputError } from '../errors';
 
 const BLOCK_SIZE = 256 * 1024;
 

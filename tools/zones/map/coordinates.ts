@@ -1,6 +1,6 @@
 import { distanceBetween, isInCoverage, Line, toPoint } from '@/engine';
 
-import { InputError, quote } from '../errors';
+import { InputError, quote } from '../../inputError';
 import {
   alignedWith,
   endOf,

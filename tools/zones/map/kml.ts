@@ -1,8 +1,9 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { SaxesParser } from 'saxes';
 
-import { InputError, messageOf, quote } from '../errors';
-import { decodeText, MAX_INPUT_BYTES, TOO_LARGE } from '../input';
+import { InputError, messageOf, quote } from '../../inputError';
+import { MEGABYTE, tooLarge } from '../../sizeLimit';
+import { decodeText, MAX_INPUT_MB } from '../input';
 import { plain } from '../spelling';
 
 export interface Placemark {
@@ -57,7 +58,9 @@ function unzipKml(bytes: Uint8Array): Uint8Array {
     } catch (error) {
       throw new InputError(`a damaged KMZ: ${messageOf(error)}`);
     }
-    if (sizeBytes > MAX_INPUT_BYTES) throw new InputError(`${TOO_LARGE} when unzipped`);
+    if (sizeBytes > MAX_INPUT_MB * MEGABYTE) {
+      throw new InputError(`${tooLarge(MAX_INPUT_MB)} when unzipped`);
+    }
   }
 
   const chunks = kmls.get('doc.kml') ?? [...kmls.values()][0];

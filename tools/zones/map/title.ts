@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '../../inputError';
 import type { Side } from '../lines';
 import { nameKey, toCyrillic } from '../spelling';
 

@@ -2,6 +2,7 @@ import { Line, VEHICLE_CLASSES } from '@/engine';
 
 import { endGapM, SAME_PLACE_M, separationM, SIDES, withoutBackwardSteps } from '../lines';
 import type { MapSection } from '../map/officialMap';
+import { metres } from '../report';
 import { isSameName } from '../spelling';
 
 export interface Difference {
@@ -11,8 +12,6 @@ export interface Difference {
 
 /** A line measured on a sphere comes out up to this much longer or shorter than on WGS84. */
 const MEASURING_ERROR = 0.003;
-
-export const metres = (lengthM: number): string => `${Math.round(lengthM)} m`;
 
 function renamings(before: MapSection, after: MapSection): string[] {
   return [

@@ -1,6 +1,6 @@
 import { Line } from '@/engine';
 
-import { compare, metres, type Difference } from './compare';
+import { compare, type Difference } from './compare';
 import { endsOf, namesOf, SURVEY_ERROR_M, type End } from './ends';
 import type { Match } from './match';
 import type { OrientedSection } from './orient';
@@ -8,6 +8,7 @@ import { describeRoad, directionOf } from './roads';
 import { endGapM, endOf, endsGapM, SAME_PLACE_M, withoutBackwardSteps, type Side } from '../lines';
 import type { MapCamera, MapSection } from '../map/officialMap';
 import { Nearby } from '../nearby';
+import { describeLimits, metres } from '../report';
 import type { Camera, Section } from '../source';
 import { isSameName, toLatin } from '../spelling';
 
@@ -22,7 +23,7 @@ export interface Revision {
 function wholeSection(kind: 'added' | 'removed', section: Section): Revision {
   const { statedLengthM, line, limits } = section;
   const length = metres(statedLengthM ?? new Line(line).lengthM);
-  const detail = `${length}, car ${limits.car}, bus ${limits.bus}, truck ${limits.truck} km/h`;
+  const detail = `${length}, ${describeLimits(limits)}`;
   return { section, differences: [{ kind, detail }] };
 }
 

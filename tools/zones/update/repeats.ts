@@ -1,5 +1,5 @@
 import { compare } from './compare';
-import { InputError, quote } from '../errors';
+import { InputError, quote } from '../../inputError';
 import { alignedWith } from '../lines';
 import { keyOf, type MapSection } from '../map/officialMap';
 
