@@ -327,7 +327,7 @@ describe('nothing is written', () => {
     }));
     const { status, errors } = await createProject().import(map);
     expect(errors.join()).toContain(
-      'gave no trip; see whether it overlaps i-4-balgarski-izvor-sopot',
+      '(i-4-sopot-golets): a test drive from i-4-balgarski-izvor-sopot would give no trip',
     );
     expect(status).toBe(2);
   });

@@ -1,5 +1,6 @@
-import { createPlayback, Line, ZoneIndex, type Zone } from '@/engine';
+import { angleBetween, createPlayback, Line, ZoneIndex, type Zone } from '@/engine';
 
+import { ROAD_WIDTH_M } from './lines';
 import { simulate } from '../../dev/simulator/journey';
 
 /** Enough road on either side for the engine to find its heading and to see the exit. */
@@ -8,6 +9,25 @@ const SHARE_OF_LIMIT = 0.9;
 /** With perfect fixes only interpolation errs, and by far less than this. */
 const MAX_ERROR_KMH = 0.15;
 
+/** The engine takes an entry this far before an exit for the same camera. */
+const SHARED_CAMERA_M = 30;
+const SAME_WAY_DEG = 45;
+
+/** The engine measures one zone at a time, so it would miss an entry that lies inside another. */
+function overlapOf({ id, entry, polyline }: Zone, index: ZoneIndex): string | undefined {
+  const bearingDeg = new Line(polyline).bearingAt(0);
+  const around = index
+    .linesAround(entry, ROAD_WIDTH_M)
+    .find(
+      ({ course: { facts, line }, position: { alongM } }) =>
+        facts.id !== id &&
+        alongM > 0 &&
+        alongM < line.lengthM - SHARED_CAMERA_M &&
+        angleBetween(line.bearingAt(alongM), bearingDeg) <= SAME_WAY_DEG,
+    );
+  return around && `from ${around.course.facts.id} would give no trip, since the two overlap`;
+}
+
 function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
   const { fixes, passes } = simulate({
     zones: [zone],
@@ -15,18 +35,13 @@ function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
     fromM: -MARGIN_M,
     toM: new Line(zone.polyline).lengthM + MARGIN_M,
   });
-  const steps = fixes().map(createPlayback(index, 'car'));
-  const trips = steps
+  const trips = fixes()
+    .map(createPlayback(index, 'car'))
     .flatMap(({ effects }) => effects)
     .flatMap((effect) => (effect.type === 'trip' ? effect.trip : []));
 
   const [trip] = trips;
-  if (!trip) {
-    const rivalId = steps
-      .flatMap(({ view }) => (view && 'zone' in view ? view.zone.id : []))
-      .find((id) => id !== zone.id);
-    return `gave no trip${rivalId ? `; see whether it overlaps ${rivalId}` : ''}`;
-  }
+  if (!trip) return 'gave no trip';
   if (trips.length > 1 || trip.zoneId !== zone.id) {
     return `was measured as ${trips.map(({ zoneId }) => zoneId).join(' and ')}`;
   }
@@ -40,7 +55,7 @@ function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
 export function testDrive(zones: readonly Zone[]): string[] {
   const index = new ZoneIndex(zones);
   return zones.flatMap((zone) => {
-    const fault = faultOf(zone, index);
+    const fault = faultOf(zone, index) ?? overlapOf(zone, index);
     return fault ? `${zone.nameBg} (${zone.id}): a test drive ${fault}` : [];
   });
 }
