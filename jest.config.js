@@ -38,6 +38,13 @@ const doubles = Object.fromEntries(
 
 const setupFilesAfterEnv = ['<rootDir>/test/support/cleanDisk.js'];
 
+/** Node runs today's JavaScript as it is, and faster than what the app's preset makes of it. */
+const babelForNode = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -58,8 +65,17 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       // Looking a global up through Jest's sandbox would otherwise be most of the engine's time.
-      sandboxInjectedGlobals: ['Math'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      sandboxInjectedGlobals: [
+        'Array',
+        'Infinity',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Set',
+      ],
+      transform: { '\\.m?[jt]s$': ['babel-jest', babelForNode] },
       testMatch: ['<rootDir>/test/**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
       moduleNameMapper,
       setupFilesAfterEnv,
