@@ -165,6 +165,12 @@ test('ready tiles get the sea and Latin names, and lose what is not drawn', asyn
   });
 });
 
+test('a path is meant from the folder where the command was typed', async () => {
+  save('a.mbtiles', '');
+  const running = run('build', ['--from', 'a.mbtiles'], { ...process.env, INIT_CWD: folder });
+  await expectRefusal(running, 'a.mbtiles is neither');
+});
+
 test('a sound map is left alone', async () => {
   const sound = readFileSync(BASE_MAP_FILE);
   save('map.pmtiles', sound);

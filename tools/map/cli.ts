@@ -24,6 +24,8 @@ fullMapCommand('ensure')
 program.command('base').description('Rebuild the committed base map.').action(buildBaseMap);
 program.command('glyphs').description('Rebuild the committed glyphs.').action(buildGlyphs);
 
+// npm runs scripts in the project's root, but paths are meant from where the command was typed.
+process.chdir(process.env.INIT_CWD ?? '.');
 program.parseAsync().catch((error: unknown) => {
   complain(error instanceof Error ? error.message : String(error));
 });
