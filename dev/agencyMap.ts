@@ -6,13 +6,13 @@ import { isMotorway, type LatLon, type Limits } from '@/engine';
 
 import type { Section } from '../tools/zones/source';
 
-export interface CameraPoint {
+interface CameraPoint {
   name: string;
   kmPost: string | null;
   position: LatLon;
 }
 
-export interface Drawing {
+interface Drawing {
   name: string;
   road: string;
   statedLengthM: number | null;

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import send from 'send';
 
-export interface StaticServer {
+interface StaticServer {
   url: string;
   close: () => Promise<void>;
 }

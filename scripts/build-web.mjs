@@ -18,13 +18,15 @@ const OUTPUT = 'dist/web';
 const BUILT_FROM = 'dist/web.digest';
 const VENDOR = path.join('public', 'vendor');
 /** These folders go into the app, and so may any file at the top of the project. */
-const INPUT_FOLDERS = ['src', 'assets', 'public', 'modules', 'plugins', 'patches', 'scripts'];
+const INPUT_FOLDERS = ['src', 'assets', 'public', 'plugins', 'patches', 'scripts'];
 const INPUT_FILE = /^\.env|\.([cm]?js|tsx?|json)$/;
 
 /** Files that libraries load at run time, by default from a CDN. */
 const VENDORED = [
-  'canvaskit-wasm/bin/full/canvaskit.wasm',
-  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  resolve('canvaskit-wasm/bin/full/canvaskit.wasm', {
+    paths: ['node_modules/@shopify/react-native-skia'],
+  }),
+  resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'),
 ];
 
 const filesIn = (folder) =>
@@ -33,7 +35,7 @@ const filesIn = (folder) =>
 function digestInputs() {
   const files = [
     ...readdirSync('.').filter((name) => INPUT_FILE.test(name)),
-    ...INPUT_FOLDERS.filter((folder) => existsSync(folder)).flatMap(filesIn),
+    ...INPUT_FOLDERS.flatMap(filesIn),
   ].filter(
     (file) => !file.startsWith(VENDOR) && statSync(file, { throwIfNoEntry: false })?.isFile(),
   );
@@ -49,7 +51,7 @@ const isBuilt = existsSync(`${OUTPUT}/index.html`) && existsSync(BUILT_FROM);
 if (!isBuilt || readFileSync(BUILT_FROM, 'utf8') !== digest) {
   console.error('Building the browser app…');
   rmSync(BUILT_FROM, { force: true });
-  for (const file of VENDORED) cpSync(resolve(file), path.join(VENDOR, path.basename(file)));
+  for (const file of VENDORED) cpSync(file, path.join(VENDOR, path.basename(file)));
   expo('export', '--platform', 'web', '--output-dir', OUTPUT);
   writeFileSync(BUILT_FROM, digest);
 }

@@ -1,4 +1,4 @@
-export type Serial = <T>(task: () => Promise<T>) => Promise<T>;
+type Serial = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one after another. A failure reaches its own caller and holds up no later task. */
 export function createSerial(): Serial {

@@ -1,6 +1,6 @@
 /** The app's mark, on a square of 100 units: a speedometer over the stretch between two cameras. */
 
-export interface Stroke {
+interface Stroke {
   path: string;
   /** Filled when absent. */
   width?: number;

@@ -84,7 +84,7 @@ function encodeHeader(tiles: Section): Buffer {
   return header;
 }
 
-export interface Metadata {
+interface Metadata {
   name: string;
   attribution: string;
   vector_layers: { id: string; fields: object }[];

@@ -17,7 +17,7 @@ import { writePackage } from './writePackage';
 
 const MAX_BYTES = 26e6;
 
-export interface FullMapOptions {
+interface FullMapOptions {
   /** A local .osm.pbf or .pmtiles file, to use instead of downloading `url`. */
   from?: string;
   url: string;

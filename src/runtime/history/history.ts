@@ -20,7 +20,7 @@ import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 import type { Storage } from '../storage/storage';
 
-export interface RecentTrip extends TripRecord {
+interface RecentTrip extends TripRecord {
   isPractice: boolean;
 }
 
@@ -29,7 +29,7 @@ export interface FoundTrip extends TripRecord {
   origin: 'stored' | 'practice' | 'unsaved';
 }
 
-export interface HistoryState {
+interface HistoryState {
   /** Rises whenever the stored trips change. */
   revision: number;
   /** Trips that the driver has deleted and can still bring back, latest last. Only in memory. */

@@ -6,7 +6,7 @@ import type { History } from './history';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 
-export interface TripPages {
+interface TripPages {
   /** Newest first. */
   trips: Trip[];
   /** Also true until the first page is read. */

@@ -8,7 +8,7 @@ import type { DriveObserver, DriveUpdate } from '../drive/observer';
 import type { DevicePort } from '../ports';
 import type { Settings } from '../settings/settings';
 
-export interface LiveDisplayState {
+interface LiveDisplayState {
   /** Why a running session has no display: `disabled` in the system's settings, or `failed`. */
   problem: 'disabled' | 'failed' | null;
 }

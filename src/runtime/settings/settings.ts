@@ -8,7 +8,7 @@ import { settingsSchema, type SettingsValues } from './schema';
 import { readSettings, writeSettings } from './settingsTable';
 import type { Storage } from '../storage/storage';
 
-export interface SettingsState extends SettingsValues {
+interface SettingsState extends SettingsValues {
   /** Until the stored settings are read these are defaults, on which nothing may be deleted. */
   isLoaded: boolean;
   /** A change is in effect, but storing it has failed. */

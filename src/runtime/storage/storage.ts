@@ -7,7 +7,7 @@ import { problemOf, type StorageProblem } from './problem';
 import { salvage } from './salvage';
 import { inTransaction, type Task } from './transaction';
 
-export interface StorageState {
+interface StorageState {
   /** Why opening or the last write failed. Whoever wrote keeps the data and tries again. */
   problem: StorageProblem | null;
   /** A damaged database was kept under another name, and a new one begun. */

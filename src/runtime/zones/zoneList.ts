@@ -15,7 +15,7 @@ export interface ZoneEdition extends ZoneDataset {
   source: 'bundled' | 'downloaded';
 }
 
-export interface ZoneListParts {
+interface ZoneListParts {
   port: ZonesPort;
   storage: Storage;
   device: DevicePort;

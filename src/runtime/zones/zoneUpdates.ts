@@ -14,13 +14,13 @@ export type UpdateOutcome =
   | { kind: 'upToDate' | 'older' | 'offline' | 'noAddress' | 'notSaved' }
   | SourceFailure;
 
-export interface ZoneUpdatesState {
+interface ZoneUpdatesState {
   isChecking: boolean;
   /** What to tell the driver of the last check. */
   outcome: UpdateOutcome | null;
 }
 
-export interface ZoneUpdatesParts {
+interface ZoneUpdatesParts {
   port: ZonesPort;
   zones: ZoneList;
   settings: Settings;
