@@ -313,7 +313,7 @@ test('a database that cannot be opened is kept, and a new one is used from then 
   await page.getByTestId('open-History').click();
   await expect(page.getByText('No trips yet')).toBeVisible();
 
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByTestId('drive-screen')).toBeVisible();
   await expect(page.getByText('The history file was damaged')).toBeHidden();
   const files = await page.evaluate(async () => {

@@ -59,6 +59,16 @@ for (const [locale, query, found] of [
   });
 }
 
+test('a road is found by the cities that it joins, which it names in driving order', async ({
+  page,
+}) => {
+  await openZones(page, 'Sofia-Burgas');
+  await expect(page.getByRole('heading', { name: 'Trakia' })).toHaveText([
+    /Sofia – Plovdiv – Burgas/,
+    /Burgas – Plovdiv – Sofia/,
+  ]);
+});
+
 test('a search with no result offers the way back', async ({ page }) => {
   await openZones(page, 'Paris');
   await expect(page.getByText('No zone found')).toBeVisible();

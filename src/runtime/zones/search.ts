@@ -1,4 +1,5 @@
 import { isMotorway, type Zone } from '@/engine';
+import { roadPlaces } from '@/i18n/messages/roads';
 
 /** The list says „АМ“, where drivers write these. */
 const MOTORWAY_WORDS = 'автомагистрала магистрала magistrala AM';
@@ -18,7 +19,10 @@ const wordsOf = (text: string): string[] =>
 export function keywordsOf({ nameBg, nameEn, road, roadNameBg, roadNameEn }: Zone): string[] {
   const roadNumber = road.replace(/\D/g, '');
   const kind = isMotorway(road) ? MOTORWAY_WORDS : '';
-  return wordsOf([roadNumber, road, roadNameBg, roadNameEn, kind, nameBg, nameEn].join(' '));
+  const places = Object.values(roadPlaces).flatMap((names) => names.get(road) ?? []);
+  return wordsOf(
+    [roadNumber, road, roadNameBg, roadNameEn, kind, ...places, nameBg, nameEn].join(' '),
+  );
 }
 
 /** Each word of the query must begin one of the keywords. An empty query matches everything. */

@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   target: {
     width: size.control,
     height: size.control,
+    borderRadius: size.pillRadius,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -58,10 +58,17 @@ export function VehiclePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', gap: space.m, paddingVertical: space.m },
+  option: {
+    flexDirection: 'row',
+    gap: space.m,
+    paddingVertical: space.m,
+    // Room for the focus ring.
+    paddingHorizontal: space.s,
+    marginHorizontal: -space.s,
+  },
   words: { flex: 1, gap: space.xs },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   limits: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.s },
-  limit: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  limit: { flexGrow: 1, maxWidth: 160, alignItems: 'center', gap: space.xs },
   road: { fontSize: 11 },
 });

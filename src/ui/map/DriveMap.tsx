@@ -14,7 +14,7 @@ import { MapView } from './MapView';
 import { zonesOverlay, driverOverlay, markedZoneOverlay, type ZoneTone } from './overlays';
 import { inZone, onOpenRoad, wholeCountry, type Size } from './viewpoint';
 
-export interface DriveMapProps {
+interface DriveMapProps {
   /** Null before the first fix, when the map shows the whole country. */
   position: Position | null;
   /** The zone that the car is in, and its colour. */

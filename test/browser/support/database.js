@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 import { nodeDatabase } from '../../../dev/nodeDatabase';
 import { insertTrip } from '../../../src/runtime/history/tripTable';
 import { writeSettings } from '../../../src/runtime/settings/settingsTable';
@@ -18,21 +18,25 @@ export async function databaseWith(records, settings = {}) {
   return readFileSync(file);
 }
 
-/** Opens the app on these bytes. expo-sqlite keeps a database behind a header that names it. */
+/** Runs in the page. expo-sqlite keeps a database behind a header that names it. */
+async function overwriteDatabase(base64) {
+  const HEADER_BYTES = 4096;
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  for (const handle of await Array.fromAsync(folder.values())) {
+    const header = await (await handle.getFile()).slice(0, HEADER_BYTES).arrayBuffer();
+    const isDatabase = new TextDecoder().decode(header).includes('.db\0');
+    const content = Uint8Array.from(atob(isDatabase ? base64 : ''), (byte) => byte.charCodeAt(0));
+    await new Blob([header, content]).stream().pipeTo(await handle.createWritable());
+  }
+}
+
+/** Opens the app on these bytes. */
 export async function openOnDatabase(page, bytes) {
   await page.goto('/');
   await page.getByTestId('welcome-next').waitFor();
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
-  await page.evaluate(async (base64) => {
-    const HEADER_BYTES = 4096;
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for (const handle of await Array.fromAsync(folder.values())) {
-      const header = await (await handle.getFile()).slice(0, HEADER_BYTES).arrayBuffer();
-      const isDatabase = new TextDecoder().decode(header).includes('.db\0');
-      const content = Uint8Array.from(atob(isDatabase ? base64 : ''), (byte) => byte.charCodeAt(0));
-      await new Blob([header, content]).stream().pipeTo(await handle.createWritable());
-    }
-  }, bytes.toString('base64'));
+  // The app's worker holds the files for a moment after its page has gone.
+  await expect(() => page.evaluate(overwriteDatabase, bytes.toString('base64'))).toPass();
   await page.goto('/');
 }

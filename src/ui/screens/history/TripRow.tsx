@@ -81,12 +81,18 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.m,
+    gap: space.s,
     paddingVertical: space.m,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   words: { flex: 1, gap: space.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: space.xs,
+  },
   average: { alignItems: 'flex-end' },
   digits: { fontVariant: ['tabular-nums'] },
 });

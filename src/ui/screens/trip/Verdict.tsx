@@ -39,11 +39,11 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
         </View>
         <View style={styles.row}>
           <View accessible style={styles.wide}>
+            <Text variant="caption">
+              {common.average}, {format.kmh}
+            </Text>
             <Text variant="figure" allowFontScaling={false}>
               {Math.round(trip.avgKmh)}
-            </Text>
-            <Text variant="tag">
-              {common.average}, {format.kmh}
             </Text>
           </View>
           <LimitSign limitKmh={trip.limitKmh} size={72} />

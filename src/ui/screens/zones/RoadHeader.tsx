@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formats } from '@/i18n/format';
+import { roadPlaces } from '@/i18n/messages/roads';
 import type { Carriageway } from '@/runtime/zones/roads';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
@@ -11,11 +12,13 @@ import { space } from '@/ui/theme';
 
 export function RoadHeader({ road, direction, zones: [first] }: Carriageway): ReactElement {
   const format = useMessages(formats);
-  const name = useMessages(formats).name({
+  const name = format.name({
     nameBg: first?.roadNameBg ?? road,
     nameEn: first?.roadNameEn ?? road,
   });
 
+  const places = useMessages(roadPlaces).get(road);
+  const isReversed = direction === 'W' || direction === 'N';
   return (
     <Field tone="quiet" style={useGutters()}>
       <View accessible role="heading" style={styles.row}>
@@ -23,6 +26,11 @@ export function RoadHeader({ road, direction, zones: [first] }: Carriageway): Re
         <Text variant="tag" isSoft>
           {format.direction(direction)}
         </Text>
+        {places && (
+          <Text variant="caption" isSoft style={styles.places}>
+            {(isReversed ? [...places].reverse() : places).join(' – ')}
+          </Text>
+        )}
       </View>
     </Field>
   );
@@ -37,4 +45,5 @@ const styles = StyleSheet.create({
     columnGap: space.m,
     paddingVertical: space.s,
   },
+  places: { width: '100%' },
 });
