@@ -61,7 +61,10 @@ export function ZonesScreen(): ReactElement {
         contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.xl }}
         ListHeaderComponent={
           <>
-            <RoadPills roads={roads} query={query} onChange={search} />
+            {/* A typed search needs their room, to show a result above the keyboard. */}
+            {(query === '' || roads.includes(query)) && (
+              <RoadPills roads={roads} query={query} onChange={search} />
+            )}
             {found > 0 && (
               <View style={[styles.summary, gutters]}>
                 <Text variant="label" aria-live="polite">

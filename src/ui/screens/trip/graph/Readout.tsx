@@ -51,7 +51,7 @@ export function Readout({ cells, isShown }: { cells: Cell[]; isShown: boolean })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, paddingBottom: space.s },
-  time: { flex: 1.4 },
+  time: { flex: 1.15 },
   cell: { flex: 1 },
   hidden: { opacity: 0 },
   digits: { fontVariant: ['tabular-nums'] },
