@@ -5,8 +5,9 @@ import { createRuntime } from '@/runtime/runtime';
 
 import { bundledZones } from '../../dev/bundledZones';
 import { createFakeDevice } from '../../dev/fakePorts';
+import { freezeTimers } from '../support/timers';
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+beforeEach(() => void freezeTimers());
 afterEach(() => jest.useRealTimers());
 
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);

@@ -9,7 +9,7 @@ export { parked, startedPhone } from '../liveDisplay/drives';
 export const isAndroid = Platform.OS === 'android';
 
 /** 2.3 km, and a pair that share a camera. The limit is 140, and 90 for a truck. */
-export const short = zoneById('a3-balgarchevo-pokrovnik');
+const short = zoneById('a3-balgarchevo-pokrovnik');
 export const chain = ['a4-lyubimets-momkovo', 'a4-momkovo-svilengrad'].map(zoneById);
 
 export const APPROACH = 'Average-speed zone ahead, limit 140.';

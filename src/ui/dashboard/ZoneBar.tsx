@@ -15,7 +15,7 @@ import { Readout } from './Readout';
 const CAMERA_SIZE = 18;
 const BAR_HEIGHT = 10;
 /** Holds the longest distance, so that the bar keeps its length. */
-const DISTANCE_WIDTH = 104;
+const DISTANCE_WIDTH = 112;
 
 interface Props {
   lengthM: number;
