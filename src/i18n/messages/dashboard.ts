@@ -32,7 +32,8 @@ export const dashboardMessages = defineMessages({
     lastAverage: 'Последна средна',
     currentSpeed: 'Текуща скорост',
     now: 'Сега',
-    hold: 'Карайте\nс до',
+    // In Bulgarian letterforms "до" looks like "go", or at a glance like 90.
+    hold: 'Карайте\nс макс.',
     maxToEnd: 'Макс. до края',
     progress: 'От началната до крайната камера',
     toEntry: 'До началната камера',
