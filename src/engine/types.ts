@@ -42,21 +42,22 @@ export type TripResult = 'under' | 'over';
 export type GpsIntervalS = 1 | 5 | 30;
 
 /** A zone without its geometry. */
-export type ZoneFacts = Pick<
-  Zone,
-  'id' | 'nameBg' | 'nameEn' | 'road' | 'direction' | 'lengthM' | 'limits'
->;
+export type ZoneFacts = Omit<Zone, 'entry' | 'exit' | 'polyline'>;
 
 /** Speeds are whole km/h, ready to be spoken. */
 export type AlertContent =
-  | { kind: 'approach'; limitKmh: number }
-  | { kind: 'entry'; limitKmh: number }
+  | { kind: 'approach' }
+  | { kind: 'entry'; limitKmh: number; lengthM: number }
   /** `holdKmh` is null where it would be a dangerous crawl. */
   | { kind: 'watch'; holdKmh: number | null }
   | { kind: 'over' }
   | { kind: 'recovered' }
   | { kind: 'exit'; avgKmh: number; result: TripResult }
-  | { kind: 'notMeasured'; cause: 'entryUnseen' | 'exitUnseen'; limitKmh: number }
+  /** The end of a zone that was not measured. */
+  | { kind: 'zoneEnd' }
+  | { kind: 'notMeasured'; cause: 'entryUnseen' | 'left' | 'exitUnseen' | 'blind' }
+  /** Measuring goes on, after `left` or `blind`. */
+  | { kind: 'resumed' }
   | { kind: 'autoStop' };
 
 /** `at` is the time of the fix that brought it. */
@@ -95,8 +96,6 @@ export type Advice =
   | { kind: 'hold'; speedKmh: number }
   /** The average is within the limit: this much would still end under. A secondary figure. */
   | { kind: 'upTo'; speedKmh: number }
-  /** The average is over, and only this crawl would mend it. Lead with "keep to the limit". */
-  | { kind: 'outOfReach'; speedKmh: number }
   /** Shown as a dash. */
   | { kind: 'keepToLimit' };
 
@@ -145,7 +144,7 @@ export type RunningDriveView = RunningView &
   (
     | { state: 'idle' | 'approaching'; isInCoverage: boolean; ahead: ZoneAhead | null }
     | { state: 'inZone'; zone: ZoneFacts; limitKmh: number; figures: Figures }
-    | { state: 'notMeasured'; zone: ZoneFacts; limitKmh: number }
+    | { state: 'notMeasured'; zone: ZoneFacts; limitKmh: number; remainingM: number }
   );
 
 /** Everything that a display can show. */

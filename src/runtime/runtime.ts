@@ -46,7 +46,7 @@ export function createRuntime(ports: Ports): Runtime {
     mayResume: (): boolean => journal.mayHoldPass,
   });
   const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
-  const session = new Session(() => zones.index);
+  const session = new Session();
 
   const history = new History(storage, ports.sharing, device);
   const retention = new Retention(history, storage, settings, device);

@@ -65,6 +65,7 @@ function advise(status: Status, maxToEndKmh: number | null, { limitKmh, scale }:
   if (maxToEndKmh === null) return { kind: 'keepToLimit' };
   // The driver holds a speed over driven metres, not counted ones.
   const speedKmh = Math.floor(maxToEndKmh / Math.max(1, scale));
-  if (status !== 'safe') return { kind: speedKmh < limitKmh / 2 ? 'outOfReach' : 'hold', speedKmh };
+  if (status !== 'safe')
+    return speedKmh < limitKmh / 2 ? { kind: 'keepToLimit' } : { kind: 'hold', speedKmh };
   return speedKmh >= limitKmh ? { kind: 'upTo', speedKmh } : { kind: 'keepToLimit' };
 }

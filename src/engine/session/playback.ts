@@ -14,17 +14,20 @@ export function createPlayback(
   zones: ZoneIndex,
   vehicleClass: VehicleClass,
 ): (fix: Fix) => PlaybackStep {
-  const session = new Session(() => zones);
+  const session = new Session();
   let now: number | undefined;
   let acceptedAt: number | null = null;
 
   return (fix) => {
     if (now === undefined) {
-      session.send({ type: 'start', at: fix.at, options: { vehicleClass, autoStopHours: null } });
+      session.send(
+        { type: 'start', at: fix.at, options: { vehicleClass, autoStopHours: null } },
+        zones,
+      );
     }
     // The clock runs by the steps between accepted fixes, so that a late fix does not set it back.
     const at = (now ?? fix.at) + Math.max(0, fix.at - (acceptedAt ?? fix.at));
-    const effects = session.send({ type: 'fix', at, fix });
+    const effects = session.send({ type: 'fix', at, fix }, zones);
     for (const effect of effects) if (effect.type === 'fault') throw effect.error;
     const { view } = session;
     now ??= at;

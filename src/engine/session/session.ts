@@ -23,7 +23,7 @@ export class Session {
   readonly actor: SessionActor = createActor(sessionMachine);
   private effects: SessionEffect[] = [];
 
-  constructor(private readonly getZones: () => ZoneIndex) {
+  constructor() {
     this.actor.on('*', (effect) => this.effects.push(effect));
     this.actor.start();
   }
@@ -43,13 +43,13 @@ export class Session {
     return value === 'off' ? null : { version: CHECKPOINT_VERSION, context };
   }
 
-  send(event: SessionEvent): SessionEffect[] {
-    return this.dispatch({ zones: this.getZones(), ...event });
+  send(event: SessionEvent, zones: ZoneIndex): SessionEffect[] {
+    return this.dispatch({ zones, ...event });
   }
 
   /** Carries on from a checkpoint, if the session is off. */
-  resume({ context }: Checkpoint, at: Timestamp): SessionEffect[] {
-    return this.dispatch({ type: 'resume', at, context, zones: this.getZones() });
+  resume({ context }: Checkpoint, at: Timestamp, zones: ZoneIndex): SessionEffect[] {
+    return this.dispatch({ type: 'resume', at, context, zones });
   }
 
   private dispatch(event: MachineEvent): SessionEffect[] {

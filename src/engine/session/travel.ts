@@ -74,7 +74,7 @@ function arrive(visit: Visit | null, { zones, vehicleClass, move }: Journey): Vi
     : null;
 }
 
-function lookAhead({ context, effects }: Step, { zones, vehicleClass, move }: Journey): Step {
+function lookAhead({ context, effects }: Step, { zones, move }: Journey): Step {
   const { visit } = context;
   if (visit?.pass) {
     // From the camera on, the zone ahead is this one, also while its entry is being confirmed.
@@ -88,7 +88,7 @@ function lookAhead({ context, effects }: Step, { zones, vehicleClass, move }: Jo
   const surroundings = survey(zones, move.to);
   const { ahead, nearestM } = surroundings;
   if (ahead?.isImminent && ahead.zone.id !== context.announcedZoneId) {
-    const notice = say({ kind: 'approach', limitKmh: ahead.zone.limits[vehicleClass] }, move.to.at);
+    const notice = say({ kind: 'approach' }, move.to.at);
     return {
       context: { ...context, surroundings, announcedZoneId: ahead.zone.id },
       effects: [...effects, notice],

@@ -30,7 +30,13 @@ export function selectView({ value, context }: SessionSnapshot): DriveView {
     const limitKmh = zone.limits[options.vehicleClass];
     return pass
       ? { state: 'inZone', zone, limitKmh, figures: pass.figures, ...common }
-      : { state: 'notMeasured', zone, limitKmh, ...common };
+      : {
+          state: 'notMeasured',
+          zone,
+          limitKmh,
+          remainingM: Math.max(0, zone.lengthM - visit.progress.alongM),
+          ...common,
+        };
   }
 
   const ahead = context.surroundings?.ahead;

@@ -59,8 +59,8 @@ export function confirmVisit(
   at: Timestamp,
 ): VisitStep & { visit: Visit } {
   const alert = visit.pass
-    ? say({ kind: 'entry', limitKmh }, at)
-    : say({ kind: 'notMeasured', cause: 'entryUnseen', limitKmh }, at);
+    ? say({ kind: 'entry', limitKmh, lengthM: visit.zone.lengthM }, at)
+    : say({ kind: 'notMeasured', cause: 'entryUnseen' }, at);
   return { visit: { ...visit, trial: null }, effects: [alert] };
 }
 
@@ -149,15 +149,8 @@ function completeVisit(
   };
 }
 
-function abandonVisit(
-  kind: 'left' | 'exitUnseen',
-  { course, terms }: Setting,
-  at: Timestamp,
-): VisitStep {
+function abandonVisit(kind: 'left' | 'exitUnseen', { course }: Setting, at: Timestamp): VisitStep {
   // A driver who turns off knows it. One whose exit went unseen is waiting for a result.
-  const effects =
-    kind === 'left'
-      ? []
-      : [say({ kind: 'notMeasured', cause: kind, limitKmh: terms.limitKmh }, at)];
+  const effects = kind === 'left' ? [] : [say({ kind: 'notMeasured', cause: kind }, at)];
   return { visit: null, effects, summary: { kind, zone: course.facts } };
 }

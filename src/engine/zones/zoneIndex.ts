@@ -38,9 +38,7 @@ function indexPoints(points: readonly Point[]): Flatbush | undefined {
   return tree;
 }
 
-function courseOf(zone: Zone): Course {
-  const { id, nameBg, nameEn, road, direction, lengthM, limits, entry, exit, polyline } = zone;
-  const facts = { id, nameBg, nameEn, road, direction, lengthM, limits };
+function courseOf({ entry, exit, polyline, ...facts }: Zone): Course {
   const line = new Line(polyline).between(entry, exit);
   return { facts, entry, exit, line, entryBearingDeg: line.bearingAt(0) };
 }

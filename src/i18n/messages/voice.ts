@@ -5,7 +5,9 @@ import { defineMessages, type Language } from '../language';
 /** Phrases lead with what matters, spell their units out and name no places. */
 export const voiceMessages = defineMessages({
   en: {
-    approach: (limit: number) => `Average-speed zone ahead, limit ${limit}.`,
+    approach: 'Average-speed zone ahead.',
+    zoneEnd: 'Zone ended.',
+    resumed: 'Measuring again.',
     entry: (limit: number) => `Average-speed zone, limit ${limit}.`,
     nextEntry: (limit: number) => `New zone, limit ${limit}.`,
     hold: (speed: number) => `Average too high. Hold ${speed} kilometres per hour.`,
@@ -13,8 +15,7 @@ export const voiceMessages = defineMessages({
     recovered: 'Average back within the limit.',
     exitUnder: (avg: number) => `Zone ended. Average ${avg} kilometres per hour.`,
     exitOver: (avg: number) => `Zone ended. Average ${avg} kilometres per hour, over the limit.`,
-    entryUnseen: (limit: number) =>
-      `Not measured. You are inside an average-speed zone, limit ${limit}.`,
+    entryUnseen: 'Not measured. You are inside an average-speed zone.',
     exitUnseen: 'Zone not measured. The signal was lost before its end.',
     autoStop: 'Average-speed tracking has stopped, because the vehicle is parked.',
     interrupted: 'Average speed is not being measured. Open the app when it is safe.',
@@ -22,7 +23,9 @@ export const voiceMessages = defineMessages({
     soundCheck: 'Sound check. This is how you will hear the alerts.',
   },
   bg: {
-    approach: (limit) => `Наближава отсечка за средна скорост, ограничение ${limit}.`,
+    approach: 'Наближава отсечка за средна скорост.',
+    zoneEnd: 'Край на отсечката.',
+    resumed: 'Измерването продължава.',
     entry: (limit) => `Отсечка за средна скорост, ограничение ${limit}.`,
     nextEntry: (limit) => `Нова отсечка, ограничение ${limit}.`,
     hold: (speed) => `Висока средна скорост. Карайте с до ${speed} километра в час.`,
@@ -31,8 +34,7 @@ export const voiceMessages = defineMessages({
     exitUnder: (avg) => `Край на отсечката. Средна скорост ${avg} километра в час.`,
     exitOver: (avg) =>
       `Край на отсечката. Средна скорост ${avg} километра в час, над ограничението.`,
-    entryUnseen: (limit) =>
-      `Без измерване. Вече сте в отсечка за средна скорост, ограничение ${limit}.`,
+    entryUnseen: 'Без измерване. Вече сте в отсечка за средна скорост.',
     exitUnseen: 'Отсечката не е измерена. Сигналът се изгуби преди края ѝ.',
     autoStop: 'Следенето на средната скорост спря, защото автомобилът е паркиран.',
     interrupted: 'Средната скорост не се измерва. Отворете приложението, когато е безопасно.',
@@ -50,7 +52,7 @@ export function alertText(
   const words = voiceMessages[language];
   switch (alert.kind) {
     case 'approach':
-      return words.approach(alert.limitKmh);
+      return words.approach;
     case 'entry':
       return words[previous?.kind === 'exit' ? 'nextEntry' : 'entry'](alert.limitKmh);
     case 'watch':
@@ -58,7 +60,7 @@ export function alertText(
     case 'exit':
       return words[alert.result === 'over' ? 'exitOver' : 'exitUnder'](alert.avgKmh);
     case 'notMeasured':
-      return alert.cause === 'entryUnseen' ? words.entryUnseen(alert.limitKmh) : words.exitUnseen;
+      return alert.cause === 'entryUnseen' ? words.entryUnseen : words.exitUnseen;
     default:
       return words[alert.kind];
   }

@@ -28,15 +28,15 @@ const isCurrent = (stored: unknown): stored is Checkpoint =>
 export function isSound(stored: unknown, zones: ZoneIndex): stored is Checkpoint {
   if (!isCurrent(stored)) return false;
   try {
-    const rehearsal = new Session(() => zones);
+    const rehearsal = new Session();
     rehearsal.actor.subscribe({ error: () => undefined });
     const at = stored.context.now + SECOND_MS;
-    rehearsal.resume(stored, at);
+    rehearsal.resume(stored, at, zones);
     const outcome: unknown[] = [rehearsal.view];
 
     const fix = nextFixOf(rehearsal.view);
     if (fix) {
-      const effects = rehearsal.send({ type: 'fix', at, fix });
+      const effects = rehearsal.send({ type: 'fix', at, fix }, zones);
       if (effects.some(({ type }) => type === 'fault')) return false;
       outcome.push(effects, rehearsal.view);
     }

@@ -118,7 +118,8 @@ export class Drive {
     return { vehicleClass, autoStopHours };
   }
 
-  private readonly send = (event: SessionEvent): SessionEffect[] => this.session.send(event);
+  private readonly send = (event: SessionEvent): SessionEffect[] =>
+    this.session.send(event, this.parts.zones.index);
 
   private configure(at: Timestamp): SessionEffect[] {
     return this.send({ type: 'configure', at, options: this.options });
@@ -153,7 +154,7 @@ export class Drive {
     switch (leftover.kind) {
       case 'resumable': {
         journal.carryOn(leftover.samples);
-        const effects = this.session.resume(leftover.checkpoint, at);
+        const effects = this.session.resume(leftover.checkpoint, at, this.parts.zones.index);
         // Settings that could not be read are defaults, and the checkpoint knows better.
         return settings.values.isLoaded ? [...effects, ...this.configure(at)] : effects;
       }

@@ -66,12 +66,15 @@ export class Practice {
       passes: [],
     }));
     this.car = carBeforeEntry(speedKmh, parts.device.now());
-    this.session = new Session(() => route.zones);
-    this.session.send({
-      type: 'start',
-      at: this.car.at,
-      options: { vehicleClass, autoStopHours: null },
-    });
+    this.session = new Session();
+    this.session.send(
+      {
+        type: 'start',
+        at: this.car.at,
+        options: { vehicleClass, autoStopHours: null },
+      },
+      route.zones,
+    );
   }
 
   /** Returns the function that pauses it. */
@@ -120,13 +123,13 @@ export class Practice {
 
   private report(): void {
     const fix = fixOf(this.car, this.route.chain);
-    const effects = this.session.send({ type: 'fix', at: fix.at, fix });
+    const effects = this.session.send({ type: 'fix', at: fix.at, fix }, this.route.zones);
     for (const effect of effects) {
       const record = this.assembler.take(effect);
       if (record) this.complete(record);
     }
     this.speak(effects);
-    if (this.isOver) this.session.send({ type: 'stop', at: fix.at });
+    if (this.isOver) this.session.send({ type: 'stop', at: fix.at }, this.route.zones);
   }
 
   private complete(record: TripRecord): void {

@@ -44,6 +44,8 @@ function bringUpToDate(alert: Alert, view: RunningDriveView): Alert | null {
     }
     case 'notMeasured':
     case 'exit':
+    case 'zoneEnd':
+    case 'resumed':
       if (topicOf(alert) === 'zone') return view.state === 'notMeasured' ? alert : null;
       return ageMs <= RESULT_LIFE_MS ? alert : null;
     case 'autoStop':

@@ -32,9 +32,7 @@ export function AdviceBlock({
   return (
     <View accessible>
       <Readout rank="label">{keepToLimit}</Readout>
-      <Readout rank="caption">
-        {`${maxToEnd} ${advice.kind === 'outOfReach' ? advice.speedKmh : DASH}`}
-      </Readout>
+      <Readout rank="caption">{`${maxToEnd} ${DASH}`}</Readout>
     </View>
   );
 }
