@@ -13,7 +13,11 @@ const DEVICE = {
 
 /** What each folder may not import. docs/architecture.md gives the reasons. */
 const borders = {
-  './src': ['./tools', './dev', './test', './plugins', './scripts'],
+  './cli': ['./tools', './dev', './test', './scripts', './src/app', './src/platform', './src/ui'],
+  './dev': ['./tools', './test'],
+  './tools': ['./test'],
+  './src': ['./cli', './tools', './dev', './test', './plugins', './scripts'],
+  './src/!(app)/**': ['./src/app'],
   './src/engine': [
     './src/i18n',
     './src/look',

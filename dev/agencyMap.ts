@@ -4,8 +4,6 @@ import { strToU8, zipSync } from 'fflate';
 
 import { isMotorway, type LatLon, type Limits } from '@/engine';
 
-import type { Section } from '../tools/zones/source';
-
 interface CameraPoint {
   name: string;
   kmPost: string | null;
@@ -20,18 +18,6 @@ interface Drawing {
   line: LatLon[];
   cameras: CameraPoint[];
 }
-
-export const drawingOf = ({ road, from, to, statedLengthM, limits, line }: Section): Drawing => ({
-  name: `${from.nameBg} - ${to.nameBg}`,
-  road: road.replace(/^A/, 'A-'),
-  statedLengthM,
-  limits,
-  line,
-  cameras: [
-    ...line.slice(0, 1).map((position) => ({ name: from.nameBg, kmPost: from.kmPost, position })),
-    ...line.slice(-1).map((position) => ({ name: to.nameBg, kmPost: to.kmPost, position })),
-  ],
-});
 
 export const shapeOf = (tag: 'Point' | 'LineString', points: readonly LatLon[]): string =>
   `<${tag}><coordinates>\n${points.map(([lat, lon]) => `${lon},${lat},0`).join('\n')}\n</coordinates></${tag}>`;

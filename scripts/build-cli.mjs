@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 export async function buildCli() {
   const outfile = path.resolve('dist/cli.js');
   const { outputFiles } = await build({
-    entryPoints: ['tools/cli.ts'],
+    entryPoints: ['cli/index.ts'],
     outfile,
     bundle: true,
     platform: 'node',

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { read } from './support';
+import { InputError } from '../../cli/inputError';
 import { toCsv, toGpx } from '../../dev/driveLogs';
-import { InputError } from '../../tools/inputError';
 
 const SETTINGS = { seed: 20260914, numRuns: 400 };
 

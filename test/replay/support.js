@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 
-import { readLog } from '../../tools/replay/log/readLog';
+import { readLog } from '../../cli/replay/log/readLog';
 
 /** Reads a log that is given whole, or as the pieces in which it arrives. */
 export async function read(text, dateOrder) {

@@ -2,11 +2,11 @@ import { Readable } from 'node:stream';
 
 import { ZoneIndex } from '@/engine';
 
+import { tableLayout } from '../../cli/replay/output/table';
+import { replay } from '../../cli/replay/replay';
 import { bundledZones, zoneById } from '../../dev/bundledZones';
 import { toCsv } from '../../dev/driveLogs';
 import { simulate } from '../../dev/simulator/journey';
-import { tableLayout } from '../../tools/replay/output/table';
-import { replay } from '../../tools/replay/replay';
 
 const zones = new ZoneIndex(bundledZones);
 const zone = zoneById('a3-balgarchevo-pokrovnik');

@@ -1,4 +1,4 @@
-import { TimeReader } from '../../tools/replay/log/time';
+import { TimeReader } from '../../cli/replay/log/time';
 
 const MOMENT = Date.UTC(2026, 8, 14, 19, 30, 15);
 

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { Line } from '@/engine';
 
 import { allDrawings, allSections, pointAlong, shifted } from './support';
+import { InputError } from '../../cli/inputError';
 import { writeKml, writeKmz } from '../../dev/agencyMap';
-import { InputError } from '../../tools/inputError';
 import { withoutBackwardSteps } from '../../tools/zones/lines';
 import { splitTitle } from '../../tools/zones/map/title';
 import { nameKey, toLatin } from '../../tools/zones/spelling';

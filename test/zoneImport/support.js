@@ -4,13 +4,25 @@ import path from 'node:path';
 
 import { lerp, Line, toPoint, translate, vectorAt } from '@/engine';
 
-import { drawingOf, writeKml } from '../../dev/agencyMap';
+import { writeKml } from '../../dev/agencyMap';
 import { buildDataset, formatDataset } from '../../tools/zones/dataset';
 import { toLatLon } from '../../tools/zones/lines';
 import { runZones } from '../../tools/zones/program';
 import { formatSource } from '../../tools/zones/source';
 import corrections from '../fixtures/zoneData/corrections.json';
 import source from '../fixtures/zoneData/sections.json';
+
+const drawingOf = ({ road, from, to, statedLengthM, limits, line }) => ({
+  name: `${from.nameBg} - ${to.nameBg}`,
+  road: road.replace(/^A/, 'A-'),
+  statedLengthM,
+  limits,
+  line,
+  cameras: [
+    ...line.slice(0, 1).map((position) => ({ name: from.nameBg, kmPost: from.kmPost, position })),
+    ...line.slice(-1).map((position) => ({ name: to.nameBg, kmPost: to.kmPost, position })),
+  ],
+});
 
 /** The 38 sections of 2026-08-31. They are a copy, so that a real import breaks no test. */
 export const allSections = source.sections;

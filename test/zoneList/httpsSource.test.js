@@ -5,9 +5,9 @@ import { gzipSync } from 'node:zlib';
 
 import { createHttpsSource } from '@/platform/zones/httpsSource';
 
+import { serveFolder } from '../../cli/staticServer';
 import { bundledDataset } from '../../dev/bundledZones';
 import { createFileSource } from '../../dev/fileZoneSource';
-import { serveFolder } from '../../dev/staticServer';
 import { freezeTimers, settle } from '../support/timers';
 
 const ASSETS = path.join(__dirname, '../../assets');

@@ -5,9 +5,9 @@ import { createHttpsSource } from '@/platform/zones/httpsSource';
 import { ZoneSourceError } from '@/runtime/zones/port';
 
 import { FOURTH, launchWith, list, SECOND, SHORT, THIRD } from './lists';
+import { serveFolder } from '../../cli/staticServer';
 import { bundledZones } from '../../dev/bundledZones';
 import { START_AT } from '../../dev/simulator/journey';
-import { serveFolder } from '../../dev/staticServer';
 import { launch } from '../support/launch';
 import { settle } from '../support/timers';
 

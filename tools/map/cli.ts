@@ -4,7 +4,7 @@ import { buildBaseMap } from './base';
 import { FULL_MAP_FILE } from './files';
 import { buildFullMap, ensureFullMap } from './fullMap';
 import { buildGlyphs } from './glyphs';
-import { complain } from '../terminal';
+import { complain } from '../../cli/terminal';
 
 const EXTRACT_URL = 'https://download.geofabrik.de/europe/bulgaria-latest.osm.pbf';
 

@@ -1,5 +1,4 @@
 import { crossCheck } from './crossCheck';
-import { within } from '../inputError';
 import { download, readBytes, readJson } from './input';
 import {
   DATASET_FILE,
@@ -14,6 +13,7 @@ import { changeRows, correctionRow, counted, row } from './report';
 import type { SectionSource } from './source';
 import { surveySchema } from './survey';
 import { planUpdate, type Update } from './update/update';
+import { within } from '../../cli/inputError';
 
 export const EXIT = { ok: 0, differs: 1, unusable: 2 } as const;
 export type ExitStatus = (typeof EXIT)[keyof typeof EXIT];

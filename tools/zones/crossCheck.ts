@@ -2,7 +2,6 @@
 
 import { distanceBetween, toPoint } from '@/engine';
 
-import { quote } from '../inputError';
 import type { MapCamera } from './map/officialMap';
 import { Nearby } from './nearby';
 import { metres, titleOf } from './report';
@@ -11,6 +10,7 @@ import { mentions } from './spelling';
 import type { SurveyPoint } from './survey';
 import { endsOf, NAMESAKE_M, SURVEY_ERROR_M, type End } from './update/ends';
 import type { Update } from './update/update';
+import { quote } from '../../cli/inputError';
 
 /** A surveyed point further than this from every camera belongs to none of them. */
 const SURVEY_REACH_M = 10_000;

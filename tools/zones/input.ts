@@ -5,8 +5,8 @@ import type * as z from 'zod';
 
 import { SECOND_MS } from '@/engine';
 
-import { causeOf, InputError, messageOf, within } from '../inputError';
-import { limited } from '../sizeLimit';
+import { causeOf, InputError, messageOf, within } from '../../cli/inputError';
+import { limited } from '../../cli/sizeLimit';
 
 /** For every file, download and unzipped KML. The agency's map is a small fraction of this. */
 export const MAX_INPUT_MB = 50;

@@ -2,8 +2,6 @@ import path from 'node:path';
 
 import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
-import { projectPath } from '../paths';
-import { printable } from '../terminal';
 import {
   build,
   check,
@@ -13,7 +11,9 @@ import {
   type MapOptions,
   type Output,
 } from './commands';
-import { InputError, messageOf } from '../inputError';
+import { InputError, messageOf } from '../../cli/inputError';
+import { printable } from '../../cli/terminal';
+import { projectPath } from '../paths';
 
 const AGENCY_MAP_URL = 'https://www.google.com/maps/d/kml?mid=1bydr93x-u18Oz3lm7ngmWhVTgsP2Eys';
 const DEADLINE_S = 30;

@@ -9,9 +9,9 @@ import { InvalidZonesError, type ZoneDataset } from '@/engine';
 
 import { correctionsSchema, type Correction } from './corrections';
 import { buildDataset, formatDataset } from './dataset';
-import { InputError } from '../inputError';
 import { readJson } from './input';
 import { formatSource, sourceSchema, type SectionSource } from './source';
+import { InputError } from '../../cli/inputError';
 
 export const SOURCE_FILE = 'data/sections.json';
 export const CORRECTIONS_FILE = 'data/corrections.json';

@@ -1,6 +1,6 @@
 import { distanceBetween, isInCoverage, Line, toPoint } from '@/engine';
 
-import { InputError, quote } from '../../inputError';
+import { InputError, quote } from '../../../cli/inputError';
 import {
   alignedWith,
   endOf,

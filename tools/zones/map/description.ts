@@ -4,7 +4,7 @@ import { Parser } from 'htmlparser2';
 
 import type { Limits, VehicleClass } from '@/engine';
 
-import { InputError, quote } from '../../inputError';
+import { InputError, quote } from '../../../cli/inputError';
 import { fold, plain } from '../spelling';
 
 export interface SectionFacts {

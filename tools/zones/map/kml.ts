@@ -1,8 +1,8 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { SaxesParser } from 'saxes';
 
-import { InputError, messageOf, quote } from '../../inputError';
-import { MEGABYTE, tooLarge } from '../../sizeLimit';
+import { InputError, messageOf, quote } from '../../../cli/inputError';
+import { MEGABYTE, tooLarge } from '../../../cli/sizeLimit';
 import { decodeText, MAX_INPUT_MB } from '../input';
 import { plain } from '../spelling';
 

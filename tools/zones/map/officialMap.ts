@@ -4,7 +4,7 @@ import { parseCoordinates, parseLine } from './coordinates';
 import { givesLimits, readCameraFacts, readSectionFacts, type SectionFacts } from './description';
 import { readPlacemarks, type Placemark } from './kml';
 import { splitTitle } from './title';
-import { InputError, quote, within } from '../../inputError';
+import { InputError, quote, within } from '../../../cli/inputError';
 import { endOf, type Polyline, type Side } from '../lines';
 import { mentions, nameKey } from '../spelling';
 

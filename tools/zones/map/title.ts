@@ -1,4 +1,4 @@
-import { InputError } from '../../inputError';
+import { InputError } from '../../../cli/inputError';
 import type { Side } from '../lines';
 import { nameKey, toCyrillic } from '../spelling';
 

@@ -1,5 +1,5 @@
 import { compare } from './compare';
-import { InputError, quote } from '../../inputError';
+import { InputError, quote } from '../../../cli/inputError';
 import { alignedWith } from '../lines';
 import { keyOf, type MapSection } from '../map/officialMap';
 

@@ -3,10 +3,9 @@ import path from 'node:path';
 
 import { InvalidArgumentError, Option, type Command } from 'commander';
 
-import { projectPath } from './paths';
+import { serveFolder } from './staticServer';
 import { describeSystemError, isSystemError } from './systemError';
 import { complain, ExitStatus, warn } from './terminal';
-import { serveFolder } from '../dev/staticServer';
 
 const USUAL_PORT = 8080;
 /** A browser keeps trips by port, so the same few are tried before any free one. */
@@ -48,7 +47,8 @@ export function defineServe(command: Command): void {
     .addHelpText('after', '\nWith no command, it serves the browser app to this computer only.')
     .allowExcessArguments()
     .action(async ({ port: ports }: { port: number[] }) => {
-      const folder = projectPath('dist', 'web');
+      // The command runs as one bundled file, which lies beside the browser app.
+      const folder = path.join(__dirname, 'web');
       const [unknown] = command.args;
       if (unknown !== undefined) {
         const usage = `${command.name()} replay FILE`;

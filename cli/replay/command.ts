@@ -13,8 +13,7 @@ import { Spool } from './output/spool';
 import { tableLayout } from './output/table';
 import { replay } from './replay';
 import { readText } from './textFile';
-import { readZoneFile } from './zoneFile';
-import { bundledZones } from '../../dev/bundledZones';
+import { bundledZones, readZoneFile } from './zoneFile';
 import { complain, ExitStatus, warn } from '../terminal';
 
 const MAX_LOG_MB = 200;
@@ -59,7 +58,7 @@ async function replayFiles(files: string[], options: Options): Promise<void> {
   const { zones: zoneFile } = options;
   const zones =
     zoneFile === undefined
-      ? bundledZones
+      ? bundledZones()
       : await readZoneFile(zoneFile).catch((error: unknown) =>
           refuse(zoneFile, error, ExitStatus.misused),
         );

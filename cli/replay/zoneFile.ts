@@ -1,11 +1,14 @@
 import { json } from 'node:stream/consumers';
 
 import { InvalidZonesError, parseZoneDataset, type Zone } from '@/engine';
+import bundled from '@assets/zones.json';
 
 import { InputError } from '../inputError';
 import { readText } from './textFile';
 
 const MAX_ZONES_MB = 5;
+
+export const bundledZones = (): Zone[] => parseZoneDataset(bundled).zones;
 
 export async function readZoneFile(file: string): Promise<Zone[]> {
   try {
