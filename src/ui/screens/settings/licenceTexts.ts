@@ -28,9 +28,11 @@ export const LIBRARIES_BY_LICENCE = {
     'date-fns',
     'Papa Parse',
     'uuid',
+    'ngraph.path',
+    'fastest-levenshtein',
   ],
   'BSD 2-Clause': ['MapLibre Native'],
-  'BSD 3-Clause': ['MapLibre GL JS', 'PMTiles', 'Skia'],
+  'BSD 3-Clause': ['MapLibre GL JS', 'PMTiles', 'Skia', 'ngraph.graph'],
   'Apache 2.0': ['React Native Notify Kit'],
   ISC: ['Flatbush'],
 };
