@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { parseZoneDataset, ZoneIndex, type ZoneDataset } from '@/engine';
+import { parseZoneDataset, ZoneIndex, type Zone, type ZoneDataset } from '@/engine';
 
 import type { DriveObserver } from '../drive/observer';
 import type { DevicePort } from '../ports';
@@ -10,9 +10,10 @@ import type { ZonesPort } from './port';
 import { compareVersions } from './versions';
 import type { Storage } from '../storage/storage';
 
-/** A list as the app uses it: with its active zones alone. */
+/** A list as the app uses it: `zones` are its active ones. */
 export interface ZoneEdition extends ZoneDataset {
   source: 'bundled' | 'downloaded';
+  withdrawn: Zone[];
 }
 
 interface ZoneListParts {
@@ -126,5 +127,6 @@ export class ZoneList implements DriveObserver {
 const toEdition = (dataset: ZoneDataset, source: ZoneEdition['source']): ZoneEdition => ({
   ...dataset,
   zones: dataset.zones.filter(({ active }) => active),
+  withdrawn: dataset.zones.filter(({ active }) => !active),
   source,
 });
