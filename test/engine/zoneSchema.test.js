@@ -53,18 +53,28 @@ test.each([
     'zone z041: limits.bus: impossible limit of 0 km/h',
   ],
   [{ limits: undefined }, 'zone z041: limits: missing limits'],
+  [{ nameBg: '\uFFFD\uFFFD\uFFFD' }, 'zone z041: nameBg: not saved as UTF-8'],
   [{ id: undefined }, 'zone number 1: id: missing'],
 ])('a zone with %j is refused', (change, message) => {
   expect(() => parseZoneDataset(listOf({ ...ZONE, ...change }))).toThrow(message);
 });
 
 test.each([
-  [listOf(), 'zones: the list is empty'],
+  [listOf(), 'zones: the list has no active zone'],
+  [listOf({ ...ZONE, active: false }), 'zones: the list has no active zone'],
   [listOf(ZONE, ZONE), 'zone z041: duplicate id'],
   [{ ...listOf(ZONE), version: 'latest' }, 'version: not numbers with dots'],
   [{ ...listOf(ZONE), dataDate: '2024-13-01' }, 'dataDate: not a date'],
 ])('a faulty list is refused (%#)', (list, message) => {
   expect(() => parseZoneDataset(list)).toThrow(message);
+});
+
+test.each([
+  ['encoding', listOf({ ...ZONE, lengthM: 1 }, { ...ZONE, id: 'z042', nameBg: '\uFFFD' })],
+  ['noActiveZone', listOf({ ...ZONE, active: false })],
+  ['invalid', listOf({ ...ZONE, lengthM: 1 })],
+])('a refusal of the kind %s says so', (kind, list) => {
+  expect(() => parseZoneDataset(list)).toThrow(expect.objectContaining({ kind }));
 });
 
 test('any other JSON is refused with a reason, never with a crash', () => {

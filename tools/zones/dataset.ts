@@ -2,27 +2,44 @@
 
 import { getPathLength, getPreciseDistance } from 'geolib';
 
-import { parseZoneDataset, toPoint, type ZoneDataset } from '@/engine';
+import { parseZoneDataset, toPoint, vectorBetween, type ZoneDataset } from '@/engine';
 
+import { endOf, SIDES, type Polyline } from './lines';
 import type { Section, SectionSource } from './source';
 
-export const OPPOSITE = { N: 'S', E: 'W', S: 'N', W: 'E' } as const;
 const MILLIMETRE = 0.001;
+
+const lengthOf = (line: Polyline): number =>
+  Math.round(getPathLength(line.map(toPoint), (a, b) => getPreciseDistance(a, b, MILLIMETRE)));
 
 const reversed = (section: Section): Section => ({
   ...section,
   zoneIds: [section.zoneIds[1], section.zoneIds[0]],
   from: section.to,
   to: section.from,
-  direction: OPPOSITE[section.direction],
+  status: [section.status[1], section.status[0]],
   line: section.line.toReversed(),
 });
 
-function zoneOf(section: Section): unknown {
-  const { road, roadNameBg, roadNameEn, from, to, direction, statedLengthM, limits, line } =
-    section;
-  const points = line.map(toPoint);
-  const lineLengthM = getPathLength(points, (a, b) => getPreciseDistance(a, b, MILLIMETRE));
+/**
+ * A road has two directions however it winds: east and west if its cameras spread further that
+ * way, or else north and south.
+ */
+function directionOf({ road, line }: Section, sections: readonly Section[]): string {
+  const start = endOf(line, 'from');
+  const cameras = sections
+    .filter((each) => each.road === road)
+    .flatMap((each) => SIDES.map((side) => vectorBetween(start, endOf(each.line, side))));
+  const spreadM = (axis: 'east' | 'north'): number =>
+    Math.max(...cameras.map((each) => each[axis])) - Math.min(...cameras.map((each) => each[axis]));
+
+  const { east, north } = vectorBetween(start, endOf(line, 'to'));
+  if (spreadM('east') > spreadM('north')) return east > 0 ? 'E' : 'W';
+  return north > 0 ? 'N' : 'S';
+}
+
+function zoneOf(section: Section, direction: string): unknown {
+  const { road, roadNameBg, roadNameEn, from, to, statedLengthM, limits, status, line } = section;
   return {
     id: section.zoneIds[0],
     nameBg: `${from.nameBg} – ${to.nameBg}`,
@@ -31,17 +48,21 @@ function zoneOf(section: Section): unknown {
     roadNameBg,
     roadNameEn,
     direction,
-    entry: points.at(0),
-    exit: points.at(-1),
-    // The longer of the two, so that the average is never flattering.
-    lengthM: Math.round(Math.max(statedLengthM ?? 0, lineLengthM)),
+    entry: endOf(line, 'from'),
+    exit: endOf(line, 'to'),
+    lengthM: lengthOf(line),
+    ...(statedLengthM !== null && { statedLengthM }),
     limits,
+    ...(status[0] === 'suspended' && { suspended: true }),
     polyline: line,
   };
 }
 
 export function buildDataset({ version, dataDate, sections }: SectionSource): ZoneDataset {
-  const zones = sections.flatMap((section) => [section, reversed(section)]).map(zoneOf);
+  const zones = sections
+    .flatMap((section) => [section, reversed(section)])
+    .filter(({ status }) => status[0] !== 'withdrawn')
+    .map((section) => zoneOf(section, directionOf(section, sections)));
   return parseZoneDataset({ version, dataDate, zones });
 }
 

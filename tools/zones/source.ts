@@ -14,7 +14,9 @@ const cameraSchema = z.strictObject({
   communityPosition: latLonSchema.nullable(),
 });
 
-const sectionSchema = z.strictObject({
+const statusSchema = z.enum(['certified', 'suspended', 'withdrawn']);
+
+const sectionSchema = z.object({
   /** Of the zone from `from` to `to`, and of the one back. Trips refer to them. */
   zoneIds: z.tuple([text, text]),
   road: text,
@@ -22,9 +24,10 @@ const sectionSchema = z.strictObject({
   roadNameEn: text,
   from: cameraSchema,
   to: cameraSchema,
-  direction: z.enum(['N', 'E', 'S', 'W']),
   statedLengthM: z.number().positive().nullable(),
   limits: limitsSchema,
+  /** In the order of `zoneIds`. */
+  status: z.tuple([statusSchema, statusSchema]).default(['certified', 'certified']),
   line: z.array(latLonSchema).min(2),
 });
 

@@ -12,7 +12,16 @@ const MIN_LIMIT_KMH = 20;
 const MAX_LIMIT_KMH = 140;
 const PROBLEMS_IN_MESSAGE = 5;
 
-const text = z.string('missing or not text').trim().min(1, 'empty');
+/** What a UTF-8 decoder puts in place of bytes in another encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+const NOT_UTF_8 = 'not saved as UTF-8';
+const NO_ACTIVE_ZONE = 'the list has no active zone';
+
+const text = z
+  .string('missing or not text')
+  .trim()
+  .min(1, 'empty')
+  .refine((value) => !value.includes(REPLACEMENT_CHARACTER), NOT_UTF_8);
 const point = z.object({ lat: z.number(), lon: z.number() });
 const limit = z
   .number({ error: ({ input }) => (input === undefined ? 'missing limit' : 'not a number') })
@@ -34,8 +43,12 @@ const zoneShape = z.object({
     .array(z.tuple([z.number(), z.number()]))
     .min(2, { error: 'fewer than two points', abort: true }),
   lengthM: z.number().positive(),
+  /** The agency's own figure. It is only shown: every average uses `lengthM`. */
+  statedLengthM: z.number().positive().optional(),
   limits: z.object({ car: limit, bus: limit, truck: limit }, 'missing limits'),
   active: z.boolean().default(true),
+  /** Awaiting a metrological check on the list's date. It is measured like any other. */
+  suspended: z.boolean().optional(),
 });
 
 export type Zone = z.infer<typeof zoneShape>;
@@ -66,7 +79,7 @@ const datasetSchema = z.object({
   dataDate: z.iso.date('not a date such as 2026-08-31'),
   zones: z
     .array(zoneSchema)
-    .min(1, 'the list is empty')
+    .refine((zones) => zones.some(({ active }) => active), NO_ACTIVE_ZONE)
     .superRefine((zones, context) => {
       const seen = new Set<string>();
       zones.forEach(({ id }, index) => {
@@ -82,7 +95,10 @@ export type ZoneDataset = z.infer<typeof datasetSchema>;
 export class InvalidZonesError extends Error {
   override readonly name = 'InvalidZonesError';
 
-  constructor(problems: readonly string[]) {
+  constructor(
+    problems: readonly string[],
+    readonly kind: 'encoding' | 'noActiveZone' | 'invalid' = 'invalid',
+  ) {
     const unlisted = problems.length - PROBLEMS_IN_MESSAGE;
     super(
       problems.slice(0, PROBLEMS_IN_MESSAGE).join('; ') +
@@ -102,8 +118,10 @@ export function parseZoneDataset(json: unknown): ZoneDataset {
   if (parsed.success) return parsed.data;
 
   const zones = idsSchema.safeParse(json).data?.zones;
+  const { issues } = parsed.error;
+  const has = (problem: string): boolean => issues.some(({ message }) => message === problem);
   throw new InvalidZonesError(
-    parsed.error.issues.map(({ path, message }) => {
+    issues.map(({ path, message }) => {
       const [, index, ...field] = path;
       const place =
         typeof index === 'number'
@@ -111,5 +129,6 @@ export function parseZoneDataset(json: unknown): ZoneDataset {
           : [path.join('.')];
       return [...place, message].filter(Boolean).join(': ');
     }),
+    has(NOT_UTF_8) ? 'encoding' : has(NO_ACTIVE_ZONE) ? 'noActiveZone' : 'invalid',
   );
 }

@@ -8,8 +8,9 @@ export const licenceMessages = defineMessages({
       {
         title: 'Zones',
         paragraphs: [
-          'Zones, lengths and limits are those published by the National Toll Administration (BG TOLL), read from the data of the SrednaBG project (MIT). The cameras are cross-checked with TollTracker’s community positions.',
-          'The app is independent of all three.',
+          'Zones, their limits and their status are those published by the National Toll Administration (BG TOLL). The cameras are cross-checked with TollTracker’s community positions.',
+          'Most of the zones’ lines were read from the SrednaBG project (MIT). Some are ©\u00A0OpenStreetMap contributors, under the Open Database License (ODbL).',
+          'The app is independent of them all.',
         ],
       },
       {
@@ -35,7 +36,8 @@ export const licenceMessages = defineMessages({
       {
         title: 'Отсечки',
         paragraphs: [
-          'Отсечките, дължините и ограниченията са публикувани от Националното тол управление (БГ ТОЛ) и са взети от данните на проекта SrednaBG (MIT). Камерите са сверени с позициите от общността на TollTracker.',
+          'Отсечките, ограниченията и статусът им са публикувани от Националното тол управление (БГ ТОЛ). Камерите са сверени с позициите от общността на TollTracker.',
+          'Повечето трасета на отсечките са взети от проекта SrednaBG (MIT). Някои са ©\u00A0сътрудниците на OpenStreetMap, под Open Database License (ODbL).',
           'Приложението не е свързано с никого от тях.',
         ],
       },

@@ -4,7 +4,7 @@ import { compare, type Difference } from './compare';
 import { endsOf, namesOf, SURVEY_ERROR_M, type End } from './ends';
 import type { Match } from './match';
 import type { OrientedSection } from './orient';
-import { describeRoad, directionOf } from './roads';
+import { describeRoad } from './roads';
 import { endGapM, endOf, endsGapM, SAME_PLACE_M, withoutBackwardSteps, type Side } from '../lines';
 import type { MapCamera, MapSection } from '../map/officialMap';
 import { Nearby } from '../nearby';
@@ -50,7 +50,7 @@ class Editor {
       ...describeRoad(road, sibling),
       from,
       to,
-      direction: directionOf(line, sibling),
+      status: ['certified', 'certified'],
       statedLengthM,
       limits,
       line: withoutBackwardSteps(line),

@@ -1,10 +1,7 @@
-import { angleBetween, isMotorway } from '@/engine';
+import { isMotorway } from '@/engine';
 
-import { OPPOSITE } from '../dataset';
-import { overallBearingDeg, type Polyline } from '../lines';
 import type { Section } from '../source';
 
-type Direction = Section['direction'];
 type Road = Pick<Section, 'road' | 'roadNameBg' | 'roadNameEn'>;
 
 const MOTORWAY_NAMES: Partial<Record<string, { bg: string; en: string }>> = {
@@ -16,11 +13,6 @@ const MOTORWAY_NAMES: Partial<Record<string, { bg: string; en: string }>> = {
   A6: { bg: 'Европа', en: 'Europa' },
 };
 
-const BEARINGS_DEG = { N: 0, E: 90, S: 180, W: 270 } as const;
-const DIRECTIONS = ['N', 'E', 'S', 'W'] as const;
-/** A road winds: an eastbound stretch may head north-north-east. */
-const WINDING_DEG = 70;
-
 /** @param sibling a listed section of the same road */
 export function describeRoad(road: string, sibling: Section | undefined): Road {
   if (sibling) return { road, roadNameBg: sibling.roadNameBg, roadNameEn: sibling.roadNameEn };
@@ -31,15 +23,4 @@ export function describeRoad(road: string, sibling: Section | undefined): Road {
     roadNameBg: name ? `АМ „${name.bg}“` : `АМ ${road}`,
     roadNameEn: `${name?.en ?? road} motorway`,
   };
-}
-
-/** One of the two directions that its road already has, unless the line plainly runs across them. */
-export function directionOf(line: Polyline, sibling: Section | undefined): Direction {
-  const errorDeg = (direction: Direction): number =>
-    angleBetween(BEARINGS_DEG[direction], overallBearingDeg(line));
-  const ofRoad = sibling ? [sibling.direction, OPPOSITE[sibling.direction]] : [];
-  return (
-    ofRoad.find((direction) => errorDeg(direction) <= WINDING_DEG) ??
-    DIRECTIONS.reduce((a, b) => (errorDeg(b) < errorDeg(a) ? b : a))
-  );
 }
