@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+
+import { driveMessages } from '@/i18n/messages/drive';
+import { storageMessages } from '@/i18n/messages/storage';
+import type { Notice } from '@/ui/components/NoticeQueue';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+
+export function useStorageNotice(): Notice | null {
+  const { problem } = useStore(useRuntime().storage.state);
+  const { problems } = useMessages(storageMessages);
+  return problem && { icon: 'sd-card-alert', text: problems[problem] };
+}
+
+export function useSetAsideNotice(): Notice | null {
+  const { wasSetAside } = useStore(useRuntime().storage.state);
+  const { setAside } = useMessages(storageMessages);
+  return wasSetAside ? { icon: 'sd-card-alert', text: setAside } : null;
+}
+
+function useVoiceProblem(): 'none' | 'failing' | 'noBulgarian' | null {
+  const { settings, voice } = useRuntime();
+  const chosen = useStore(settings.state, ({ voiceOn }) =>
+    voiceOn ? settings.voiceLanguage : null,
+  );
+  const { missing, isFailing } = useStore(voice.state);
+  if (!chosen) return null;
+  if (missing.includes(chosen) && missing.includes('en')) return 'none';
+  if (isFailing) return 'failing';
+  return missing.includes(chosen) ? 'noBulgarian' : null;
+}
+
+/** Why the driver does not hear what they chose to. */
+export function useVoiceNotice(): Notice | null {
+  const problem = useVoiceProblem();
+  const { voice } = useMessages(driveMessages).notices;
+  return problem && { icon: 'voice-over-off', text: voice[problem] };
+}
+
+export function useLiveDisplayNotice(): Notice | null {
+  const { problem } = useStore(useRuntime().liveDisplay.state);
+  const { liveDisplay } = useMessages(driveMessages).notices;
+  return problem && { icon: 'screen-lock-portrait', text: liveDisplay[problem] };
+}
