@@ -143,7 +143,7 @@ test('one tap mutes the voice', async () => {
   const heard = phone.heard;
   expect(heard).not.toEqual([]);
 
-  await press('Mute voice alerts');
+  await press('Voice alerts', 'switch');
   await act(() => phone.drive(rest));
   await act(() => phone.wait(10 * SECOND_MS));
   expect(phone.heard).toEqual(heard);

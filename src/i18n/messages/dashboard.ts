@@ -25,8 +25,7 @@ export const dashboardMessages = defineMessages({
     },
     finalAverage: 'Final average',
     noResult: 'No final average. Nothing was saved.',
-    mute: 'Mute voice alerts',
-    unmute: 'Turn voice alerts on',
+    voiceAlerts: 'Voice alerts',
   },
   bg: {
     lastAverage: 'Последна средна',
@@ -52,7 +51,6 @@ export const dashboardMessages = defineMessages({
     },
     finalAverage: 'Средна за отсечката',
     noResult: 'Няма резултат и нищо не е записано.',
-    mute: 'Изключи гласовите съобщения',
-    unmute: 'Включи гласовите съобщения',
+    voiceAlerts: 'Гласови съобщения',
   },
 });

@@ -11,13 +11,15 @@ import { space } from '../theme';
 /** Stands in the corner of the map that is nearest the thumb. */
 export const MuteButton = memo(function MuteButton(): ReactElement {
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
-  const { mute, unmute } = useMessages(dashboardMessages);
+  const { voiceAlerts } = useMessages(dashboardMessages);
   return (
     <Button
       isIconOnly
+      role="switch"
+      aria-checked={voiceOn}
       kind={voiceOn ? 'secondary' : 'primary'}
       icon={voiceOn ? 'volume-up' : 'volume-off'}
-      label={voiceOn ? mute : unmute}
+      label={voiceAlerts}
       onPress={() => setVoiceOn(!voiceOn)}
       style={styles.corner}
     />

@@ -90,10 +90,10 @@ async function practice(page, visit) {
   await page.clock.install();
   await page.goto('/');
   await page.getByTestId('welcome-practice').click();
-  await expect(page.getByRole('switch')).toBeVisible();
+  await expect(page.getByRole('switch', { name: /×/ })).toBeVisible();
   await page.clock.runFor(15 * SECOND_MS);
   await visit('running');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: /×/ }).click();
   await page.clock.runFor(45 * SECOND_MS);
   await expect(page.getByTestId('summary')).toHaveCount(2);
   await visit('finished');
