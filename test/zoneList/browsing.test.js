@@ -13,7 +13,7 @@ describe('driving order', () => {
   /** By road and name: the entry's kilometre post, negated where the posts count down. */
   const progress = new Map(
     sections
-      .filter(({ from, to }) => from.kmPost && to.kmPost)
+      .filter(({ from, to, status }) => from.kmPost && to.kmPost && !status.includes('withdrawn'))
       .flatMap(({ road, from, to }) => [
         [road, from, to],
         [road, to, from],
@@ -66,7 +66,7 @@ describe('driving order', () => {
 describe('search', () => {
   const TRAKIA = 'a1-vakarel-ihtiman';
   const HEMUS = 'a2-gorni-bogrov-churek';
-  const I_1 = 'i-1-slatino-kocherinovo';
+  const I_1 = 'i-1-zheglitsa-sratsimirovo';
   const I_5 = 'i-5-kazanlak-yagoda';
   const I_8 = 'i-8-ihtiman-mirovo';
   const II_55 = 'ii-55-kilifarevo-vaglevtsi';
