@@ -1,10 +1,11 @@
-import { existsSync, renameSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 
 import { DatabaseSync } from '@photostructure/sqlite';
 
 import type { Database, DatabasePort } from '@/runtime/storage/port';
-import { setFilesAside } from '@/runtime/storage/setAside';
+import { deleteFilesSetAside, setFilesAside } from '@/runtime/storage/setAside';
 
+const files = { exists: existsSync, rename: renameSync, delete: rmSync };
 const later = <T>(task: () => T): Promise<T> => Promise.resolve().then(task);
 
 /** A real SQLite database behind expo-sqlite's interface, for tests and benchmarks on Node. */
@@ -25,5 +26,6 @@ export function openNodeDatabase(file: string): Database {
 
 export const nodeDatabase = (file = ':memory:'): DatabasePort => ({
   open: () => later(() => openNodeDatabase(file)),
-  setAside: () => later(() => setFilesAside(file, { exists: existsSync, rename: renameSync })),
+  setAside: () => later(() => setFilesAside(file, files)),
+  discardSetAside: () => later(() => deleteFilesSetAside(file, files)),
 });

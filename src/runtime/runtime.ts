@@ -48,9 +48,9 @@ export function createRuntime(ports: Ports): Runtime {
   const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
   const session = new Session();
 
-  const history = new History(storage, ports.sharing, device);
+  const history = new History(storage, ports.sharing, device, settings);
   const retention = new Retention(history, storage, settings, device);
-  const journal = new Journal(session, storage, history, settings, device);
+  const journal = new Journal(session, storage, history, device);
 
   const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
   const permissions = new Permissions(ports.permissions, device);

@@ -12,7 +12,7 @@ import { bytesOf, newDatabaseFile, query, saveTrips, valueOf } from '../support/
 const minutesAgo = (minutes, plan) =>
   madeUpTrip({ entryAt: START_AT - minutes * MINUTE_MS, ...plan });
 const newestFirst = (count) => Array.from({ length: count }, (_, index) => minutesAgo(index + 1));
-const tripsOf = (records) => records.map(({ trip }) => trip);
+const tripsOf = (records) => records.map(({ trip }) => ({ ...trip, isKept: false }));
 
 async function appWith(records) {
   const app = await launchOn(newDatabaseFile());
@@ -25,7 +25,7 @@ describe('saving', () => {
     const record = minutesAgo(1, { speedKmh: (s) => 100 + s / 3, isGap: (s) => s > 9 && s < 20 });
     const { history, storage } = await appWith([record, record]);
 
-    expect(await history.list(9)).toEqual([record.trip]);
+    expect(await history.list(9)).toEqual(tripsOf([record]));
     expect(await history.find(record.trip.id)).toMatchObject({ ...record, origin: 'stored' });
     expect(await valueOf(storage, 'SELECT count(*) FROM tripSamples')).toBe(record.samples.length);
   });
@@ -82,31 +82,37 @@ describe('paging', () => {
     const { history, storage } = await appWith(records);
     const reads = await storage.read(async (database) => jest.spyOn(database, 'getAllAsync'));
     await history.list(1);
-    await history.list(1, records[0].trip);
+    for (const filter of ['all', 'over', 'kept']) {
+      await history.list(1, { filter, after: records[0].trip });
+    }
+    await history.listBetween(0, START_AT);
     await history.find(records[0].trip.id);
 
-    expect(reads).toHaveBeenCalledTimes(4);
+    expect(reads).toHaveBeenCalledTimes(7);
     for (const [sql, params] of [...reads.mock.calls]) {
       expect(await reads(`EXPLAIN QUERY PLAN ${sql}`, params)).toMatchObject([
-        { detail: expect.stringMatching(/USING (INDEX|PRIMARY KEY)/) },
+        { detail: expect.stringMatching(/^SEARCH .* USING (INDEX|PRIMARY KEY)/) },
       ]);
     }
   });
 });
 
 describe('deleting', () => {
-  test('can be undone, latest first, samples included', async () => {
+  test('is undone one trip at a time, with its samples and its mark', async () => {
     const records = newestFirst(3);
+    const [first, , last] = records.map(({ trip }) => trip.id);
     const { history } = await appWith(records);
-    const before = await history.find(records[0].trip.id);
-    await history.delete(records[0].trip.id);
-    await history.delete(records[2].trip.id);
-    expect(await history.list(9)).toEqual([records[1].trip]);
+    await history.keep(first, true);
+    const before = await history.find(first);
+    await history.delete(first);
+    await history.delete(last);
+    expect(await history.list(9)).toEqual(tripsOf([records[1]]));
 
-    await history.undoDelete();
+    await Promise.all([history.undoDelete(last), history.undoDelete(last)]);
     expect(await history.list(9)).toEqual(tripsOf(records.slice(1)));
-    await history.undoDelete();
-    expect(await history.find(records[0].trip.id)).toEqual(before);
+    await history.undoDelete(first);
+    expect(await history.find(first)).toEqual(before);
+    expect(before.trip.isKept).toBe(true);
     expect(history.state.getState().undoable).toEqual([]);
   });
 
@@ -116,7 +122,7 @@ describe('deleting', () => {
     await history.delete(record.trip.id);
     await query(storage, 'PRAGMA max_page_count = 1');
 
-    await expect(history.undoDelete()).rejects.toThrow('full');
+    await expect(history.undoDelete(record.trip.id)).rejects.toThrow('full');
     expect(history.state.getState().undoable).toHaveLength(1);
     fake.comeToForeground();
     expect(history.state.getState().undoable).toEqual([]);
@@ -143,7 +149,7 @@ describe('deleting', () => {
     await history.delete(records[0].trip.id);
     const fullBytes = statSync(file).size;
     await history.deleteAll();
-    await history.undoDelete();
+    await history.undoDelete(records[0].trip.id);
 
     expect(await history.list(9)).toEqual([]);
     expect(await valueOf(storage, 'SELECT count(*) FROM tripSamples')).toBe(0);

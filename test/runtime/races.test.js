@@ -84,7 +84,7 @@ describe('"Delete all"', () => {
     const record = madeUpTrip();
     await saveTrips(storage, [record]);
     await Promise.all([history.delete(record.trip.id), history.deleteAll()]);
-    await history.undoDelete();
+    await history.undoDelete(record.trip.id);
 
     expect(await history.list(9)).toEqual([]);
   });

@@ -1,13 +1,23 @@
-import { copyFileSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
 
 import { HOUR_MS } from '@/engine';
+import { writeDocument } from '@/runtime/storage/documents';
 
 import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
-import { nodeDatabase } from '../../dev/nodeDatabase';
+import { nodeDatabase, openNodeDatabase } from '../../dev/nodeDatabase';
 import { simulate, START_AT } from '../../dev/simulator/journey';
 import { launchOn } from '../support/launch';
-import { newDatabaseFile, readTrip, saveTrips, valueOf } from '../support/stored';
+import { copyOfFixture, newDatabaseFile, readTrip, saveTrips, valueOf } from '../support/stored';
+import { settle } from '../support/timers';
 
 const PAGE_BYTES = 4096;
 const garbage = (word) => `${word} `.repeat(2000);
@@ -40,20 +50,39 @@ describe('a database that cannot be opened', () => {
 
     expect(app.storage.state.getState()).toMatchObject({ problem: null, wasSetAside: true });
     expect(await app.history.list(9)).toHaveLength(1);
+    expect(await app.history.readLoss()).toEqual({ tripCount: null });
     expect(readFileSync(`${file}.damaged-1`, 'utf8')).toBe(garbage('db'));
     expect(readFileSync(`${file}.damaged-1-wal`, 'utf8')).toBe(garbage('db-wal'));
     expect(readFileSync(`${file}.damaged-1-shm`)).not.toHaveLength(0);
   });
 
-  test('never replaces one that was set aside before', async () => {
+  async function launchDamagedTwice() {
     const file = newDatabaseFile();
+    let app;
     for (const word of ['first', 'second']) {
       for (const suffix of ['', '-wal', '-shm']) rmSync(file + suffix, { force: true });
-      writeFileSync(file, garbage(word));
-      await launchOn(file);
+      for (const suffix of ['', '-wal']) writeFileSync(file + suffix, garbage(word));
+      app = await launchOn(file);
     }
+    return app;
+  }
+
+  test('never replaces one that was set aside before', async () => {
+    const { file } = await launchDamagedTwice();
     expect(readFileSync(`${file}.damaged-1`, 'utf8')).toBe(garbage('first'));
     expect(readFileSync(`${file}.damaged-2`, 'utf8')).toBe(garbage('second'));
+  });
+
+  test.each([
+    ['"Delete all"', ({ history }) => history.deleteAll()],
+    ['Off', ({ settings }) => settings.update({ retentionMonths: 0 })],
+  ])('is deleted by %s, though the new one has no trips', async (_name, act) => {
+    const app = await launchDamagedTwice();
+    await act(app);
+    await settle();
+
+    expect(readdirSync(path.dirname(app.file)).join()).not.toContain('damaged');
+    expect(await app.history.readLoss()).toBeNull();
   });
 
   test('may be one that was cut short', async () => {
@@ -95,6 +124,7 @@ describe('damage that shows only later', () => {
     const { storage, settings } = await launchOn(file);
     await settings.update({ vehicleClass: 'truck', retentionMonths: 6 });
     await saveTrips(storage, records);
+    await storage.write((database) => writeDocument(database, 'checkpoint', null));
     return { file, storage };
   }
 
@@ -120,13 +150,34 @@ describe('damage that shows only later', () => {
     expect(storage.state.getState()).toMatchObject({ problem: null, wasSetAside: true });
     expect(await readTrip(storage, records[1])).toMatchObject(records[1]);
     expect(await readTrip(storage, records[2])).toMatchObject(records[2]);
-    expect((await launchOn(file)).settings.values.vehicleClass).toBe('truck');
+
+    const { settings, history } = await launchOn(file);
+    expect(settings.values.vehicleClass).toBe('truck');
+    expect(await history.readLoss()).toEqual({ tripCount: 1 });
+    await history.dismissLoss();
+    expect(await history.readLoss()).toBeNull();
   });
 
   test.each(['tripsByTime', 'documents', 'settings'])('in %s costs no trip', async (name) => {
     const { history, storage } = await launchWithSpoilt(name);
     expect(await history.list(9)).toHaveLength(3);
+    expect(await history.readLoss()).toBeNull();
     expect(storage.state.getState().wasSetAside).toBe(true);
     expect(await valueOf(storage, 'PRAGMA integrity_check')).toBe('ok');
   });
+});
+
+test('damage that a migration is the first to meet costs no trip', async () => {
+  const file = copyOfFixture('database-v1.db');
+  const database = openNodeDatabase(copyOfFixture('database-v1.db'));
+  const [{ rootpage }] = await database.getAllAsync(
+    "SELECT rootpage FROM sqlite_schema WHERE name = 'tripsByTime'",
+    [],
+  );
+  spoilPageAt(file, (rootpage - 1) * PAGE_BYTES);
+
+  const { history, storage, settings } = await launchOn(file);
+  expect(storage.state.getState()).toEqual({ problem: null, wasSetAside: true });
+  expect(settings.values.vehicleClass).toBe('bus');
+  expect(await history.list(9)).toMatchObject([{ result: 'over' }, { result: 'under' }]);
 });

@@ -1,22 +1,16 @@
-import { copyFileSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
 
 import { MIGRATIONS } from '@/runtime/storage/migrations';
 import { prepareDatabase } from '@/runtime/storage/prepare';
 
 import { openNodeDatabase } from '../../dev/nodeDatabase';
 import { launchOn } from '../support/launch';
-import { newDatabaseFile, query, valueOf } from '../support/stored';
+import { copyOfFixture, newDatabaseFile, query, valueOf } from '../support/stored';
 import { settle } from '../support/timers';
 
 const WRITTEN_AT = Date.UTC(2026, 8, 14, 12);
 
-/** The fixture stands for the databases on drivers' phones, so it is never made again. */
-function copyOfVersion1() {
-  const file = newDatabaseFile();
-  copyFileSync(path.join(__dirname, '../fixtures/database-v1.db'), file);
-  return file;
-}
+const copyOfVersion1 = () => copyOfFixture('database-v1.db');
 
 test('a version 1 database opens with its settings, trips and samples', async () => {
   const { settings, history, storage } = await launchOn(copyOfVersion1(), { now: WRITTEN_AT });

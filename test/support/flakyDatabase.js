@@ -20,6 +20,7 @@ export function flakyDatabase() {
       closeAsync: async () => {},
     }),
     setAside: () => Promise.reject(new Error('A locked database must not be set aside.')),
+    discardSetAside: async () => {},
   };
   return port;
 }

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { insertTrip, selectTrip } from '@/runtime/history/tripTable';
@@ -6,6 +6,13 @@ import { insertTrip, selectTrip } from '@/runtime/history/tripTable';
 import { newFolder } from './disk';
 
 export const newDatabaseFile = () => path.join(newFolder(), 'tracker.db');
+
+/** A fixture stands for the databases on drivers' devices, so it is never made again. */
+export function copyOfFixture(name) {
+  const file = newDatabaseFile();
+  copyFileSync(path.join(__dirname, '../fixtures', name), file);
+  return file;
+}
 
 /** All that is on the disk of a database, its logs included. */
 export function bytesOf(file) {

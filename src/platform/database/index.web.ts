@@ -1,4 +1,9 @@
-import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { Database, DatabasePort, SqlValue } from '@/runtime/storage/port';
 import { StorageError } from '@/runtime/storage/problem';
@@ -8,7 +13,8 @@ import { claimForThisTab } from './tabLock';
 /** A browser's database cannot be renamed, so a damaged one keeps its name and the app moves on. */
 const NUMBER_KEY = 'databaseNumber';
 const currentNumber = (): number => Number(localStorage.getItem(NUMBER_KEY)) || 1;
-const currentName = (): string => `tracker-${currentNumber()}.db`;
+const nameOf = (number: number): string => `tracker-${number}.db`;
+const currentName = (): string => nameOf(currentNumber());
 
 /** On the web, expo-sqlite's shorthands turn every error into "Error finalizing statement". */
 function withTrueErrors(sqlite: SQLiteDatabase): Database {
@@ -42,5 +48,11 @@ export const database: DatabasePort = {
     const keptName = currentName();
     localStorage.setItem(NUMBER_KEY, String(currentNumber() + 1));
     return Promise.resolve(keptName);
+  },
+  async discardSetAside() {
+    for (let number = 1; number < currentNumber(); number++) {
+      await deleteDatabaseAsync(`${nameOf(number)}-journal`);
+      await deleteDatabaseAsync(nameOf(number));
+    }
   },
 };

@@ -3,10 +3,8 @@ import { SECOND_MS, type Checkpoint, type Session, type TripSample } from '@/eng
 import type { DriveObserver, DriveUpdate } from './observer';
 import { TripAssembler } from './tripAssembler';
 import type { History } from '../history/history';
-import { insertTrip } from '../history/tripTable';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
-import type { Settings } from '../settings/settings';
 import { readDocument, writeDocument } from '../storage/documents';
 import type { Storage } from '../storage/storage';
 
@@ -31,7 +29,6 @@ export class Journal implements DriveObserver {
     private readonly session: Session,
     private readonly storage: Storage,
     private readonly history: History,
-    private readonly settings: Settings,
     private readonly device: DevicePort,
   ) {}
 
@@ -62,9 +59,7 @@ export class Journal implements DriveObserver {
   observe(update: DriveUpdate): Promise<void> | undefined {
     for (const effect of update.effects) {
       const record = this.assembler.take(effect);
-      if (!record) continue;
-      this.history.recent = { ...record, isPractice: false };
-      if (this.settings.values.retentionMonths > 0) this.history.unsaved.add(record);
+      if (record) this.history.add(record);
     }
     if (update.view.state === 'off') this.assembler.samples = [];
 
@@ -92,12 +87,10 @@ export class Journal implements DriveObserver {
     const { checkpoint, isMeasuring } = this.session;
     const { samples } = this.assembler;
     const count = samples.length;
-    const trips = [...this.history.unsaved];
     const isSamePass = samples === this.stored.samples;
     const added = samples.slice(isSamePass ? this.stored.count : 0);
 
-    await this.storage.write(async (database) => {
-      for (const record of trips) await insertTrip(database, record, this.device.now());
+    await this.history.saveWith(async (database) => {
       if (!isSamePass) await database.runAsync('DELETE FROM passSamples', []);
       if (added.length > 0) {
         await database.runAsync(
@@ -110,7 +103,6 @@ export class Journal implements DriveObserver {
 
     this.stored = { samples, count };
     this.mayHoldPass = isMeasuring;
-    this.history.noteSaved(trips);
     // Every checkpoint had a position in it.
     if (!checkpoint) await this.storage.emptyLog();
   }

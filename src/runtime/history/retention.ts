@@ -1,23 +1,25 @@
 import { subMonths } from 'date-fns/subMonths';
 
+import { HOUR_MS, type Timestamp } from '@/engine';
+
 import type { History } from './history';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 import { selectTripIds } from './tripTable';
-import { LEAP_MS, trustedNow } from './trustedClock';
 import { RETENTION_MONTHS, settingsSchema } from '../settings/schema';
 import type { Settings } from '../settings/settings';
 import type { Database } from '../storage/port';
 import type { Storage } from '../storage/storage';
 
-/**
- * Older than the cutoff (?1). A trip that is dated far before that (?2), though it was saved after
- * one that lies between the cutoff and now (?3), got its date from a wrong clock and is spared.
- */
-const EXPIRED = `entryAt < ?1 AND (entryAt >= ?2 OR number <= ifnull(
-  (SELECT min(number) FROM trips WHERE entryAt BETWEEN ?1 AND ?3), number))`;
+/** Time to notice a wrong date on the phone, or a wrong choice in Settings. */
+const GRACE_MS = 7 * 24 * HOUR_MS;
+/** Still shown, though it began before the cutoff (?1). */
+const NEWLY_EXPIRED = 'hiddenAt IS NULL AND entryAt < ?1 AND NOT isKept';
 
-/** Deletes the trips that are older than the driver chose to keep. */
+/**
+ * A trip that is older than the driver chose is hidden at once, and erased a week later if it is
+ * still too old. Until then a corrected clock or a longer period brings it back.
+ */
 export class Retention {
   private readonly inTurn = createSerial();
 
@@ -28,13 +30,25 @@ export class Retention {
     private readonly device: DevicePort,
   ) {
     settings.state.subscribe((values, before) => {
-      if (values.retentionMonths === before.retentionMonths) return;
-      // At once, since the purge may meet the failure that has kept them unsaved.
-      if (values.retentionMonths === 0) history.unsaved.clear();
-      void this.purge();
+      if (values.retentionMonths !== before.retentionMonths) void this.purge();
     });
     // A phone can keep the app alive for weeks without launching it again.
     device.onForeground(() => void this.purge());
+  }
+
+  /** A trip that began before this has expired, unless it is kept. */
+  cutoffFor(months: number): Timestamp {
+    return subMonths(this.device.now(), months).getTime();
+  }
+
+  /** How many trips would leave the history if the driver chose so many months, or none. */
+  async countLeaving(months: number): Promise<number> {
+    const ids = await this.storage.read((database) =>
+      months === 0
+        ? selectTripIds(database, 'hiddenAt IS NULL')
+        : selectTripIds(database, NEWLY_EXPIRED, [this.cutoffFor(months)]),
+    );
+    return ids.length;
   }
 
   /** A purge that fails is logged, and the next one makes up for it. */
@@ -48,13 +62,34 @@ export class Retention {
   }
 
   private async purgeOlderThan(months: number): Promise<void> {
-    const expired = await this.storage.write(async (database) => {
-      const now = await trustedNow(database, this.device.now());
-      const cutoff = subMonths(now, months).getTime();
-      return selectTripIds(database, EXPIRED, [cutoff, cutoff - LEAP_MS, now]);
-    });
-    await this.history.erase(expired);
+    const now = Math.round(this.device.now());
+    const cutoff = this.cutoffFor(months);
+    const { hasChanged, overdue } = await this.storage.write(async (database) => ({
+      hasChanged: await hideExpired(database, cutoff, now),
+      overdue: await selectTripIds(database, 'hiddenAt <= ?', [now - GRACE_MS]),
+    }));
+    if (hasChanged) this.history.noteChange();
+    await this.history.erase(overdue);
   }
+}
+
+/** Leaves hidden exactly the trips that have expired. Gives whether any came or went. */
+async function hideExpired(
+  database: Database,
+  cutoff: Timestamp,
+  now: Timestamp,
+): Promise<boolean> {
+  const shown = await database.runAsync(
+    'UPDATE trips INDEXED BY tripsByTime SET hiddenAt = NULL WHERE hiddenAt > 0 AND entryAt >= ?',
+    [cutoff],
+  );
+  // A trip that a clock hid in the future would otherwise wait for that date.
+  await database.runAsync('UPDATE trips SET hiddenAt = ?1 WHERE hiddenAt > ?1', [now]);
+  const hidden = await database.runAsync(`UPDATE trips SET hiddenAt = ?2 WHERE ${NEWLY_EXPIRED}`, [
+    cutoff,
+    now,
+  ]);
+  return shown.changes + hidden.changes > 0;
 }
 
 /**

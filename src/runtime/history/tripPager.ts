@@ -42,7 +42,7 @@ export class TripPager {
   }
 
   private async read(before: Trip[], count: number): Promise<TripPages> {
-    const found = await this.history.list(count + 1, before.at(-1));
+    const found = await this.history.list(count + 1, { after: before.at(-1) });
     return {
       trips: [...before, ...found.slice(0, count)],
       hasMore: found.length > count,

@@ -7,14 +7,34 @@ export interface TripRecord {
   samples: TripSample[];
 }
 
+export interface ListedTrip extends Trip {
+  /** The driver has marked it, so that it does not expire. */
+  isKept: boolean;
+}
+
 export interface StoredTrip extends TripRecord {
+  trip: ListedTrip;
   createdAt: Timestamp;
 }
 
 /** A place in the history's order. It holds even when that trip has been deleted. */
 export type TripCursor = Pick<Trip, 'entryAt' | 'id'>;
 
-type TripRow = Omit<Trip, 'zoneNameSnapshot'> & Trip['zoneNameSnapshot'];
+/** Each filter has an index of its own, so that a page costs the same however rare its trips are. */
+const FILTERED_TRIPS = {
+  all: 'trips INDEXED BY tripsByTime WHERE TRUE',
+  over: "trips INDEXED BY overTripsByTime WHERE result = 'over'",
+  kept: 'trips INDEXED BY keptTripsByTime WHERE isKept',
+};
+
+export type TripFilter = keyof typeof FILTERED_TRIPS;
+
+export interface TripQuery {
+  filter?: TripFilter;
+  after?: TripCursor;
+}
+
+type TripRow = Omit<Trip, 'zoneNameSnapshot'> & Trip['zoneNameSnapshot'] & { isKept: number };
 type SampleRow = Omit<TripSample, 'isGap'> & { isGap: number };
 
 const COLUMNS = [
@@ -33,17 +53,22 @@ const COLUMNS = [
   'maxKmh',
   'minKmh',
   'result',
+  'isKept',
 ] as const satisfies (keyof TripRow)[];
 
-const toTrip = ({ nameBg, nameEn, ...row }: TripRow): Trip => ({
+const toTrip = ({ nameBg, nameEn, isKept, ...row }: TripRow): ListedTrip => ({
   ...row,
   zoneNameSnapshot: { nameBg, nameEn },
+  isKept: isKept === 1,
 });
+
+/** The place that the trips which began before this time follow. */
+export const cursorAt = (entryAt: Timestamp): TripCursor => ({ entryAt, id: '' });
 
 /** Stores a trip with its samples, unless it is stored already. Call it inside a transaction. */
 export async function insertTrip(
   database: Database,
-  { trip, samples }: TripRecord,
+  { trip, samples }: TripRecord | StoredTrip,
   createdAt: Timestamp,
 ): Promise<void> {
   const row: TripRow = {
@@ -52,6 +77,7 @@ export async function insertTrip(
     // iOS stamps fixes in fractions of a millisecond, which a strict INTEGER column refuses.
     entryAt: Math.round(trip.entryAt),
     exitAt: Math.round(trip.exitAt),
+    isKept: Number('isKept' in trip && trip.isKept),
   };
   const { changes } = await database.runAsync(
     `INSERT INTO trips (${COLUMNS.join()}, createdAt) VALUES (${COLUMNS.map(() => '?').join()}, ?)
@@ -73,19 +99,33 @@ export async function insertTrip(
 export async function selectTrips(
   database: Database,
   count: number,
-  after?: TripCursor,
-): Promise<Trip[]> {
+  { filter = 'all', after }: TripQuery = {},
+): Promise<ListedTrip[]> {
   const rows = await database.getAllAsync<TripRow>(
-    `SELECT ${COLUMNS.join()} FROM trips ${after ? 'WHERE (entryAt, id) < (?, ?)' : ''}
+    `SELECT ${COLUMNS.join()} FROM ${FILTERED_TRIPS[filter]}
+     AND hiddenAt IS NULL ${after ? 'AND (entryAt, id) < (?, ?)' : ''}
      ORDER BY entryAt DESC, id DESC LIMIT ?`,
     after ? [after.entryAt, after.id, count] : [count],
   );
   return rows.map(toTrip);
 }
 
+/** The trips that began in a span of time. */
+export async function selectTripsBetween(
+  database: Database,
+  from: Timestamp,
+  to: Timestamp,
+): Promise<ListedTrip[]> {
+  const rows = await database.getAllAsync<TripRow>(
+    `SELECT ${COLUMNS.join()} FROM trips WHERE hiddenAt IS NULL AND entryAt BETWEEN ? AND ?`,
+    [from, to],
+  );
+  return rows.map(toTrip);
+}
+
 export async function selectTrip(database: Database, id: string): Promise<StoredTrip | null> {
   const [found] = await database.getAllAsync<TripRow & { number: number; createdAt: Timestamp }>(
-    `SELECT number, createdAt, ${COLUMNS.join()} FROM trips WHERE id = ?`,
+    `SELECT number, createdAt, ${COLUMNS.join()} FROM trips WHERE id = ? AND hiddenAt IS NULL`,
     [id],
   );
   if (!found) return null;
@@ -113,6 +153,12 @@ export async function selectTripIds(
   );
   return rows.map(({ id }) => id);
 }
+
+export const markKept = (database: Database, id: string, isKept: boolean): Promise<unknown> =>
+  database.runAsync('UPDATE trips SET isKept = ?, hiddenAt = NULL WHERE id = ?', [
+    Number(isKept),
+    id,
+  ]);
 
 /** Their samples go with them. */
 export const deleteTrips = (database: Database, ids: string[]): Promise<unknown> =>

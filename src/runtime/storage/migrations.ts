@@ -39,4 +39,25 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE passSamples (tOffsetS INTEGER PRIMARY KEY, json TEXT NOT NULL) STRICT;
   `,
+  `
+  ALTER TABLE trips ADD COLUMN isKept INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE trips ADD COLUMN hiddenAt INTEGER;
+  DROP INDEX tripsByTime;
+  CREATE INDEX tripsByTime ON trips (hiddenAt, entryAt, id);
+  CREATE INDEX overTripsByTime ON trips (hiddenAt, entryAt, id) WHERE result = 'over';
+  CREATE INDEX keptTripsByTime ON trips (hiddenAt, entryAt, id) WHERE isKept;
+
+  CREATE TABLE recordedFixes (
+    number INTEGER PRIMARY KEY,
+    receivedAt REAL,
+    at REAL,
+    lat REAL,
+    lon REAL,
+    speedMps REAL,
+    headingDeg REAL,
+    accuracyM REAL
+  ) STRICT;
+
+  DELETE FROM documents WHERE name = 'clock';
+  `,
 ];

@@ -12,4 +12,6 @@ export interface DatabasePort {
   open: () => Promise<Database>;
   /** Keeps the present file, and has the next `open` start a new one. Gives the kept file's path. */
   setAside: () => Promise<string>;
+  /** Deletes every file that has been set aside. */
+  discardSetAside: () => Promise<void>;
 }

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSerial } from '../serial';
+import { noteLoss } from './loss';
 import type { Database, DatabasePort } from './port';
 import { prepareDatabase } from './prepare';
 import { problemOf, type StorageProblem } from './problem';
-import { salvage } from './salvage';
+import { hasReadableSchema, salvage } from './salvage';
 import { inTransaction, type Task } from './transaction';
 
 interface StorageState {
@@ -48,32 +49,35 @@ export class Storage {
     return this.read((database) => database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
-  private async connection(): Promise<Database> {
-    this.database ??= await this.reportOn(
-      this.open().catch((error: unknown) => {
-        if (problemOf(error) !== 'damaged') throw error;
-        return this.open();
-      }),
-    );
-    return this.database;
+  /** Deletes the damaged databases that were set aside, and the trips in them. */
+  async discardSetAside(): Promise<void> {
+    await this.read(() => this.port.discardSetAside());
+    this.state.setState({ wasSetAside: false });
   }
 
-  private async open(): Promise<Database> {
+  private async connection(): Promise<Database> {
+    return this.database ?? this.reportOn(this.open((damaged) => this.rebuild(damaged)));
+  }
+
+  private async open(onDamage?: Task<Database>): Promise<Database> {
     const database = await this.port.open();
     try {
       await prepareDatabase(database);
-      return database;
     } catch (error) {
-      await (problemOf(error) === 'damaged' ? this.setAside(database) : database.closeAsync());
+      if (onDamage && problemOf(error) === 'damaged') return onDamage(database);
+      await database.closeAsync();
       throw error;
     }
+    return (this.database = database);
   }
 
   private async rebuild(damaged: Database): Promise<Database> {
+    // Attaching a file that has gone past reading would cost it its log.
+    const isReadable = await hasReadableSchema(damaged);
     const damagedPath = await this.setAside(damaged);
-    const database = await this.connection();
-    // A file that has gone past reading is still kept, and the new one serves without its rows.
-    await salvage(database, damagedPath).catch(() => undefined);
+    const database = await this.reportOn(this.open());
+    const lostCount = isReadable ? await salvage(database, damagedPath).catch(() => null) : null;
+    if (lostCount !== 0) await noteLoss(database, lostCount).catch(() => undefined);
     return database;
   }
 

@@ -65,7 +65,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       {deleted && (
         <UndoBar
           trip={deleted.trip}
-          onUndo={() => void attempt('undo', () => history.undoDelete())}
+          onUndo={() => void attempt('undo', () => history.undoDelete(deleted.trip.id))}
           onDismiss={() => history.forgetDeleted()}
         />
       )}
