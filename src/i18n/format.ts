@@ -3,6 +3,9 @@ import type { Timestamp } from '@/engine';
 import type { Language, Messages } from './language';
 
 export interface Format {
+  locale: string;
+  /** The decimal separator. */
+  point: string;
   kmh: string;
   km: string;
   timeUnits: { h: string; min: string; s: string };
@@ -42,6 +45,8 @@ function createFormat(language: Language): Format {
   const { locale, point, kmh, km, h, min, s } = UNITS[language];
   const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
   return {
+    locale,
+    point,
     kmh,
     km,
     timeUnits: { h, min, s },
