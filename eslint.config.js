@@ -7,7 +7,7 @@ const typescript = require('typescript-eslint');
 
 const NODE = { regex: '^node:', message: 'The app does not run on Node.' };
 const DEVICE = {
-  regex: '^(react|expo|@react-|@expo|@shopify|@maplibre|@xstate/react)',
+  regex: '^(react|expo|@react-|@expo|@shopify|@maplibre|@modules|@xstate/react)',
   message: 'Only src/platform and src/ui may use React, Expo or native modules.',
 };
 
@@ -46,7 +46,7 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '{@,@assets}/**', group: 'internal' }],
+          pathGroups: [{ pattern: '{@,@assets,@modules}/**', group: 'internal' }],
           pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
