@@ -16,6 +16,7 @@ export interface Notice {
   /** Some 80 letters at most, with the action's label. */
   text: string;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
 /**
@@ -53,7 +54,10 @@ export function NoticeQueue({ notices }: { notices: readonly Notice[] }): ReactE
         key={text}
         icon="close"
         label={dismiss}
-        onPress={() => setDismissed([...dismissed, text])}
+        onPress={() => {
+          setDismissed([...dismissed, text]);
+          first.onDismiss?.();
+        }}
       />
     </View>
   );
