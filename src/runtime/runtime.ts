@@ -1,5 +1,3 @@
-import { Session } from '@/engine';
-
 import { Drive } from './drive/drive';
 import { Journal } from './drive/journal';
 import { Tracking } from './drive/tracking';
@@ -8,6 +6,7 @@ import { Retention } from './history/retention';
 import { LiveDisplay } from './liveDisplay/liveDisplay';
 import { Permissions } from './permissions/permissions';
 import type { DevicePort, Ports } from './ports';
+import { Recorder } from './recorder/recorder';
 import { Settings } from './settings/settings';
 import { Storage } from './storage/storage';
 import { Voice } from './voice/voice';
@@ -23,6 +22,7 @@ export interface Runtime {
   zoneUpdates: ZoneUpdates;
   history: History;
   retention: Retention;
+  recorder: Recorder;
   permissions: Permissions;
   voice: Voice;
   liveDisplay: LiveDisplay;
@@ -38,31 +38,26 @@ export function createRuntime(ports: Ports): Runtime {
   const storage = new Storage(ports.database);
   const settings = new Settings(storage, device);
 
-  const zones = new ZoneList({
-    port: ports.zones,
-    storage,
-    device,
-    isMeasuring: (): boolean => session.isMeasuring,
-    mayResume: (): boolean => journal.mayHoldPass,
-  });
-  const zoneUpdates = new ZoneUpdates({ port: ports.zones, zones, settings, device });
-  const session = new Session();
+  const zones = new ZoneList(ports.zones, storage, device);
+  const zoneUpdates = new ZoneUpdates(ports.zones, zones, settings, device);
 
   const history = new History(storage, ports.sharing, device, settings);
   const retention = new Retention(history, storage, settings, device);
-  const journal = new Journal(session, storage, history, device);
+  const recorder = new Recorder(storage, settings, ports.sharing, device);
+  history.onDeleteAll(() => recorder.delete());
+  const journal = new Journal(storage, history, recorder, device);
 
   const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
   const permissions = new Permissions(ports.permissions, device);
   const voice = new Voice(ports.speech, settings, device);
   const tracking = new Tracking(ports.location, settings, voice, device);
   const drive = new Drive({
-    session,
     device,
     settings,
     zones,
     permissions,
     voice,
+    recorder,
     journal,
     tracking,
     observers: [liveDisplay, settings],
@@ -90,6 +85,7 @@ export function createRuntime(ports: Ports): Runtime {
     zoneUpdates,
     history,
     retention,
+    recorder,
     permissions,
     voice,
     liveDisplay,

@@ -27,9 +27,12 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(folder, { recursive: true }));
 
+/** Of a day before the first pass, since a list from the future is refused. */
+const BUNDLED = { ...bundledDataset, dataDate: '2026-10-01' };
+
 /** Each edition gives every zone another length, which would break a pass that it cut into. */
 const edition = (number) => ({
-  ...bundledDataset,
+  ...BUNDLED,
   version: `3000.${number}`,
   zones: bundledZones.map((zone) => ({ ...zone, lengthM: zone.lengthM + 1 + (number % 20) })),
 });
@@ -75,7 +78,8 @@ test.each(SEEDS)(
     const world = { trouble: {}, editions: 0, clockMs: 0, kills: 0 };
     const source = { fetchDataset: async () => edition(++world.editions) };
     const isDiskFailing = () => world.trouble.isDiskFailing && random.chance(0.5);
-    const relaunch = (now) => launch({ file, now, source, isDiskFailing });
+    const relaunch = (now) =>
+      launch({ file, now, zones: { readBundled: () => BUNDLED, source }, isDiskFailing });
 
     let startAt = SUMMER_TIME_ENDS_AT - 90 * SECOND_MS;
     let phone = relaunch(startAt);
@@ -143,6 +147,7 @@ test.each(SEEDS)(
       ]),
     ).toEqual(truePasses.map(({ zoneId, avgKmh }) => [zoneId, expect.closeTo(avgKmh, 0), 0]));
     expect(wrongFigures).toEqual([]);
+    expect(phone.runtime.zones.current.source).toBe('downloaded');
     expect(Math.min(world.kills, world.editions)).toBeGreaterThan(2);
   },
   300_000,

@@ -6,7 +6,7 @@ import { nodeDatabase } from '../../dev/nodeDatabase';
 const never = () => new Promise(() => {});
 
 /** The real runtime on a real database file, in a process that can die between any two statements. */
-export function launch({ file, now, source, isDiskFailing }) {
+export function launch({ file, now, zones, isDiskFailing }) {
   const process = { statementsLeft: Infinity, connections: [] };
   const died = new Promise((resolve) => (process.die = resolve));
 
@@ -28,7 +28,7 @@ export function launch({ file, now, source, isDiskFailing }) {
 
   const device = createFakeDevice({ database: { ...nodeDatabase(file), open } });
   device.now = now;
-  device.ports.zones.source = source;
+  Object.assign(device.ports.zones, zones);
   return {
     device,
     runtime: createRuntime(device.ports),

@@ -76,7 +76,7 @@ test.each([204, 206, 304, 404, 500])('takes status %i as a refusal', async (stat
 
 test.each([
   ['a sign-in page', 'webPage', (response) => response.end('\n<!DOCTYPE html><h1>Wi-Fi</h1>')],
-  ['plain text', 'invalid', (response) => response.end('Service paused')],
+  ['plain text', 'notJson', (response) => response.end('Service paused')],
   ['other JSON', 'invalid', (response) => response.end('[]')],
   ['an empty body', 'truncated', (response) => response.end()],
   ['half a file', 'truncated', (response) => response.end(BODY.subarray(0, BODY.length / 2))],

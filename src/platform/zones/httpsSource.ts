@@ -5,7 +5,7 @@ import { parseDownload } from './parseDownload';
 
 /** For the whole response, from the request to the last byte. */
 const TIMEOUT_MS = 10 * SECOND_MS;
-/** Thirty times a list of 76 zones, counted after decompression. */
+/** Room for over a thousand zones, counted after decompression. */
 const MAX_BYTES = 5_000_000;
 /** Plain HTTP is safe only where it never leaves the device. */
 const SECURE_URL = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?\/)/i;

@@ -3,9 +3,10 @@ import { Platform } from 'react-native';
 
 import type { ZonesPort } from '@/runtime/zones/port';
 
+import { ownAddress } from './address';
 import { createHttpsSource } from './httpsSource';
 
-const url = process.env.EXPO_PUBLIC_ZONES_URL;
+const url = process.env.EXPO_PUBLIC_ZONES_URL || ownAddress();
 
 /**
  * A phone would name its system version and languages, and ignores the `cache` option. In a browser

@@ -11,9 +11,12 @@ export function parseDownload(text: string): ZoneDataset {
 }
 
 function diagnose(text: string, error: unknown): SourceFailure {
-  if (error instanceof InvalidZonesError) return { kind: 'invalid', problems: error.message };
+  if (error instanceof InvalidZonesError) {
+    const { kind, message } = error;
+    return kind === 'invalid' ? { kind, problems: message } : { kind };
+  }
   if (text.startsWith('<')) return { kind: 'webPage' };
   const isUnclosed = text.startsWith('{') && text.split('{').length > text.split('}').length;
   if (isUnclosed || text === '') return { kind: 'truncated' };
-  return { kind: 'invalid', problems: 'not JSON' };
+  return { kind: 'notJson' };
 }

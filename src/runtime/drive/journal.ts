@@ -1,34 +1,37 @@
-import { SECOND_MS, type Checkpoint, type Session, type TripSample } from '@/engine';
+import { SECOND_MS, type Checkpoint, type TripSample } from '@/engine';
 
-import type { DriveObserver, DriveUpdate } from './observer';
+import type { DriveUpdate } from './observer';
 import { TripAssembler } from './tripAssembler';
 import type { History } from '../history/history';
 import type { DevicePort } from '../ports';
+import { insertFixes } from '../recorder/fixTable';
+import type { Recorder } from '../recorder/recorder';
 import { createSerial } from '../serial';
 import { readDocument, writeDocument } from '../storage/documents';
 import type { Storage } from '../storage/storage';
 
+/** With the version of the zone list that it was made on. Null while no session runs. */
+type StoredCheckpoint = (Checkpoint & { listVersion: string }) | null;
+
 /**
- * Keeps the session on disk. The checkpoint, the new samples and any finished trip go in one
- * transaction, so a process that is killed at any moment comes back to a consistent state. What a
- * failed write held goes into the next one.
+ * Keeps the session on disk. The checkpoint, the new samples, any finished trip and any recorded
+ * fixes go in one transaction, so a process that is killed at any moment comes back to a consistent
+ * state. What a failed write held goes into the next one.
  */
-export class Journal implements DriveObserver {
-  /** Whether a restart may find a pass to resume. */
-  mayHoldPass = true;
+export class Journal {
   private readonly inTurn = createSerial();
   private readonly assembler = new TripAssembler();
   /** Which pass's samples the database holds, and how many. */
   private stored: { samples: TripSample[]; count: number } = { samples: [], count: 0 };
-  /** The last checkpoint that called for a write. */
-  private noted: Checkpoint | null = null;
+  /** What the database should hold. */
+  private checkpoint: StoredCheckpoint = null;
   /** True at first, so that the first update overwrites whatever an earlier process left. */
   private isBehind = true;
 
   constructor(
-    private readonly session: Session,
     private readonly storage: Storage,
     private readonly history: History,
+    private readonly recorder: Recorder,
     private readonly device: DevicePort,
   ) {}
 
@@ -41,7 +44,7 @@ export class Journal implements DriveObserver {
   read(): Promise<{ checkpoint: unknown; samples: TripSample[] }> {
     return this.storage.read(async (database) => {
       const checkpoint = (await readDocument(database, 'checkpoint')) ?? null;
-      if (checkpoint === null) this.isBehind = this.mayHoldPass = false;
+      if (checkpoint === null) this.isBehind = false;
       const rows = await database.getAllAsync<{ json: string }>(
         'SELECT json FROM passSamples WHERE json_valid(json) ORDER BY tOffsetS',
         [],
@@ -56,19 +59,18 @@ export class Journal implements DriveObserver {
     this.stored = { samples, count: samples.length };
   }
 
-  observe(update: DriveUpdate): Promise<void> | undefined {
+  /** Settles once the update is stored, or storing it has failed. */
+  keep(update: DriveUpdate, checkpoint: StoredCheckpoint): Promise<void> {
     for (const effect of update.effects) {
       const record = this.assembler.take(effect);
       if (record) this.history.add(record);
     }
-    if (update.view.state === 'off') this.assembler.samples = [];
+    if (!checkpoint) this.assembler.samples = [];
 
-    const { checkpoint } = this.session;
-    if (isNews(update, checkpoint, this.noted)) {
-      this.noted = checkpoint;
-      this.isBehind = true;
-    }
-    return this.isBehind ? this.inTurn(() => this.catchUp()) : undefined;
+    this.isBehind ||=
+      this.recorder.unsaved.length > 0 || isNews(update, checkpoint, this.checkpoint);
+    if (this.isBehind) this.checkpoint = checkpoint;
+    return this.inTurn(() => this.catchUp());
   }
 
   /** The updates that come during one write share the next. */
@@ -84,11 +86,12 @@ export class Journal implements DriveObserver {
   }
 
   private async write(): Promise<void> {
-    const { checkpoint, isMeasuring } = this.session;
+    const { checkpoint } = this;
     const { samples } = this.assembler;
     const count = samples.length;
     const isSamePass = samples === this.stored.samples;
     const added = samples.slice(isSamePass ? this.stored.count : 0);
+    const fixes = [...this.recorder.unsaved];
 
     await this.history.saveWith(async (database) => {
       if (!isSamePass) await database.runAsync('DELETE FROM passSamples', []);
@@ -98,11 +101,12 @@ export class Journal implements DriveObserver {
           [JSON.stringify(added)],
         );
       }
+      await insertFixes(database, fixes);
       await writeDocument(database, 'checkpoint', checkpoint);
     });
 
     this.stored = { samples, count };
-    this.mayHoldPass = isMeasuring;
+    this.recorder.noteSaved(fixes.length);
     // Every checkpoint had a position in it.
     if (!checkpoint) await this.storage.emptyLog();
   }
@@ -111,14 +115,14 @@ export class Journal implements DriveObserver {
 /** A system that cannot slow its fixes down need not wear the disk every second far from a zone. */
 function isNews(
   { now, view, effects }: DriveUpdate,
-  checkpoint: Checkpoint | null,
-  noted: Checkpoint | null,
+  checkpoint: StoredCheckpoint,
+  last: StoredCheckpoint,
 ): boolean {
-  if (view.state === 'off' || !checkpoint || !noted) return checkpoint !== noted;
+  if (view.state === 'off' || !checkpoint || !last) return checkpoint !== last;
   return (
     view.gpsIntervalS === 1 ||
     effects.length > 0 ||
-    checkpoint.context.options !== noted.context.options ||
-    Math.abs(now - noted.context.now) >= view.gpsIntervalS * SECOND_MS
+    checkpoint.context.options !== last.context.options ||
+    Math.abs(now - last.context.now) >= view.gpsIntervalS * SECOND_MS
   );
 }

@@ -13,7 +13,7 @@ import type { ZoneList } from '../zones/zoneList';
 export type Leftover =
   /** It was stopped, or would have stopped itself by now. */
   | { kind: 'nothing' }
-  | { kind: 'resumable'; checkpoint: Checkpoint; samples: TripSample[] }
+  | { kind: 'resumable'; checkpoint: Checkpoint; samples: TripSample[]; listVersion?: string }
   /** It should be running, but cannot carry on from its checkpoint. */
   | { kind: 'unsound' }
   /** It is too old to carry on, and the driver may believe that it is running. */
@@ -32,6 +32,7 @@ const LONGEST_REST_HOURS = 12;
 
 /** What a checkpoint of any version has. */
 const datedSchema = z.object({
+  listVersion: z.string().optional(),
   context: z.object({ now: z.number(), options: settingsSchema.pick({ autoStopHours: true }) }),
 });
 
@@ -49,7 +50,7 @@ export async function findLeftover(parts: LeftoverParts): Promise<Leftover> {
   if (!stored) return { kind: 'unreadable' };
 
   const { checkpoint, samples } = stored;
-  const last = datedSchema.safeParse(checkpoint).data?.context;
+  const { context: last, listVersion } = datedSchema.safeParse(checkpoint).data ?? {};
   if (!last) return { kind: 'nothing' };
 
   const { autoStopHours } = last.options;
@@ -57,6 +58,6 @@ export async function findLeftover(parts: LeftoverParts): Promise<Leftover> {
     return { kind: autoStopHours === null && !device.isForeground() ? 'lapsed' : 'nothing' };
   }
   return isSound(checkpoint, zones.index)
-    ? { kind: 'resumable', checkpoint, samples }
+    ? { kind: 'resumable', checkpoint, samples, listVersion }
     : { kind: 'unsound' };
 }

@@ -14,11 +14,11 @@ const LOOK_EVERY_MS = 10 * SECOND_MS;
  * such a case: it passes by itself, and the displays already show the figures as stale.
  */
 export class Watchdog implements DriveObserver {
-  private isRunning = false;
   private lookedAt: Timestamp = -Infinity;
   private standing: Notice | null = null;
 
   constructor(
+    private readonly session: { readonly isRunning: boolean },
     private readonly permissions: Permissions,
     private readonly tracking: Tracking,
     private readonly voice: Voice,
@@ -26,16 +26,13 @@ export class Watchdog implements DriveObserver {
   ) {
     tracking.state.subscribe(() => this.review());
     permissions.state.subscribe((status, before) => {
-      if (this.isRunning && before?.problem && !status?.problem) tracking.renew();
+      if (session.isRunning && before?.problem && !status?.problem) tracking.renew();
       this.review();
     });
   }
 
   observe({ now, view }: DriveUpdate): void {
-    const wasRunning = this.isRunning;
-    this.isRunning = view.state !== 'off';
-    if (this.isRunning !== wasRunning) this.review();
-
+    this.review();
     const isInDoubt = view.state !== 'off' && (view.signal === 'stale' || this.standing !== null);
     if (isInDoubt && Math.abs(now - this.lookedAt) >= LOOK_EVERY_MS) this.look();
   }
@@ -47,7 +44,7 @@ export class Watchdog implements DriveObserver {
   }
 
   private review(): void {
-    const notice = this.isRunning ? this.findNotice() : null;
+    const notice = this.session.isRunning ? this.findNotice() : null;
     if (notice && notice !== this.standing) this.voice.announce(notice);
     this.standing = notice;
   }

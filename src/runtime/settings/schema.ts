@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   uiLang: z.enum(['system', ...LANGUAGES]).catch('system'),
   retentionMonths: z.literal(RETENTION_MONTHS).catch(3),
   autoStopHours: z.literal(AUTO_STOP_HOURS).catch(3),
+  recorder: z.enum(['off', 'armed', 'on']).catch('off'),
+  recordedVehicle: z.enum(VEHICLE_CLASSES).catch('car'),
   lastUpdateCheck: z.iso.datetime().nullable().catch(null),
 });
 

@@ -1,7 +1,7 @@
 import type { Database } from './port';
 
 /** Things stored whole, as JSON. */
-type DocumentName = 'checkpoint' | 'loss' | 'recording' | 'zones';
+type DocumentName = 'checkpoint' | 'loss' | 'zones';
 
 /** Undefined if there is no such document, or it is not JSON. The caller checks its shape. */
 export async function readDocument(database: Database, name: DocumentName): Promise<unknown> {

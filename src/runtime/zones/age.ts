@@ -6,5 +6,12 @@ import type { Timestamp } from '@/engine';
 /** The agency certifies new sections every few months. */
 export const OLD_AFTER_DAYS = 90;
 
+const ageInDays = (dataDate: string, now: Timestamp): number =>
+  differenceInCalendarDays(now, parseISO(dataDate));
+
 export const isOld = (dataDate: string, now: Timestamp): boolean =>
-  differenceInCalendarDays(now, parseISO(dataDate)) > OLD_AFTER_DAYS;
+  ageInDays(dataDate, now) > OLD_AFTER_DAYS;
+
+/** Where the list was made it may be tomorrow already. */
+export const isFromFuture = (dataDate: string, now: Timestamp): boolean =>
+  ageInDays(dataDate, now) < -1;

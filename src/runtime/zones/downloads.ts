@@ -3,19 +3,19 @@ import * as z from 'zod';
 import { readDocument, writeDocument } from '../storage/documents';
 import type { Database } from '../storage/port';
 
+/** Lists are kept as JSON text, so that reading them at launch parses no zone. */
 const downloadsSchema = z.object({
-  inUse: z.string().nullable(),
-  /** Waits for a pass to end. */
+  /** The last download. */
   next: z.string().nullable(),
+  /** The one that a pass was on when `next` came, for that pass to end on after a restart. */
+  inUse: z.string().nullable(),
+  /** The version that the driver gave up for the bundled list. */
+  declined: z.string().optional(),
 });
 
-/**
- * The downloaded lists, each as JSON text, so that reading them at launch parses no zone. Both are
- * kept, so that a pass that is resumed after a restart ends on the list that it began on.
- */
 export type Downloads = z.infer<typeof downloadsSchema>;
 
-export const NO_DOWNLOADS: Downloads = { inUse: null, next: null };
+export const NO_DOWNLOADS: Downloads = { next: null, inUse: null };
 
 export const readDownloads = async (database: Database): Promise<Downloads> =>
   downloadsSchema.catch(NO_DOWNLOADS).parse(await readDocument(database, 'zones'));

@@ -7,7 +7,8 @@ export interface ZoneSource {
 }
 
 export type SourceFailure =
-  | { kind: 'insecure' | 'unreachable' | 'timeout' | 'tooLarge' | 'truncated' | 'webPage' }
+  | { kind: 'insecure' | 'unreachable' | 'timeout' | 'tooLarge' | 'truncated' }
+  | { kind: 'webPage' | 'notJson' | 'encoding' | 'noActiveZone' }
   | { kind: 'refused'; status: number }
   /** `problems` names the faulty zones and the causes, in English. */
   | { kind: 'invalid'; problems: string };
@@ -26,7 +27,7 @@ export class ZoneSourceError extends Error {
 export interface ZonesPort {
   /** The list that the app ships with, as JSON. */
   readBundled: () => unknown;
-  /** Null in a build that was given no address. */
+  /** Null in a build that has no address. */
   source: ZoneSource | null;
   isOnline: () => Promise<boolean>;
 }

@@ -4,10 +4,9 @@ import { parseZoneDataset, ZoneIndex, type Zone, type ZoneDataset } from '@/engi
 
 import type { DriveObserver } from '../drive/observer';
 import type { DevicePort } from '../ports';
-import { createSerial } from '../serial';
 import { NO_DOWNLOADS, readDownloads, writeDownloads, type Downloads } from './downloads';
+import { objectionTo } from './objection';
 import type { ZonesPort } from './port';
-import { compareVersions } from './versions';
 import type { Storage } from '../storage/storage';
 
 /** A list as the app uses it: `zones` are its active ones. */
@@ -16,117 +15,124 @@ export interface ZoneEdition extends ZoneDataset {
   withdrawn: Zone[];
 }
 
-interface ZoneListParts {
-  port: ZonesPort;
-  storage: Storage;
-  device: DevicePort;
-  isMeasuring: () => boolean;
-  /** The database may hold a pass, which a restart would resume. */
-  mayResume: () => boolean;
+interface ZoneListState {
+  /** Null until they are read. */
+  downloads: Downloads | null;
+  held: ZoneEdition | null;
 }
 
 /**
- * The zone list in force: the bundled one, or a download that is newer. It is parsed, checked and
- * indexed at first use, so the first screen does not pay for it and nothing ever finds it empty.
- * It never changes during a pass, since the engine drops a pass whose zone has changed.
+ * The zone list in force: the latest, unless an earlier one is held. Lists are parsed, checked and
+ * indexed at first use, so the first screen does not pay for them and nothing ever finds no list.
  */
 export class ZoneList implements DriveObserver {
-  private readonly downloads = createStore<Downloads>(() => NO_DOWNLOADS);
-  private readonly inTurn = createSerial();
-  private opened: { edition?: ZoneEdition; index?: ZoneIndex } = {};
-  private isLoaded = false;
-  private isSaved = true;
+  private readonly state = createStore<ZoneListState>(() => ({ downloads: null, held: null }));
+  private readonly indexes = new WeakMap<ZoneEdition, ZoneIndex>();
+  private opened: { bundled?: ZoneEdition; downloaded?: ZoneEdition[] } = {};
 
-  /** Calls the listener when `current` or `isWaiting` may have changed. */
-  readonly subscribe: (listener: () => void) => () => void = this.downloads.subscribe;
+  /** Calls the listener when `current` or `latest` may have changed. */
+  readonly subscribe: (listener: () => void) => () => void = this.state.subscribe;
 
-  constructor(private readonly parts: ZoneListParts) {}
+  constructor(
+    private readonly port: ZonesPort,
+    private readonly storage: Storage,
+    private readonly device: DevicePort,
+  ) {}
 
   get current(): ZoneEdition {
-    return (this.opened.edition ??= this.open(this.downloads.getState().inUse));
+    return this.state.getState().held ?? this.latest;
+  }
+
+  get latest(): ZoneEdition {
+    return this.downloaded[0] ?? this.bundled;
+  }
+
+  /** The latest list is not in force yet. */
+  get isWaiting(): boolean {
+    return this.current.version !== this.latest.version;
   }
 
   get index(): ZoneIndex {
-    return (this.opened.index ??= new ZoneIndex(this.current.zones));
+    const { current } = this;
+    const index = this.indexes.get(current) ?? new ZoneIndex(current.zones);
+    this.indexes.set(current, index);
+    return index;
   }
 
-  /** A download waits for the pass in progress to end. */
-  get isWaiting(): boolean {
-    return this.downloads.getState().next !== null;
+  get declinedVersion(): string | undefined {
+    return this.state.getState().downloads?.declined;
   }
 
-  /** The list that will be in force after the pass in progress. */
-  get latest(): ZoneEdition {
-    const { next } = this.downloads.getState();
-    return next === null ? this.current : this.open(next);
+  /** Keeps a list in force until `release`, since the engine drops a pass whose zone has changed. */
+  hold(version = this.current.version): void {
+    const held = [...this.downloaded, this.bundled].find((each) => each.version === version);
+    if (held && held !== this.state.getState().held) this.state.setState({ held });
+  }
+
+  release(): void {
+    if (this.state.getState().held) this.state.setState({ held: null });
   }
 
   /** Reads the stored downloads, unless an earlier call has. */
-  load(): Promise<void> {
-    return this.inTurn(async () => {
-      if (this.isLoaded) return;
-      const stored = await this.parts.storage.read(readDownloads);
-      this.isLoaded = true;
-      // A pass that began before a late read is on the bundled list.
-      const mustWait = this.parts.isMeasuring();
-      this.set(mustWait ? { inUse: null, next: stored.next ?? stored.inUse } : stored);
-    });
+  async load(): Promise<void> {
+    if (!this.state.getState().downloads) this.adopt(await this.storage.read(readDownloads));
   }
 
-  /** Stores a list, and puts it in force as soon as it can. If storing fails, nothing changes. */
+  /** Each fix is a chance to try a failed read again. */
+  observe(): Promise<void> {
+    return this.load();
+  }
+
+  /** Makes a download the latest list. If storing it fails, nothing changes. */
   install(dataset: ZoneDataset): Promise<void> {
-    return this.inTurn(async () => {
-      const downloads = { ...this.downloads.getState(), next: JSON.stringify(dataset) };
-      await this.save(downloads);
-      this.set(downloads);
-      await this.settle().catch(this.parts.device.log);
-    });
+    const { held } = this.state.getState();
+    const inUse = held?.source === 'downloaded' ? JSON.stringify(held) : null;
+    return this.save({ next: JSON.stringify(dataset), inUse });
   }
 
-  observe(): Promise<void> | undefined {
-    if (!this.isLoaded) return this.load();
-    return this.canSwap || !this.isSaved ? this.inTurn(() => this.settle()) : undefined;
-  }
-
-  private get canSwap(): boolean {
-    return this.isWaiting && !this.parts.isMeasuring() && !this.parts.mayResume();
-  }
-
-  private async settle(): Promise<void> {
-    if (this.canSwap) {
-      this.set({ inUse: this.downloads.getState().next, next: null });
-      this.isSaved = false;
-    }
-    if (!this.isSaved) await this.save(this.downloads.getState());
-  }
-
-  private set(downloads: Downloads): void {
-    if (downloads.inUse !== this.downloads.getState().inUse) this.opened = {};
-    this.downloads.setState(downloads);
+  /** Makes the bundled list the latest again. If storing that fails, nothing changes. */
+  revert(): Promise<void> {
+    return this.save({ ...NO_DOWNLOADS, declined: this.latest.version });
   }
 
   private async save(downloads: Downloads): Promise<void> {
-    await this.parts.storage.write((database) => writeDownloads(database, downloads));
-    this.isSaved = true;
+    await this.storage.write((database) => writeDownloads(database, downloads));
+    this.adopt(downloads);
   }
 
-  private open(downloadJson: string | null): ZoneEdition {
-    const bundled = parseZoneDataset(this.parts.port.readBundled());
+  private adopt(downloads: Downloads): void {
+    this.opened.downloaded = undefined;
+    this.state.setState({ downloads });
+  }
+
+  private get bundled(): ZoneEdition {
+    return (this.opened.bundled ??= toEdition(this.port.readBundled(), 'bundled'));
+  }
+
+  /** Newest first. What is stored may be damaged, or have been let in by a less strict release. */
+  private get downloaded(): ZoneEdition[] {
+    const { next, inUse } = this.state.getState().downloads ?? NO_DOWNLOADS;
+    return (this.opened.downloaded ??= [next, inUse]
+      .flatMap((json) => this.open(json))
+      .filter((edition) => !objectionTo(edition, this.bundled, this.device.now())));
+  }
+
+  private open(json: string | null): ZoneEdition[] {
     try {
-      const download = downloadJson !== null && parseZoneDataset(JSON.parse(downloadJson));
-      if (download && compareVersions(download, bundled) > 0) {
-        return toEdition(download, 'downloaded');
-      }
+      return json === null ? [] : [toEdition(JSON.parse(json), 'downloaded')];
     } catch (error) {
-      this.parts.device.log(error);
+      this.device.log(error);
+      return [];
     }
-    return toEdition(bundled, 'bundled');
   }
 }
 
-const toEdition = (dataset: ZoneDataset, source: ZoneEdition['source']): ZoneEdition => ({
-  ...dataset,
-  zones: dataset.zones.filter(({ active }) => active),
-  withdrawn: dataset.zones.filter(({ active }) => !active),
-  source,
-});
+function toEdition(json: unknown, source: ZoneEdition['source']): ZoneEdition {
+  const dataset = parseZoneDataset(json);
+  return {
+    ...dataset,
+    zones: dataset.zones.filter(({ active }) => active),
+    withdrawn: dataset.zones.filter(({ active }) => !active),
+    source,
+  };
+}

@@ -8,6 +8,7 @@ import {
   useStorageNotice,
   useVoiceNotice,
 } from './faultNotices';
+import { useOldListNotice } from './oldListNotice';
 
 /** What a driver should know, though measuring works. The most pressing comes first. */
 export function Notices(): ReactElement {
@@ -16,6 +17,7 @@ export function Notices(): ReactElement {
     useSetAsideNotice(),
     useVoiceNotice(),
     useLiveDisplayNotice(),
+    useOldListNotice(),
   ];
   return <NoticeQueue notices={notices.filter((notice) => notice !== null)} />;
 }

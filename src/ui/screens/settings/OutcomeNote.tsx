@@ -1,49 +1,59 @@
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { useStore } from 'zustand';
 
+import { formats } from '@/i18n/format';
 import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
-import type { UpdateOutcome } from '@/runtime/zones/zoneUpdates';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Note, type NoteProps } from './Note';
 
-interface Props {
-  outcome: UpdateOutcome;
-  /** Of the list in force, as it is shown. */
-  date: string;
-}
-
-export function OutcomeNote(props: Props): ReactElement {
-  const note = useWording(props);
+/** What came of the last check, and whether another list is waiting for a pass to end. */
+export function OutcomeNote(): ReactElement {
+  const { zones } = useRuntime();
+  const { waiting } = useMessages(zoneUpdateMessages);
+  const isWaiting = useSyncExternalStore(zones.subscribe, () => zones.isWaiting);
+  const note = useWording(isWaiting);
+  const title = note?.title;
 
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.title);
-  }, [note.title]);
+    if (title && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
-  return <Note {...note} />;
+  return (
+    <>
+      {note && <Note {...note} />}
+      {isWaiting && <Note icon="hourglass-top" text={waiting} />}
+    </>
+  );
 }
 
-function useWording({ outcome, date }: Props): NoteProps & { title: string } {
-  const { zones } = useRuntime();
-  const isWaiting = useSyncExternalStore(zones.subscribe, () => zones.isWaiting);
+function useWording(isWaiting: boolean): NoteProps | null {
+  const { zones, zoneUpdates } = useRuntime();
+  const { outcome } = useStore(zoneUpdates.state);
   const words = useMessages(zoneUpdateMessages);
+  const format = useMessages(formats);
+  const day = (dataDate: string): string => format.date(parseISO(dataDate));
   const failure = { icon: 'error-outline', text: words.kept } as const;
+  if (!outcome) return null;
 
   switch (outcome.kind) {
     case 'updated':
-      return {
-        icon: 'check',
-        title: words.updated(outcome.changes),
-        text: isWaiting ? words.waiting : undefined,
-      };
+      return { icon: 'check', title: words.updated(outcome.changes) };
     case 'upToDate':
-      return { icon: 'check', title: words.upToDate };
+      return { icon: 'check', title: isWaiting ? words.alreadyDownloaded : words.upToDate };
+    case 'reverted':
+      return { icon: 'check', title: words.reverted };
     case 'offline':
-      return { icon: 'cloud-off', title: words.offline(date) };
+      return { icon: 'cloud-off', title: words.offline(day(zones.current.dataDate)) };
     case 'refused':
       return { ...failure, title: words.refused(outcome.status) };
+    case 'datedAhead':
+    case 'datedBefore':
+      return { ...failure, title: words[outcome.kind](day(outcome.dataDate)) };
     case 'invalid':
       return {
         ...failure,

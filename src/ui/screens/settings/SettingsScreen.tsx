@@ -12,6 +12,7 @@ import { AutoStopGroup } from './AutoStopGroup';
 import { LanguageGroup } from './LanguageGroup';
 import { LinksGroup } from './LinksGroup';
 import { PermissionsGroup } from './PermissionsGroup';
+import { RecorderGroup } from './RecorderGroup';
 import { RetentionGroup } from './RetentionGroup';
 import { SyncBanner } from './SyncBanner';
 import { VoiceGroup } from './VoiceGroup';
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <PermissionsGroup />
         {Platform.OS !== 'web' && <LinksGroup />}
         <ZoneDataGroup />
+        <RecorderGroup />
         <AboutGroup onOpenLicences={() => navigation.navigate('Licences')} />
       </Page>
     </>

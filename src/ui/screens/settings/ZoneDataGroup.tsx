@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,15 +14,17 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { useZones } from '@/ui/hooks/useZones';
+import { space } from '@/ui/theme';
 
 import { Group } from './Group';
 import { Note } from './Note';
 import { OutcomeNote } from './OutcomeNote';
 
 export function ZoneDataGroup(): ReactElement {
-  const { zoneUpdates, device } = useRuntime();
+  const { zones: list, zoneUpdates, device } = useRuntime();
   const { zones, dataDate, version, source } = useZones();
-  const { isChecking, outcome } = useStore(zoneUpdates.state);
+  const canRevert = useSyncExternalStore(list.subscribe, () => list.latest.source !== 'bundled');
+  const { isChecking } = useStore(zoneUpdates.state);
   const [lastCheck] = useSetting('lastUpdateCheck');
   const words = useMessages(zoneUpdateMessages);
   const { dataFrom } = useMessages(commonMessages);
@@ -48,16 +50,22 @@ export function ZoneDataGroup(): ReactElement {
         )}
       </View>
       {isOld(dataDate, device.now()) && <Note icon="history" text={words.old(OLD_AFTER_DAYS)} />}
-      {!zoneUpdates.hasAddress && <Note icon="link-off" text={words.withoutAddress} />}
-      <Button
-        icon="refresh"
-        label={isChecking ? words.checking : words.check}
-        aria-busy={isChecking}
-        onPress={() => void zoneUpdates.check()}
-      />
-      <View role="status" aria-live="polite">
-        {outcome && <OutcomeNote outcome={outcome} date={date} />}
+      {zoneUpdates.hasAddress ? (
+        <Button
+          icon="refresh"
+          label={isChecking ? words.checking : words.check}
+          aria-busy={isChecking}
+          onPress={() => void zoneUpdates.check()}
+        />
+      ) : (
+        <Note icon="link-off" text={words.withoutAddress} />
+      )}
+      <View role="status" aria-live="polite" style={{ gap: space.s }}>
+        <OutcomeNote />
       </View>
+      {canRevert && (
+        <Button icon="restore" label={words.revert} onPress={() => void zoneUpdates.revert()} />
+      )}
     </Group>
   );
 }

@@ -1,0 +1,72 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { formats } from '@/i18n/format';
+import { recorderMessages } from '@/i18n/messages/recorder';
+import { Button } from '@/ui/components/Button';
+import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useSetting } from '@/ui/hooks/useSetting';
+
+import { Group } from './Group';
+import { Note } from './Note';
+import { FailedAction } from '../history/Trouble';
+import { useAttempt } from '../history/useAttempt';
+
+/** There is room for one recording, so another can be asked for only once it is deleted. */
+export function RecorderGroup(): ReactElement {
+  const { recorder, device } = useRuntime();
+  const [status, setStatus] = useSetting('recorder');
+  const [months] = useSetting('retentionMonths');
+  const { span } = useStore(recorder.state);
+  const { isBusy, failed, attempt } = useAttempt();
+  const [isAsking, setIsAsking] = useState(false);
+  const words = useMessages(recorderMessages);
+  const { date, time } = useMessages(formats);
+
+  useEffect(() => void recorder.load().catch(device.log), [recorder, device, status]);
+
+  return (
+    <Group title={words.title}>
+      <Text variant="caption" isSoft>
+        {months === 0 ? words.needsHistory : words.purpose}
+      </Text>
+      {status !== 'off' && <Note icon="fiber-manual-record" title={words.status[status]} />}
+      {status === 'armed' && <Button label={words.disarm} onPress={() => setStatus('off')} />}
+      {status === 'off' && span === null && months !== 0 && (
+        <Button icon="fiber-manual-record" label={words.arm} onPress={() => setStatus('armed')} />
+      )}
+      {status === 'off' && span && (
+        <>
+          <Note
+            icon="route"
+            title={words.recorded(date(span.from), time(span.from), time(span.to))}
+            text={words.caution}
+          />
+          <Button
+            icon="share"
+            label={words.share}
+            disabled={isBusy}
+            onPress={() => void attempt('export', () => recorder.share())}
+          />
+        </>
+      )}
+      {(status === 'on' || span) && (
+        <Button icon="delete" label={words.delete} onPress={() => setIsAsking(true)} />
+      )}
+      <FailedAction action={failed} />
+      {isAsking && (
+        <ConfirmDialog
+          {...words.confirm}
+          onCancel={() => setIsAsking(false)}
+          onConfirm={() => {
+            setIsAsking(false);
+            void attempt('delete', () => recorder.delete());
+          }}
+        />
+      )}
+    </Group>
+  );
+}
