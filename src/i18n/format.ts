@@ -8,6 +8,7 @@ export interface Format {
   point: string;
   kmh: string;
   km: string;
+  m: string;
   timeUnits: { h: string; min: string; s: string };
   /** "120 km/h". */
   speed: (kmh: number) => string;
@@ -15,10 +16,10 @@ export interface Format {
   kilometres: (metres: number) => string;
   /** "4.2 km". */
   distance: (metres: number) => string;
-  /** "8 min 13 s". */
-  duration: (seconds: number) => string;
-  /** "31 August 2026", in the device's time zone. */
-  date: (at: Timestamp | Date) => string;
+  /** "8 min 13 s", or "8 min 13.2 s" with one decimal. */
+  duration: (seconds: number, decimals?: number) => string;
+  /** "31 August 2026", in the device's time zone unless another is named. */
+  date: (at: Timestamp | Date, timeZone?: string) => string;
   /** "14:05". */
   time: (at: Timestamp) => string;
   /** "Northbound" for N. A downloaded list may have others, which stay as they are. */
@@ -27,8 +28,8 @@ export interface Format {
 }
 
 const UNITS = {
-  en: { locale: 'en-GB', point: '.', kmh: 'km/h', km: 'km', h: 'h', min: 'min', s: 's' },
-  bg: { locale: 'bg-BG', point: ',', kmh: 'км/ч', km: 'км', h: 'ч', min: 'мин', s: 'с' },
+  en: { locale: 'en-GB', point: '.', kmh: 'km/h', km: 'km', m: 'm', h: 'h', min: 'min', s: 's' },
+  bg: { locale: 'bg-BG', point: ',', kmh: 'км/ч', km: 'км', m: 'м', h: 'ч', min: 'мин', s: 'с' },
 };
 
 const DIRECTIONS = new Map([
@@ -39,31 +40,37 @@ const DIRECTIONS = new Map([
 ]);
 
 /** A number and its unit stay on one line. */
-const withUnit = (value: number | string, unit: string): string => `${value}\u00A0${unit}`;
+export const withUnit = (value: number | string, unit: string): string => `${value}\u00A0${unit}`;
 
 function createFormat(language: Language): Format {
-  const { locale, point, kmh, km, h, min, s } = UNITS[language];
+  const { locale, point, kmh, km, m, h, min, s } = UNITS[language];
   const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
   return {
     locale,
     point,
     kmh,
     km,
+    m,
     timeUnits: { h, min, s },
     speed: (value) => withUnit(Math.round(value), kmh),
     kilometres,
     distance: (metres) => withUnit(kilometres(metres), km),
-    duration: (seconds) => {
-      const whole = Math.round(seconds);
+    duration: (seconds, decimals = 0) => {
+      const totalS = Number(seconds.toFixed(decimals));
       const parts = [
-        whole >= 3600 && withUnit(Math.floor(whole / 3600), h),
-        whole >= 60 && withUnit(Math.floor(whole / 60) % 60, min),
-        withUnit(whole % 60, s),
+        totalS >= 3600 && withUnit(Math.floor(totalS / 3600), h),
+        totalS >= 60 && withUnit(Math.floor(totalS / 60) % 60, min),
+        withUnit((totalS % 60).toFixed(decimals).replace('.', point), s),
       ];
       return parts.filter(Boolean).join(' ');
     },
-    date: (at) =>
-      new Date(at).toLocaleDateString(locale, { day: 'numeric', month: 'long', year: 'numeric' }),
+    date: (at, timeZone) =>
+      new Date(at).toLocaleDateString(locale, {
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+        timeZone,
+      }),
     time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
     direction: (code) => DIRECTIONS.get(code)?.[language] ?? code,
     name: ({ nameBg, nameEn }) => (language === 'bg' ? nameBg : nameEn),
