@@ -2,7 +2,8 @@ import { parseZoneDataset, type Zone } from '@/engine';
 import json from '@assets/zones.json';
 
 export const bundledDataset = parseZoneDataset(json);
-export const bundledZones = bundledDataset.zones;
+/** Those that are measured. */
+export const bundledZones = bundledDataset.zones.filter(({ active }) => active);
 
 export function zoneById(id: string): Zone {
   const zone = bundledZones.find((each) => each.id === id);

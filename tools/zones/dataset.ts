@@ -53,6 +53,8 @@ function zoneOf(section: Section, direction: string): unknown {
     lengthM: lengthOf(line),
     ...(statedLengthM !== null && { statedLengthM }),
     limits,
+    // A withdrawn zone stays in the list, since a ticket may name it years later.
+    active: status[0] !== 'withdrawn',
     ...(status[0] === 'suspended' && { suspended: true }),
     polyline: line,
   };
@@ -61,7 +63,6 @@ function zoneOf(section: Section, direction: string): unknown {
 export function buildDataset({ version, dataDate, sections }: SectionSource): ZoneDataset {
   const zones = sections
     .flatMap((section) => [section, reversed(section)])
-    .filter(({ status }) => status[0] !== 'withdrawn')
     .map((section) => zoneOf(section, directionOf(section, sections)));
   return parseZoneDataset({ version, dataDate, zones });
 }

@@ -54,8 +54,10 @@ function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
 /** Drives each zone through the engine with all the others in place, and lists what went wrong. */
 export function testDrive(zones: readonly Zone[]): string[] {
   const index = new ZoneIndex(zones);
-  return zones.flatMap((zone) => {
-    const fault = faultOf(zone, index) ?? overlapOf(zone, index);
-    return fault ? `${zone.nameBg} (${zone.id}): a test drive ${fault}` : [];
-  });
+  return zones
+    .filter(({ active }) => active)
+    .flatMap((zone) => {
+      const fault = faultOf(zone, index) ?? overlapOf(zone, index);
+      return fault ? `${zone.nameBg} (${zone.id}): a test drive ${fault}` : [];
+    });
 }
