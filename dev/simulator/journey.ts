@@ -10,6 +10,7 @@ import {
   type Fix,
   type Point,
   type Timestamp,
+  type Vector,
   type Zone,
 } from '@/engine';
 
@@ -21,12 +22,17 @@ export interface Plan extends Partial<Omit<Intent, 'speedKmh'>> {
   speedKmh: number | Intent['speedKmh'];
   /** To the right of the line. */
   offsetM?: (alongM: number) => number;
+  /** A way off the road and back, which does not follow the road's bends. */
+  detour?: (alongM: number) => Vector;
   startAt?: Timestamp;
 }
 
 /** What the two cameras of a zone would measure. */
 export interface TruePass {
   zoneId: string;
+  /** Where the cameras stand along the journey's road. */
+  entryM: number;
+  exitM: number;
   entryAt: Timestamp;
   exitAt: Timestamp;
   avgKmh: number;
@@ -36,7 +42,9 @@ export interface TruePass {
 export interface Journey {
   startAt: Timestamp;
   endAt: Timestamp;
+  road: Line;
   alongAt: (at: Timestamp) => number;
+  timeAt: (alongM: number) => Timestamp;
   /** What a perfect receiver would report at any moment. */
   fixAt: (at: Timestamp) => Fix;
   /** The same, once a second. */
@@ -66,20 +74,21 @@ export const roadThrough = (zones: readonly Zone[]): Line =>
   );
 
 export function simulate(plan: Plan): Journey {
-  const { zones, speedKmh, stop, offsetM, startAt = START_AT } = plan;
+  const { zones, speedKmh, offsetM, detour, startAt = START_AT } = plan;
   const road = roadThrough(zones);
   const { fromM = -RUN_UP_M, toM = road.lengthM + RUN_OUT_M } = plan;
   const motion = move({
+    ...plan,
     fromM,
     toM,
-    stop,
     speedKmh: typeof speedKmh === 'number' ? () => speedKmh : speedKmh,
   });
 
   const alongAt = (at: Timestamp): number => motion.alongAt((at - startAt) / SECOND_MS);
+  const timeAt = (alongM: number): Timestamp => startAt + motion.timeAt(alongM) * SECOND_MS;
   const placeAt = (at: Timestamp): Point => {
     const alongM = alongAt(at);
-    const point = road.pointAt(alongM);
+    const point = detour ? translate(road.pointAt(alongM), detour(alongM)) : road.pointAt(alongM);
     return offsetM
       ? translate(point, vectorAt(road.bearingAt(alongM) + 90, offsetM(alongM)))
       : point;
@@ -104,20 +113,21 @@ export function simulate(plan: Plan): Journey {
     const entryM = exitM - roadThrough([zone]).lengthM;
     if (entryM <= fromM || exitM >= toM) return [];
 
-    const [entryAt = NaN, exitAt = NaN] = [entryM, exitM].map(
-      (m) => startAt + motion.timeAt(m) * SECOND_MS,
-    );
+    const [entryAt, exitAt] = [timeAt(entryM), timeAt(exitM)];
     const runningAvgKmh = (at: Timestamp): number =>
       toKmh(
         (zone.lengthM * (alongAt(at) - entryM)) / (exitM - entryM) / ((at - entryAt) / SECOND_MS),
       );
-    return [{ zoneId: zone.id, entryAt, exitAt, avgKmh: runningAvgKmh(exitAt), runningAvgKmh }];
+    const avgKmh = runningAvgKmh(exitAt);
+    return [{ zoneId: zone.id, entryM, exitM, entryAt, exitAt, avgKmh, runningAvgKmh }];
   });
 
   return {
     startAt,
     endAt: startAt + motion.durationS * SECOND_MS,
+    road,
     alongAt,
+    timeAt,
     fixAt,
     fixes: () =>
       Array.from({ length: motion.durationS + 1 }, (_, second) =>

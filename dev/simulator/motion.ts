@@ -6,6 +6,8 @@ export interface Intent {
   toM: number;
   speedKmh: (alongM: number, timeS: number) => number;
   stop?: { atM: number; forS: number };
+  /** Told where the car is each second, so that a driver can react to the app. */
+  eachSecond?: (timeS: number, alongM: number, speedMps: number) => void;
 }
 
 /** Where the car really was. This is the truth that the engine is judged against. */
@@ -15,16 +17,20 @@ export interface Motion {
   timeAt: (alongM: number) => number;
 }
 
-const STEP_S = 0.1;
+const STEPS_A_SECOND = 10;
+const STEP_S = 1 / STEPS_A_SECOND;
 const ACCELERATION_MPS2 = 2;
 const BRAKING_MPS2 = 3;
 
-export function move({ fromM, toM, speedKmh, stop }: Intent): Motion {
+export function move({ fromM, toM, speedKmh, stop, eachSecond }: Intent): Motion {
   const path = [fromM];
   let speedMps = toMps(speedKmh(fromM, 0));
   let waitS = stop?.forS ?? 0;
 
   for (let alongM = fromM; alongM < toM; path.push(alongM)) {
+    const timeS = (path.length - 1) / STEPS_A_SECOND;
+    if (Number.isInteger(timeS)) eachSecond?.(timeS, alongM, speedMps);
+
     const toStopM =
       stop && waitS > 0 ? Math.max(0, stop.atM - alongM - speedMps * STEP_S) : Infinity;
     const wantedMps = Math.min(
@@ -32,7 +38,7 @@ export function move({ fromM, toM, speedKmh, stop }: Intent): Motion {
       Math.sqrt(2 * BRAKING_MPS2 * toStopM),
     );
     speedMps += clamp(wantedMps - speedMps, -BRAKING_MPS2 * STEP_S, ACCELERATION_MPS2 * STEP_S);
-    if (speedMps === 0) waitS -= STEP_S;
+    if (speedMps === 0 && toStopM === 0) waitS -= STEP_S;
     alongM += speedMps * STEP_S;
   }
 

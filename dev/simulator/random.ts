@@ -4,6 +4,7 @@ export interface Random {
   between: (low: number, high: number) => number;
   chance: (probability: number) => boolean;
   normal: (deviation: number) => number;
+  oneOf: <T>(first: T, ...others: T[]) => T;
 }
 
 export function createRandom(seed: number): Random {
@@ -14,5 +15,6 @@ export function createRandom(seed: number): Random {
     between: (low, high) => low + (high - low) * uniform(),
     chance: (probability) => uniform() < probability,
     normal: (deviation) => normal() * deviation,
+    oneOf: (...choices) => choices[Math.floor(uniform() * choices.length)] as (typeof choices)[0],
   };
 }

@@ -1,8 +1,21 @@
 /** What real receivers do to perfect fixes. */
 
-import { SECOND_MS, translate, vectorAt, type Fix } from '@/engine';
+import { SECOND_MS, translate, vectorAt, type Fix, type Timestamp } from '@/engine';
 
 import type { Random } from './random';
+
+/** A fix as it is reported, with what only the simulator knows of it. */
+export interface Reading extends Fix {
+  /** When it was really taken, which is also the time on the phone's clock. */
+  takenAt: Timestamp;
+  /** The random part of its timestamp's error. */
+  jitterS?: number;
+}
+
+export const displace = (fix: Reading, bearingDeg: number, byM: number): Reading => ({
+  ...fix,
+  ...translate(fix, vectorAt(bearingDeg, byM)),
+});
 
 const DRIFT_M = 3;
 const DRIFT_MS = 18 * SECOND_MS;
@@ -31,18 +44,16 @@ export function createNoise(random: Random): (fix: Fix) => Fix {
 }
 
 /** Adds poor fixes, jumps that claim good accuracy, speed spikes, repeats and late fixes. */
-export function corrupt(fixes: readonly Fix[], random: Random): Fix[] {
-  const displace = (fix: Fix, byM: number): Fix => ({
-    ...fix,
-    ...translate(fix, vectorAt(random.between(0, 360), byM)),
-  });
+export function corrupt(fixes: readonly Reading[], random: Random): Reading[] {
+  const scatter = (fix: Reading, byM: number): Reading =>
+    displace(fix, random.between(0, 360), byM);
 
   return fixes.flatMap((fix, index) => {
     if (random.chance(0.08)) {
       const accuracyM = random.between(60, 200);
-      return { ...displace(fix, random.normal(accuracyM)), accuracyM };
+      return { ...scatter(fix, random.normal(accuracyM)), accuracyM };
     }
-    if (random.chance(0.02)) return displace(fix, random.between(100, 3000));
+    if (random.chance(0.02)) return scatter(fix, random.between(100, 3000));
     if (random.chance(0.01)) return { ...fix, speedMps: random.between(60, 150) };
     if (random.chance(0.03)) return [fix, fix];
     if (random.chance(0.03)) return [fix, fixes[index - Math.ceil(random.between(0, 4))] ?? fix];

@@ -1,11 +1,28 @@
-import { median, quantile } from 'simple-statistics';
+/** Judges the engine against the simulator's physics. */
 
-import { createPlayback, secondsBetween, ZoneIndex, type Trip, type Zone } from '@/engine';
+import { combinations, quantile } from 'simple-statistics';
 
-import { chainFrom, driveZone, WAYS, type SimulatedDrive, type WayName } from './ways';
+import { secondsBetween, VEHICLE_CLASSES, type VehicleClass, type Zone } from '@/engine';
 
-interface DriveScore {
-  faults: string[];
+import { checkAdvice, checkCalm } from './checks/advice';
+import { checkTrip, runningErrors } from './checks/figures';
+import { describePhrase, hear, type Fault } from './checks/hearing';
+import { checkPass, checkRoute, phrasesIn } from './checks/passes';
+import { driveZone, type Kind, type Recipe } from './drive';
+import { DRIVERS } from './drivers';
+import { evidenceOf } from './evidence';
+import type { Medium } from './listen';
+import { TROUBLES } from './troubles';
+import { WAYS } from './ways';
+
+export interface Verdict {
+  recipe: Recipe;
+  faults: Fault[];
+  /** All that the driver heard. */
+  phrases: string[];
+  /** How many zones were driven from camera to camera. */
+  passes: number;
+  /** One for each of them that was saved. */
   finalErrorsKmh: number[];
   runningErrorsKmh: number[];
   entryDelaysS: number[];
@@ -15,110 +32,109 @@ export interface Scorecard {
   drives: number;
   /** One line for each drive that went wrong. */
   failures: string[];
+  /** How many drives had each kind of fault. */
+  faults: Record<string, number>;
   shareRight: number;
+  shareMeasured: number;
   finalErrorP95Kmh: number;
   runningErrorP95Kmh: number;
   entryDelayMedianS: number;
 }
 
-const SETTLING_M = 1000;
+const atATime = (kinds: object, count: number): Kind[][] =>
+  combinations(Object.keys(kinds) as Kind[], count);
 
-function scoreDrive(
-  zone: Zone,
+export const SUITES = {
+  plain: atATime(WAYS, 1),
+  hard: atATime(TROUBLES, 1),
+  pairs: atATime(TROUBLES, 2),
+  drivers: atATime(DRIVERS, 1),
+};
+
+/** Each mix of kinds in each zone: by car, or in every class where it is the driver who is tried. */
+export const recipesFor = (
+  mixes: readonly (readonly Kind[])[],
   zones: readonly Zone[],
-  index: ZoneIndex,
-  drive: SimulatedDrive,
-): DriveScore {
-  const { fixes, passes, conduct, outcome } = drive;
-  const score: DriveScore = {
-    faults: [],
+  seed: number,
+  classes?: readonly VehicleClass[],
+): Recipe[] =>
+  mixes.flatMap((kinds) =>
+    (
+      classes ?? (kinds.some((kind) => kind in DRIVERS) ? VEHICLE_CLASSES : ['car' as const])
+    ).flatMap((vehicleClass) => zones.map((zone) => ({ zone, kinds, vehicleClass, seed }))),
+  );
+
+export function examine(recipe: Recipe, zones: readonly Zone[], medium: Medium = 'phone'): Verdict {
+  const drive = driveZone(recipe, zones);
+  const hearing = hear(drive, zones, medium);
+  const passes = drive.route === 'through' ? drive.journey.passes : [];
+  const verdict: Verdict = {
+    recipe,
+    faults: [...checkRoute(hearing, zones), ...checkCalm(hearing)],
+    phrases: hearing.phrases.map(describePhrase),
+    passes: passes.length,
     finalErrorsKmh: [],
     runningErrorsKmh: [],
     entryDelaysS: [],
   };
-  const seen = { entered: false, notMeasured: false, warned: false, trips: [] as Trip[] };
-  // A drive may rightly begin in the zone before a shared camera, and run out into the one after.
-  const judged = new Set([zone.id, ...passes.map((pass) => pass.zoneId)]);
-  const onward = outcome === 'nothing' ? [] : chainFrom(zone, zones);
 
-  for (const { view, effects } of fixes.map(createPlayback(index, 'car'))) {
-    for (const effect of effects) if (effect.type === 'trip') seen.trips.push(effect.trip);
-    if (view?.state === 'notMeasured' && judged.has(view.zone.id)) seen.notMeasured = true;
-    if (view?.state !== 'inZone') continue;
-    if (!judged.has(view.zone.id)) {
-      if (!onward.some(({ id }) => id === view.zone.id)) score.faults = [`entered ${view.zone.id}`];
-      continue;
-    }
+  for (const truth of passes) {
+    const pass = evidenceOf(truth, hearing.witnesses, drive.journey);
+    const phrases = phrasesIn(pass.zoneId, hearing);
+    const running = runningErrors(pass, hearing);
+    verdict.faults.push(
+      ...checkPass(pass, hearing),
+      ...checkAdvice(pass, phrases, hearing),
+      ...running.flatMap(({ fault }) => (fault ? [fault] : [])).slice(0, 1),
+    );
+    verdict.runningErrorsKmh.push(...running.map(({ errorKmh }) => errorKmh));
+    if (phrases[0]) verdict.entryDelaysS.push(secondsBetween(pass.entryAt, phrases[0].at));
 
-    const { figures, fixAt } = view;
-    seen.entered = true;
-    seen.warned ||= figures.status !== 'safe';
-    const truth = passes.find((pass) => pass.zoneId === view.zone.id);
-    if (!truth || fixAt === null) continue;
-    if (view.zone.lengthM - figures.remainingM > SETTLING_M) {
-      score.runningErrorsKmh.push(Math.abs(figures.avgKmh - truth.runningAvgKmh(fixAt)));
-    }
-    if (effects.some((effect) => effect.type === 'alert' && effect.alert.kind === 'entry')) {
-      score.entryDelaysS.push(secondsBetween(truth.entryAt, fixAt));
-    }
+    const trip = hearing.trips.find(({ zoneId }) => zoneId === pass.zoneId);
+    if (!trip) continue;
+    verdict.faults.push(...checkTrip(trip, pass, hearing));
+    verdict.finalErrorsKmh.push(Math.abs(trip.avgKmh - pass.avgKmh));
   }
-
-  const ids = (list: { zoneId: string }[]): string => list.map((each) => each.zoneId).join();
-  const checks = {
-    'wrong trips': ids(seen.trips) === ids(passes),
-    'wrong entry': seen.entered === (outcome === 'trips' || outcome === 'entryOnly'),
-    'wrong "not measured"': seen.notMeasured === (outcome === 'notMeasured'),
-    'wrong warning': conduct === 'either' || seen.warned === (conduct === 'speeding'),
-  };
-  score.faults.push(
-    ...Object.entries(checks).flatMap(([fault, isRight]) => (isRight ? [] : fault)),
-  );
-  score.finalErrorsKmh = seen.trips.flatMap((trip, at) =>
-    passes[at] ? Math.abs(trip.avgKmh - passes[at].avgKmh) : [],
-  );
-  return score;
+  return verdict;
 }
 
-const WAY_NAMES = Object.keys(WAYS) as WayName[];
-
-/** Every zone, driven in each of the ways. */
-export function* simulateAll(
-  zones: readonly Zone[],
-  seed: number,
-): Generator<{ name: string; zone: Zone; drive: SimulatedDrive }> {
-  for (const [wayNumber, way] of WAY_NAMES.entries()) {
-    for (const [zoneNumber, zone] of zones.entries()) {
-      const driveSeed = (seed * 100 + wayNumber) * 1000 + zoneNumber;
-      yield {
-        name: `${zone.id}, ${way}, seed ${driveSeed}`,
-        zone,
-        drive: driveZone(zone, zones, way, driveSeed),
-      };
-    }
-  }
+/** Begins with the arguments of `npm run simulate` that drive it again. */
+function describeFailure({ recipe: { kinds, zone, vehicleClass, seed }, faults }: Verdict): string {
+  const causes = faults.map(([kind, detail]) => (detail ? `${kind} (${detail})` : kind));
+  return `${kinds.join('+')} -z ${zone.id} -v ${vehicleClass} -s ${seed}: ${causes.join('; ')}`;
 }
 
-/** Judges the engine against the simulator's physics. */
-export function scoreEngine(zones: readonly Zone[], seed: number): Scorecard {
-  const index = new ZoneIndex(zones);
-  const scores = Array.from(simulateAll(zones, seed), ({ name, zone, drive }) => ({
-    name,
-    ...scoreDrive(zone, zones, index, drive),
-  }));
-
-  const failures = scores
-    .filter(({ faults }) => faults.length > 0)
-    .map(({ name, faults }) => `${name}: ${faults.join(', ')}`);
-  const all = (key: Exclude<keyof DriveScore, 'faults'>): number[] => {
-    const values = scores.flatMap((score) => score[key]);
-    return values.length > 0 ? values : [0];
-  };
+export function tally(verdicts: readonly Verdict[]): Scorecard {
+  const failed = verdicts.filter((verdict) => verdict.faults.length > 0);
+  const faults: Record<string, number> = {};
+  for (const verdict of failed) {
+    for (const kind of new Set(verdict.faults.map(([each]) => each))) {
+      faults[kind] = (faults[kind] ?? 0) + 1;
+    }
+  }
+  const finalErrorsKmh = verdicts.flatMap((verdict) => verdict.finalErrorsKmh);
+  const at = (share: number, values: number[]): number =>
+    values.length > 0 ? quantile(values, share) : NaN;
   return {
-    drives: scores.length,
-    failures,
-    shareRight: 1 - failures.length / scores.length,
-    finalErrorP95Kmh: quantile(all('finalErrorsKmh'), 0.95),
-    runningErrorP95Kmh: quantile(all('runningErrorsKmh'), 0.95),
-    entryDelayMedianS: median(all('entryDelaysS')),
+    drives: verdicts.length,
+    failures: failed.map(describeFailure),
+    faults,
+    shareRight: 1 - failed.length / verdicts.length,
+    shareMeasured: finalErrorsKmh.length / verdicts.reduce((sum, { passes }) => sum + passes, 0),
+    finalErrorP95Kmh: at(0.95, finalErrorsKmh),
+    runningErrorP95Kmh: at(
+      0.95,
+      verdicts.flatMap((verdict) => verdict.runningErrorsKmh),
+    ),
+    entryDelayMedianS: at(
+      0.5,
+      verdicts.flatMap((verdict) => verdict.entryDelaysS),
+    ),
   };
 }
+
+export const scoreEngine = (
+  recipes: readonly Recipe[],
+  zones: readonly Zone[],
+  medium?: Medium,
+): Scorecard => tally(recipes.map((recipe) => examine(recipe, zones, medium)));

@@ -1,39 +1,14 @@
-/** The thirteen ways in which every zone is driven. */
+/** The plain ways in which every zone is driven: good reception, or faults that are easy to see. */
 
-import { clamp, isMotorway, type Fix, type Zone } from '@/engine';
+import type { Zone } from '@/engine';
 
-import { meets, roadThrough, simulate, type Journey, type Plan, type TruePass } from './journey';
-import { createRandom, type Random } from './random';
-import { corrupt, createNoise } from './receiver';
-
-export interface Expectation {
-  /** `lawful` must never be warned, and `speeding` must be. */
-  conduct: 'lawful' | 'speeding' | 'either';
-  /** Whether the drive makes its trips, only enters, is only "not measured", or touches no zone. */
-  outcome: 'trips' | 'entryOnly' | 'notMeasured' | 'nothing';
-}
-
-export interface SimulatedDrive extends Expectation {
-  fixes: Fix[];
-  passes: TruePass[];
-}
-
-interface Scene {
-  zone: Zone;
-  allZones: readonly Zone[];
-  lineM: number;
-  random: Random;
-  /** A speed that wanders around a share of the highest lawful average. */
-  around: (low: number, high: number, wander?: number) => Plan['speedKmh'];
-}
-
-type Way = (
-  scene: Scene,
-) => Partial<Plan & Expectation> & { receive?: (fixes: Fix[], journey: Journey) => Fix[] };
+import { meets, type Journey } from './journey';
+import { corrupt, type Reading } from './receiver';
+import { hump, type Way } from './scene';
 
 const blindBetween =
   (...stretches: [fromM: number, toM: number][]) =>
-  (fixes: Fix[], { alongAt }: Journey): Fix[] =>
+  (fixes: Reading[], { alongAt }: Journey): Reading[] =>
     fixes.filter(({ at }) =>
       stretches.every(([fromM, toM]) => alongAt(at) < fromM || alongAt(at) > toM),
     );
@@ -47,7 +22,7 @@ export function chainFrom(zone: Zone, allZones: readonly Zone[]): Zone[] {
 export const WAYS = {
   lawful: () => ({}),
   cruise: ({ around }) => ({ speedKmh: around(0.99, 0.99, 0) }),
-  speeding: ({ around }) => ({ speedKmh: around(1.12, 1.35), conduct: 'speeding' }),
+  speeding: ({ around }) => ({ speedKmh: around(1.12, 1.35) }),
   tunnel: ({ lineM }) => {
     const halfM = Math.min(1250, lineM / 4);
     return { receive: blindBetween([lineM / 2 - halfM, lineM / 2 + halfM]) };
@@ -61,12 +36,10 @@ export const WAYS = {
   'rest-stop': ({ lineM, random, around }) => ({
     speedKmh: around(1.05, 1.25),
     stop: { atM: lineM / 2, forS: random.between(120, 1200) },
-    conduct: 'either',
   }),
   realigned: ({ lineM, random }) => {
     const [middleM, peakM] = [lineM * random.between(0.4, 0.6), random.chance(0.5) ? 105 : -105];
-    const phase = (alongM: number): number => clamp((alongM - middleM) / 700, -1, 1);
-    return { offsetM: (alongM) => (peakM * (1 + Math.cos(Math.PI * phase(alongM)))) / 2 };
+    return { offsetM: (alongM) => peakM * hump((alongM - middleM) / 700) };
   },
   'bad-fixes': ({ random }) => ({ receive: (fixes) => corrupt(fixes, random) }),
   'no-heading': () => ({
@@ -74,60 +47,29 @@ export const WAYS = {
   }),
   'joined-late': ({ lineM, random }) => ({
     fromM: lineM * random.between(0.1, 0.7),
-    outcome: 'notMeasured',
+    route: 'joins',
   }),
   'turned-off': ({ lineM, random }) => {
     const rampM = lineM * random.between(0.2, 0.5);
     return {
       toM: rampM + 2500,
       offsetM: (alongM) => Math.max(0, alongM - rampM) * 0.35,
-      outcome: 'entryOnly',
+      route: 'leaves',
     };
   },
   parallel: ({ random }) => {
     const asideM = random.chance(0.5) ? 60 : -60;
-    return { offsetM: () => asideM, outcome: 'nothing' };
+    return { offsetM: () => asideM, route: 'beside' };
+  },
+  'side-street': ({ random }) => {
+    const asideM = random.between(110, 200) * random.oneOf(-1, 1);
+    return {
+      fromM: -random.between(500, 1000),
+      toM: random.between(-50, 100),
+      speedKmh: random.between(30, 70),
+      offsetM: () => asideM,
+      route: 'apart',
+    };
   },
   chain: ({ zone, allZones }) => ({ zones: chainFrom(zone, allZones) }),
 } satisfies Record<string, Way>;
-
-export type WayName = keyof typeof WAYS;
-
-export function driveZone(
-  zone: Zone,
-  allZones: readonly Zone[],
-  name: WayName,
-  seed: number,
-): SimulatedDrive {
-  const random = createRandom(seed);
-  const lineM = roadThrough([zone]).lengthM;
-  // Where the counted length exceeds the road's, the highest lawful speed is below the limit.
-  const lawfulKmh = Math.min(
-    ...(name === 'chain' ? chainFrom(zone, allZones) : [zone]).map(
-      (each) => (each.limits.car * roadThrough([each]).lengthM) / each.lengthM,
-    ),
-  );
-  const around: Scene['around'] = (low, high, wander = 0.06) => {
-    const [share, periodS, phase] = [
-      random.between(low, high),
-      random.between(60, 180),
-      random.between(0, 7),
-    ];
-    return (_, timeS) =>
-      lawfulKmh * share * (1 + wander * Math.sin((2 * Math.PI * timeS) / periodS + phase));
-  };
-
-  const way: ReturnType<Way> = WAYS[name]({ zone, allZones, lineM, random, around });
-  const { conduct = 'lawful', outcome = 'trips', receive, ...plan } = way;
-  const laneM = random.between(0, isMotorway(zone.road) ? 20 : 4);
-  const journey = simulate({
-    zones: [zone],
-    speedKmh: around(0.65, 0.92),
-    fromM: -random.between(1400, 1600),
-    offsetM: () => laneM,
-    ...plan,
-  });
-  const noisy = journey.fixes().map(createNoise(random));
-  const fixes = receive?.(noisy, journey) ?? noisy;
-  return { fixes, passes: outcome === 'trips' ? journey.passes : [], conduct, outcome };
-}
