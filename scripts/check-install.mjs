@@ -32,9 +32,9 @@ function pack(folder) {
 function checkReplay(command, cwd) {
   const drives = 'test/fixtures/drives';
   const [{ file, trips }] = JSON.parse(readFileSync(`${drives}/expected.json`, 'utf8'));
-  copyFileSync(path.join(drives, file), path.join(cwd, file));
+  copyFileSync(path.join(drives, file), path.join(cwd, 'drive.csv'));
 
-  const [trip] = JSON.parse(run(command, ['replay', '--json', file], cwd)).trips;
+  const [trip] = JSON.parse(run(command, ['replay', '--json', 'drive.csv'], cwd)).trips;
   assert.equal(trip.zoneId, trips[0].zoneId);
   assert.ok(Math.abs(trip.avgKmh - trips[0].avgKmh) < 0.5, `the average is ${trip.avgKmh}`);
 }

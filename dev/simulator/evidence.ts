@@ -23,6 +23,7 @@ export interface Witness {
   /** The truth. */
   at: Timestamp;
   alongM: number;
+  asideM: number;
   speedKmh: number;
   /** How far along the road it is wrong, by its position and its timestamp together. */
   errorM: number;
@@ -51,6 +52,8 @@ const POOR_ACCURACY_M = 50;
 const DISPLACED_M = 20;
 /** Real phones are now and then this far off along the road, so a smaller lie passes for noise. */
 export const NOISE_M = 60;
+/** A car has left the line from 150 m, so this near it is surely still on it. */
+export const ON_LINE_M = 120;
 const FASTEST_MPS = toMps(250);
 const HARDEST_MPS2 = 3;
 /** A camera is timed across a gap of up to a minute. Near that bound, either answer is right. */
@@ -86,7 +89,16 @@ export function weigh(fixes: readonly Reading[], journey: Journey): Witness[] {
     const isGood = offM <= DISPLACED_M && accuracyM <= POOR_ACCURACY_M;
     const isHonest = offM <= Math.max(NOISE_M, Math.min(accuracyM, 2 * POOR_ACCURACY_M));
     const worth = isGood ? 'good' : isHonest ? 'doubtful' : 'false';
-    witnesses.push({ fix, at, alongM, speedKmh: toKmh(speedMps), errorM: Math.abs(aheadM), worth });
+    const asideM = distanceBetween(truth, journey.road.pointAt(alongM));
+    witnesses.push({
+      fix,
+      at,
+      alongM,
+      asideM,
+      speedKmh: toKmh(speedMps),
+      errorM: Math.abs(aheadM),
+      worth,
+    });
     if (!isHonest) continue;
 
     const lies = witnesses.slice(lastHonest + 1, -1);

@@ -8,12 +8,13 @@ import { installCommand, outcomeOf, ROOT } from './support';
 import { zoneById } from '../../dev/bundledZones';
 import { toCsv, toGpx } from '../../dev/driveLogs';
 import { simulate } from '../../dev/simulator/journey';
-import expected from '../fixtures/drives/expected.json';
+import answers from '../fixtures/drives/expected.json';
 
 const DRIVES = path.join(ROOT, 'test/fixtures/drives');
-const CHAIN = path.join(DRIVES, 'chain.csv');
+const CHAIN = path.join(DRIVES, 'simulated/chain.csv');
 const ISO_TIME = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
 
+const expected = answers.filter(({ file }) => file.startsWith('simulated/'));
 const zone = zoneById('a3-balgarchevo-pokrovnik');
 const fixes = simulate({ zones: [zone], speedKmh: 108 }).fixes();
 

@@ -3,7 +3,7 @@
 import { SECOND_MS, secondsBetween, toKmh, type Trip } from '@/engine';
 
 import type { Fault, Hearing } from './hearing';
-import type { PassEvidence, Witness } from '../evidence';
+import { ON_LINE_M, type PassEvidence, type Witness } from '../evidence';
 
 /** Allowed on top of what the fixes leave in doubt. */
 const SLACK_KMH = { final: 0.2, running: 1.5, top: 4 };
@@ -70,16 +70,17 @@ export function runningErrors(
   pass: PassEvidence,
   { views }: Hearing,
 ): { errorKmh: number; fault: Fault | null }[] {
-  return pass.inside.flatMap(({ at, alongM, errorM, worth, fix }) => {
+  return pass.inside.flatMap(({ at, alongM, asideM, errorM, worth, fix }) => {
     const view = views.get(at);
     const drivenM = alongM - pass.entryM;
     if (view?.state !== 'inZone' || view.zone.id !== pass.zoneId) return [];
-    if (worth !== 'good' || drivenM < SETTLING_M) return [];
+    if (worth !== 'good' || asideM > ON_LINE_M || drivenM < SETTLING_M) return [];
 
     const truthKmh = pass.runningAvgKmh(at);
     const doubtS = pass.entry.doubtS + (fix.jitterS === undefined ? 0 : 1);
     const leastS = Math.max(1, secondsBetween(pass.entryAt, at) - doubtS);
-    const withinKmh = SLACK_KMH.running + truthKmh * (doubtS / leastS + errorM / drivenM);
+    const withinKmh =
+      SLACK_KMH.running + truthKmh * (doubtS / leastS + (errorM + asideM) / drivenM);
     const errorKmh = Math.abs(view.figures.avgKmh - truthKmh);
     if (errorKmh <= withinKmh) return { errorKmh, fault: null };
     const detail = `${against(view.figures.avgKmh, truthKmh, withinKmh)} at ${alongM.toFixed(0)} m`;

@@ -1,15 +1,15 @@
 /** Is each pass measured where it can be, none invented, and the driver told of the rest? */
 
-import { SECOND_MS, type RunningDriveView, type Zone } from '@/engine';
+import { distanceBetween, SECOND_MS, type RunningDriveView, type Zone } from '@/engine';
 
 import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
-import type { PassEvidence } from '../evidence';
+import { ON_LINE_M, type PassEvidence } from '../evidence';
 import { roadThrough } from '../journey';
 
 /** The longest that the voice must bear without good fixes in a zone is 90 s. */
 const PATIENCE_MS = 80 * SECOND_MS;
-/** The car has left the line from 150 m. */
-const ON_LINE_M = 120;
+/** The far lane of a motorway lies this far from its line. */
+const ON_ROAD_M = 21;
 
 const isEnding = isOneOf('exit', 'zoneEnd', 'notMeasured');
 const isGiveUp = isOneOf('notMeasured');
@@ -34,8 +34,9 @@ function* checkLastWord(phrases: readonly Phrase[]): Generator<Fault> {
 
 /** A pass that is saved is not given up on the way, unless the car was out of sight or away. */
 function* checkSteadiness(pass: PassEvidence, hearing: Hearing): Generator<Fault> {
-  const { road, fixAt } = hearing.drive.journey;
-  const isOnLine = (at: number): boolean => road.locate(fixAt(at)).distanceM < ON_LINE_M;
+  const { road, fixAt, alongAt } = hearing.drive.journey;
+  const isOnLine = (at: number): boolean =>
+    distanceBetween(fixAt(at), road.pointAt(alongAt(at))) < ON_LINE_M;
   const good = pass.inside.filter(({ worth }) => worth === 'good');
   const phrases = phrasesIn(pass.zoneId, hearing);
 
@@ -53,8 +54,8 @@ function* checkSteadiness(pass: PassEvidence, hearing: Hearing): Generator<Fault
     const view = hearing.views.get(at);
     const sinceAt = at - 20 * SECOND_MS;
     if (!view || zoneIdOf(view) === pass.zoneId || good[index - 20]?.at !== sinceAt) return false;
-    const isOnRoad = (when: number): boolean => road.locate(fixAt(when)).distanceM < 21;
-    return alongM > pass.entryM + 250 && alongM < pass.exitM - 30 && [sinceAt, at].every(isOnRoad);
+    const isOnRoad = good.slice(index - 20, index + 1).every(({ asideM }) => asideM < ON_ROAD_M);
+    return alongM > pass.entryM + 250 && alongM < pass.exitM - 30 && isOnRoad;
   });
   if (lost) yield ['no figures in the zone', `at ${lost.alongM.toFixed(0)} m`];
 }
