@@ -10,7 +10,6 @@ import {
   type Fix,
   type Point,
   type Timestamp,
-  type Vector,
   type Zone,
 } from '@/engine';
 
@@ -23,7 +22,7 @@ export interface Plan extends Partial<Omit<Intent, 'speedKmh'>> {
   /** To the right of the line. */
   offsetM?: (alongM: number) => number;
   /** A way off the road and back, which does not follow the road's bends. */
-  detour?: (alongM: number) => Vector;
+  detour?: (alongM: number) => ReturnType<typeof vectorAt>;
   startAt?: Timestamp;
 }
 
