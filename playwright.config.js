@@ -17,6 +17,8 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Sofia',
+    // Each test would download the whole app. The tests of that turn it on for themselves.
+    serviceWorkers: 'block',
     launchOptions: {
       executablePath: browsers
         .map((name) => name && which.sync(name, { nothrow: true }))

@@ -7,6 +7,30 @@
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0b0c0e" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <template>
+      <link rel="manifest" href="manifest.json" />
+      <link rel="apple-touch-icon" href="icons/web-192.png" />
+    </template>
+    <script type="module">
+      // This page answers every screen's address, under whatever path the app is hosted. So it
+      // first finds the app's folder, and only then loads the files that the template names.
+      const { content } = document.querySelector('template');
+      const scripts = content.querySelectorAll('script');
+
+      async function holdsApp(folder) {
+        const file = new URL(scripts[0].getAttribute('src'), folder);
+        const response = await fetch(file, { method: 'HEAD' }).catch(() => null);
+        return response?.ok && !response.headers.get('content-type')?.includes('html');
+      }
+
+      if (!document.querySelector('base')) {
+        let folder = new URL('.', location.href);
+        while (folder.pathname !== '/' && !(await holdsApp(folder))) folder = new URL('..', folder);
+        document.head.append(Object.assign(document.createElement('base'), { href: folder }));
+      }
+      for (const script of scripts) script.async = false;
+      document.head.append(content);
+    </script>
     <style>
       html,
       body,

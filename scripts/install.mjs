@@ -8,6 +8,8 @@ import { oneAtATime } from './one-at-a-time.mjs';
 /** What an outer `npm install -g` or `npm pack` says of itself, which is not true of this one. */
 const OUTER_NPM = /^npm_(package_.*|config_(global|location|prefix|dry_run|json))$/i;
 const RECEIPT = 'node_modules/.package-lock.json';
+/** Not 1, which from `zones:check` means that the zones have changed. */
+const COULD_NOT_RUN = 2;
 
 const modifiedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 const installedAt = () => modifiedAt(RECEIPT);
@@ -25,9 +27,10 @@ function install() {
     shell: true,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  if (status === 0) return;
   // npm writes its receipt before the patches are applied. Backdated, it brings another try.
-  if (status !== 0 && installedAt() > 0) utimesSync(RECEIPT, 1, 1);
-  process.exitCode = status ?? 1;
+  if (installedAt() > 0) utimesSync(RECEIPT, 1, 1);
+  process.exitCode = COULD_NOT_RUN;
 }
 
 if (!isInstalled()) {
@@ -35,4 +38,5 @@ if (!isInstalled()) {
   await oneAtATime('.install.pid', () => {
     if (!isInstalled()) install();
   });
+  if (process.exitCode) process.exit();
 }

@@ -1,7 +1,3 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
-import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,28 +7,23 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Runtime } from '@/runtime/runtime';
 
+import { FONT_FILES } from './fontFiles';
 import { RuntimeContext } from './hooks/useRuntime';
 import { Navigator } from './navigation/Navigator';
 import { ThemeContext, themes } from './theme';
 
-const FONTS = {
-  Montserrat_500Medium,
-  Montserrat_700Bold,
-  Montserrat_800ExtraBold,
-  ...MaterialIcons.font,
-};
-
 export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
-  const [hasFonts, fontError] = useFonts(FONTS);
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
   // Read here alone: Chromium announces no change of scheme that a render has already seen.
   const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   const [hasSettings, setHasSettings] = useState(false);
   useEffect(() => {
     void runtime.canRender.then(() => setHasSettings(true));
   }, [runtime]);
+  const canDraw = hasSettings && (hasFonts || fontError !== null);
 
   // The splash screen stays until something is drawn.
-  if (!hasSettings || !(hasFonts || fontError)) return null;
+  if (!canDraw) return null;
   return (
     <RuntimeContext value={runtime}>
       <ThemeContext value={theme}>

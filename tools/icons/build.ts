@@ -24,6 +24,8 @@ const GLYPH_FONT =
 const STATUS_BAR_PX = 96;
 /** A launcher may mask all but a circle of 61% of an adaptive icon. */
 const ADAPTIVE_SHARE = 0.44;
+/** Of a web app's icon, it leaves a circle of 80%. */
+const MASKABLE_SHARE = 0.66;
 
 const { light, dark } = themes;
 const { ground, ink } = light.tones.safe;
@@ -38,6 +40,8 @@ const ICONS: Record<string, Icon> = {
   splash: { sizePx: 640, share: 0.8, ink: light.tones.plain.ink },
   'splash-dark': { sizePx: 640, share: 0.8, ink: dark.tones.plain.ink },
   favicon: { sizePx: 96, share: 0.84, ground, ink, accent },
+  'web-192': { sizePx: 192, share: MASKABLE_SHARE, ground, ink, accent },
+  'web-512': { sizePx: 512, share: MASKABLE_SHARE, ground, ink, accent },
   notification: { sizePx: STATUS_BAR_PX, share: 0.96, ink },
 };
 

@@ -20,7 +20,7 @@ const fetchAsset = (module: number): Promise<Blob> => fetchFile(Asset.fromModule
 
 /** Left to fetch its worker itself, maplibre-gl would meet a failure with a blank map. */
 async function startWorker(): Promise<void> {
-  setWorkerUrl(URL.createObjectURL(await fetchFile('/vendor/maplibre-gl-worker.mjs')));
+  setWorkerUrl(URL.createObjectURL(await fetchFile('vendor/maplibre-gl-worker.mjs')));
   prewarm();
 }
 
