@@ -34,7 +34,8 @@ const isStray = (tap: Tap, before: Tap): boolean =>
 
 /** Whether a press should count. A control that stays under the finger takes every tap. */
 export function acceptPress(event: GestureResponderEvent | undefined, control: string): boolean {
-  const tap = event ? tapOf(event, control) : null;
+  // In a browser, Enter on a radio button hands over the bare keyboard event.
+  const tap = event?.nativeEvent ? tapOf(event, control) : null;
   if (tap && lastTap && isStray(tap, lastTap)) return false;
   lastTap = tap;
   return true;
