@@ -44,8 +44,8 @@ test('a pass survives a reload, and is spoken by an on-device voice only', async
   await expect
     .poll(() => spoken().slice(-2))
     .toEqual([
-      'Local: Average-speed zone, limit 140.',
-      'Local: Zone ended. Average 120 kilometres per hour.',
+      'Local: Zone started. Limit 140, for 2 kilometres.',
+      'Local: Zone ended. Average 120.',
     ]);
 });
 

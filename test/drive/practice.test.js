@@ -47,8 +47,8 @@ test('the first zone is announced, and measured within ten seconds', async () =>
   expect(practice.session.view).toMatchObject({ state: 'inZone', limitKmh: 90 });
   expect(practice.session.view.figures.avgKmh).toBeCloseTo(80, 0);
   expect(fake.spoken).toEqual([
-    'Average-speed zone ahead, limit 90.',
-    'Average-speed zone, limit 90.',
+    'Average-speed zone ahead.',
+    'Zone started. Limit 90, for 4 kilometres.',
   ]);
 });
 
@@ -102,7 +102,7 @@ describe('under fast-forward', () => {
     await wait(15 * SECOND_MS);
     practice.toggleFastForward();
     await wait(MINUTE_MS);
-    expect(fake.spoken.filter((phrase) => phrase.includes('Hold'))).toHaveLength(1);
+    expect(fake.spoken.filter((phrase) => phrase.includes('Slow to'))).toHaveLength(1);
     expect(fake.spoken.at(-1)).toMatch(/Zone ended. Average 150/);
   });
 });

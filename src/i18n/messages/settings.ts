@@ -14,6 +14,22 @@ export const settingsMessages = defineMessages({
       title: 'Voice alerts',
       on: 'On',
       off: 'Off',
+      amount: 'How much is said',
+      amounts: {
+        warnings: {
+          label: 'Warnings only',
+          detail:
+            'Silent while all is well. You hear when to slow down, when your average is unknown, and how such a zone ends.',
+        },
+        normal: {
+          label: 'Normal',
+          detail: 'Each zone ahead, its limit and length, any warning, and your final average.',
+        },
+        reports: {
+          label: 'Detailed',
+          detail: 'As Normal, with your average and the distance left every three minutes.',
+        },
+      },
       language: 'Voice language',
       soundCheck: 'Sound check',
       soundCheckFailed: 'The phrase could not be spoken. Check this device’s speech settings.',
@@ -23,6 +39,7 @@ export const settingsMessages = defineMessages({
         'This device has no offline voice for this language, so alerts are not spoken. You can add one in its speech settings.',
     },
     language: { title: 'Interface language', system: 'System' },
+    theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
     retention: {
       title: 'Keep trips for',
       option: (months: number) => (months === 1 ? '1 month' : `${months} months`),
@@ -69,6 +86,24 @@ export const settingsMessages = defineMessages({
       title: 'Гласови съобщения',
       on: 'Включени',
       off: 'Изключени',
+      amount: 'Колко да говори',
+      amounts: {
+        warnings: {
+          label: 'Само предупреждения',
+          detail:
+            'Мълчи, докато всичко е наред. Чувате кога да намалите, кога средната ви скорост е неизвестна и как завършва такава отсечка.',
+        },
+        normal: {
+          label: 'Нормално',
+          detail:
+            'Всяка отсечка с ограничението и дължината ѝ, предупрежденията и крайната ви средна скорост.',
+        },
+        reports: {
+          label: 'Подробно',
+          detail:
+            'Като „Нормално“, със средната ви скорост и оставащото разстояние на всеки три минути.',
+        },
+      },
       language: 'Език на гласа',
       soundCheck: 'Проба на звука',
       soundCheckFailed:
@@ -79,6 +114,7 @@ export const settingsMessages = defineMessages({
         'Устройството няма глас за този език, който работи без интернет, затова съобщенията не се изговарят. Можете да добавите такъв от настройките му за реч.',
     },
     language: { title: 'Език на приложението', system: 'Системен' },
+    theme: { title: 'Тема', system: 'Системна', light: 'Светла', dark: 'Тъмна' },
     retention: {
       title: 'Съхранение на историята',
       option: (months) => (months === 1 ? '1 месец' : `${months} месеца`),

@@ -1,61 +1,95 @@
 /** Which of the alerts that had to wait, behind a phrase or in a late batch, are still news. */
 
-import { SECOND_MS, type Alert, type DriveView, type RunningDriveView } from '@/engine';
+import {
+  SECOND_MS,
+  type Alert,
+  type AlertContent,
+  type DriveView,
+  type RunningDriveView,
+} from '@/engine';
 
-/** An alert makes old news of earlier ones on its own topic, and on those listed before it. */
-const TOPICS = ['pace', 'zone', 'result'] as const;
+type Topic = 'ahead' | 'zone' | 'pace' | 'contact' | 'end';
 
-const STATUS_BEHIND = { watch: 'watch', over: 'over', recovered: 'safe' } as const;
+const TOPICS = {
+  approach: 'ahead',
+  entry: 'zone',
+  entryUnseen: 'zone',
+  watch: 'pace',
+  over: 'pace',
+  recovered: 'pace',
+  left: 'contact',
+  blind: 'contact',
+  resumed: 'contact',
+  exit: 'end',
+  exitUnseen: 'end',
+  zoneEnd: 'end',
+  autoStop: 'end',
+} as const satisfies Record<string, Topic>;
 
-/** Long enough to wait out the longest phrase. */
-const WARNING_LIFE_MS = 10 * SECOND_MS;
+/** The later topics that make old news of each. */
+const OUTDATED_BY: Record<Topic, readonly Topic[]> = {
+  ahead: ['ahead', 'zone', 'end'],
+  zone: ['zone', 'end'],
+  pace: ['pace', 'zone', 'end'],
+  contact: ['contact', 'zone', 'end'],
+  end: ['end'],
+};
+
 /** The advance alert comes about 30 s before the camera. */
 const APPROACH_LIFE_MS = 20 * SECOND_MS;
-/** About a kilometre on, a driver no longer waits for the result. */
-const RESULT_LIFE_MS = 30 * SECOND_MS;
 
-function topicOf(alert: Alert): (typeof TOPICS)[number] {
-  if (alert.kind in STATUS_BEHIND) return 'pace';
-  if (alert.kind === 'notMeasured') return alert.cause === 'entryUnseen' ? 'zone' : 'result';
-  return alert.kind === 'exit' ? 'result' : 'zone';
+/** An alert's kind or, where that is `notMeasured`, its cause. */
+export const subjectOf = (alert: AlertContent): keyof typeof TOPICS =>
+  alert.kind === 'notMeasured' ? alert.cause : alert.kind;
+
+export const topicOf = (alert: AlertContent): Topic => TOPICS[subjectOf(alert)];
+
+export const speedToHold = (view: DriveView): number | null =>
+  view.state === 'inZone' && view.figures.advice.kind === 'hold'
+    ? view.figures.advice.speedKmh
+    : null;
+
+/** What a driver who has heard nothing so far must be told now, if all is not well. */
+export function standingWarning(view: DriveView): Alert | null {
+  if (view.state === 'off' || view.fixAt === null) return null;
+  const at = view.fixAt;
+  if (view.state === 'notMeasured') return { kind: 'notMeasured', cause: 'entryUnseen', at };
+  if (view.state !== 'inZone' || view.figures.status === 'safe') return null;
+  return view.figures.status === 'over'
+    ? { kind: 'over', at }
+    : { kind: 'watch', holdKmh: speedToHold(view), at };
 }
-
-const supersedes = (later: Alert, earlier: Alert): boolean =>
-  TOPICS.indexOf(topicOf(later)) >= TOPICS.indexOf(topicOf(earlier));
 
 /** The alert with the figures of this moment, or null if it no longer holds. */
 function bringUpToDate(alert: Alert, view: RunningDriveView): Alert | null {
-  // Both are times of fixes. The device's clock may be anywhere.
-  const ageMs = (view.fixAt ?? alert.at) - alert.at;
-  switch (alert.kind) {
+  if (alert.kind === 'entry') {
+    return view.state === 'inZone' ? { ...alert, limitKmh: view.limitKmh } : null;
+  }
+  switch (subjectOf(alert)) {
     case 'approach':
-      return ageMs <= APPROACH_LIFE_MS ? alert : null;
-    case 'entry':
-      // However late: silence would read as "no zone".
-      return view.state === 'inZone' ? { ...alert, limitKmh: view.limitKmh } : null;
+      // Both are times of fixes. The device's clock may be anywhere.
+      return (view.fixAt ?? alert.at) - alert.at <= APPROACH_LIFE_MS ? alert : null;
     case 'watch':
     case 'over':
-    case 'recovered': {
-      if (view.state !== 'inZone' || ageMs > WARNING_LIFE_MS) return null;
-      const { status, advice } = view.figures;
-      if (status !== STATUS_BEHIND[alert.kind]) return null;
-      if (alert.kind !== 'watch') return alert;
-      return { ...alert, holdKmh: advice.kind === 'hold' ? advice.speedKmh : null };
-    }
-    case 'notMeasured':
-    case 'exit':
-    case 'zoneEnd':
-    case 'resumed':
-      if (topicOf(alert) === 'zone') return view.state === 'notMeasured' ? alert : null;
-      return ageMs <= RESULT_LIFE_MS ? alert : null;
+      // However late: the engine counts it as heard, and will not say it again.
+      return view.state === 'inZone' ? standingWarning(view) : null;
+    case 'recovered':
+      return view.state === 'inZone' ? (standingWarning(view) ?? alert) : null;
+    case 'entryUnseen':
+      return view.state === 'notMeasured' ? alert : null;
     case 'autoStop':
       return null;
+    default:
+      // The end of a pass too, however late: until it is heard, the last instruction stands.
+      return alert;
   }
 }
 
 export function worthSaying(alerts: readonly Alert[], view: DriveView): Alert[] {
   if (view.state === 'off') return alerts.filter(({ kind }) => kind === 'autoStop');
+  const isOutdated = (alert: Alert, index: number): boolean =>
+    alerts.slice(index + 1).some((later) => OUTDATED_BY[topicOf(alert)].includes(topicOf(later)));
   return alerts
-    .filter((alert, index) => !alerts.slice(index + 1).some((later) => supersedes(later, alert)))
+    .filter((alert, index) => !isOutdated(alert, index))
     .flatMap((alert) => bringUpToDate(alert, view) ?? []);
 }

@@ -1,35 +1,33 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Alert, DriveView } from '@/engine';
-import { phraseFor, voiceMessages } from '@/i18n/messages/voice';
+import { phraseFor, voiceMessages, type Announcement, type News } from '@/i18n/messages/voice';
 
+import { Channel } from './channel';
 import type { SpeechPort } from './port';
-import { worthSaying } from './relevance';
 import { Speaker, type VoiceState, type Wording } from './speaker';
 import type { DriveObserver, DriveUpdate } from '../drive/observer';
 import type { DevicePort } from '../ports';
 import type { Settings } from '../settings/settings';
 
 /** What the driver must hear that is not about the road. */
-export type Notice = 'interrupted' | 'slowRate';
+export type Notice = Announcement['kind'];
 
-/** One session's side of the talk. */
-interface Channel {
-  view: DriveView;
-  waiting: Alert[];
+interface Phrase {
+  /** A sound check has none. */
+  channel: Channel | null;
+  wording: Wording;
+  /** Has it said again, after a warning has cut it short. */
+  putBack?: () => void;
 }
-
-const newChannel = (): Channel => ({ view: { state: 'off', wasAutoStopped: false }, waiting: [] });
 
 /** Decides what is said when: one phrase at a time, and the real drive before anything else. */
 export class Voice implements DriveObserver {
   readonly state: StoreApi<VoiceState>;
   private readonly speaker: Speaker;
-  private readonly drive = newChannel();
-  private readonly practice = newChannel();
-  private notice: Notice | null = null;
-  /** The phrase being spoken. A sound check has no channel. */
-  private current: { channel: Channel | null; ended: Promise<void> } | null = null;
+  private readonly drive = new Channel();
+  private readonly practice = new Channel();
+  private readonly notices = new Set<Notice>();
+  private current: (Phrase & { ended: Promise<void> }) | null = null;
 
   constructor(
     port: SpeechPort,
@@ -38,11 +36,9 @@ export class Voice implements DriveObserver {
   ) {
     this.speaker = new Speaker(port, device);
     this.state = this.speaker.state;
+    this.drive.mute(!settings.values.voiceOn);
     settings.state.subscribe(({ voiceOn }, before) => {
-      if (voiceOn || !before.voiceOn) return;
-      this.silence(this.drive);
-      this.silence(this.practice);
-      this.speaker.hush();
+      if (voiceOn !== before.voiceOn) this.mute(this.drive, !voiceOn);
     });
   }
 
@@ -59,15 +55,22 @@ export class Voice implements DriveObserver {
     this.follow(this.practice, update);
   }
 
+  mutePractice(isMuted: boolean): void {
+    this.mute(this.practice, isMuted);
+  }
+
   announce(notice: Notice): void {
     if (!this.settings.values.voiceOn) return;
-    this.notice = notice;
+    // Whatever is still being said is about the session before.
+    if (notice === 'started') this.silence(this.drive);
+    this.notices.add(notice);
     this.sayNext();
   }
 
   /** Speaks even when muted, unless a phrase is sounding anyway. Rejects if nothing was heard. */
   async soundCheck(): Promise<void> {
-    if (!this.current) this.say(null, (language) => voiceMessages[language].soundCheck);
+    const wording: Wording = (language) => voiceMessages[language].soundCheck;
+    if (!this.current) this.say({ channel: null, wording });
     await this.untilSilent();
     if (this.state.getState().isFailing || !this.speaker.languageFor(this.settings.voiceLanguage)) {
       throw new Error('The sound check could not be spoken.');
@@ -79,52 +82,66 @@ export class Voice implements DriveObserver {
   }
 
   private get hasDriveNews(): boolean {
-    return this.notice !== null || this.drive.waiting.length > 0;
+    return this.notices.size > 0 || this.drive.hasNews;
   }
 
-  private follow(channel: Channel, { view, effects }: DriveUpdate): void {
+  private follow(channel: Channel, update: DriveUpdate): void {
     this.speaker.watchClock();
-    if ((view.state === 'off') !== (channel.view.state === 'off')) this.silence(channel);
-    channel.view = view;
-    if (!this.settings.values.voiceOn) return;
+    if (channel.isRunning && update.view.state === 'off') this.silence(channel);
+    channel.observe(update);
+    this.sayNext();
+  }
 
-    for (const effect of effects) if (effect.type === 'alert') channel.waiting.push(effect.alert);
-    if (channel.waiting.length > 0) this.sayNext();
+  private mute(channel: Channel, isMuted: boolean): void {
+    channel.mute(isMuted);
+    if (isMuted) this.silence(channel);
+    else this.sayNext();
   }
 
   private silence(channel: Channel): void {
-    channel.waiting = [];
-    if (channel === this.drive) this.notice = null;
+    if (channel === this.drive) this.notices.clear();
     if (channel === this.current?.channel) this.speaker.hush();
   }
 
   private sayNext(): void {
     if (this.current) {
-      if (this.current.channel !== this.drive && this.hasDriveNews) this.speaker.hush();
+      const { channel, putBack } = this.current;
+      const mustYield = channel?.hasUrgentNews || (channel !== this.drive && this.hasDriveNews);
+      if (!mustYield || !this.speaker.isSpeaking) return;
+      putBack?.();
+      this.speaker.hush();
       return;
     }
-
-    const { notice } = this;
-    this.notice = null;
-    if (notice) {
-      this.say(this.drive, (language) => voiceMessages[language][notice]);
-      return;
-    }
-
-    for (const channel of [this.drive, this.practice]) {
-      const alerts = worthSaying(channel.waiting.splice(0), channel.view);
-      if (alerts.length > 0) {
-        this.say(channel, (language) => phraseFor(alerts, language));
-        return;
-      }
-    }
+    const phrase =
+      (this.drive.hasUrgentNews ? null : this.nextNotice()) ??
+      phraseOf(this.drive, this.drive.take(this.settings.values.voiceAmount)) ??
+      phraseOf(this.practice, this.practice.take('normal'));
+    if (phrase) this.say(phrase);
   }
 
-  private say(channel: Channel | null, wording: Wording): void {
-    const ended = this.speaker.say(wording, this.settings.voiceLanguage).then(() => {
+  private nextNotice(): Phrase | null {
+    const [kind] = this.notices;
+    if (!kind) return null;
+    this.notices.delete(kind);
+    const { vehicleClass } = this.settings.values;
+    const news = kind === 'started' ? { kind, vehicleClass } : { kind };
+    return phraseOf(this.drive, [news], () => this.notices.add(kind));
+  }
+
+  private say(phrase: Phrase): void {
+    const ended = this.speaker.say(phrase.wording, this.settings.voiceLanguage).then(() => {
       this.current = null;
       this.sayNext();
     });
-    this.current = { channel, ended };
+    this.current = { ...phrase, ended };
   }
+}
+
+function phraseOf(
+  channel: Channel,
+  news: readonly News[],
+  putBack = (): void => channel.putBack(),
+): Phrase | null {
+  if (news.length === 0) return null;
+  return { channel, putBack, wording: (language) => phraseFor(news, language) };
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { settingsMessages } from '@/i18n/messages/settings';
+import { VOICE_AMOUNTS } from '@/runtime/settings/schema';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
 import { Text } from '@/ui/components/Text';
@@ -17,6 +18,7 @@ export function VoiceGroup(): ReactElement {
   const { voice, settings, device } = useRuntime();
   const words = useMessages(settingsMessages).voice;
   const [isOn, setIsOn] = useSetting('voiceOn');
+  const [amount, setAmount] = useSetting('voiceAmount');
   const [, setLanguage] = useSetting('voiceLang');
   const language = useStore(settings.state, () => settings.voiceLanguage);
   const { missing } = useStore(voice.state);
@@ -41,6 +43,16 @@ export function VoiceGroup(): ReactElement {
         value={isOn}
         onChange={setIsOn}
       />
+      <Text variant="label">{words.amount}</Text>
+      <Choice
+        label={words.amount}
+        options={VOICE_AMOUNTS.map((value) => ({ value, label: words.amounts[value].label }))}
+        value={amount}
+        onChange={setAmount}
+      />
+      <Text variant="caption" isSoft>
+        {words.amounts[amount].detail}
+      </Text>
       <Text variant="label">{words.language}</Text>
       <Choice
         label={words.language}
