@@ -10,7 +10,8 @@ const later = <T>(task: () => T): Promise<T> => Promise.resolve().then(task);
 
 /** A real SQLite database behind expo-sqlite's interface, for tests and benchmarks on Node. */
 export function openNodeDatabase(file: string): Database {
-  const sqlite = new DatabaseSync(file);
+  // Unlike this driver, expo-sqlite leaves foreign keys off.
+  const sqlite = new DatabaseSync(file, { enableForeignKeyConstraints: false });
   return {
     execAsync: (sql) => later(() => sqlite.exec(sql)),
     runAsync: (sql, params) => later(() => sqlite.prepare(sql).run(...params)),

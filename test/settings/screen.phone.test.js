@@ -8,9 +8,10 @@ import { createPhone } from '../support/phone';
 import { renderApp } from '../support/renderApp';
 
 const ZONE = zoneById('a3-balgarchevo-pokrovnik');
+const TODAY = Date.parse(bundledDataset.dataDate);
 const NEWER = {
   version: '9999',
-  dataDate: '2026-09-10',
+  dataDate: bundledDataset.dataDate,
   zones: bundledZones.filter((zone) => zone !== ZONE),
 };
 
@@ -22,7 +23,7 @@ let act;
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_ZONES_URL = 'http://localhost/zones.json';
-  phone = createPhone();
+  phone = createPhone({ now: TODAY });
   network = require('@react-native-community/netinfo').system;
   network.isConnected = false;
 });
@@ -83,7 +84,12 @@ test('each answer that brings no new list has its own message', async () => {
     [/cut short/, '{"version":'],
     [/web page/, '<html>'],
     [/over 5 MB/, ' '.repeat(5_000_001)],
-    [/zones: the list is empty/, JSON.stringify({ ...NEWER, zones: [] })],
+    [/not a zone list/, 'Service paused'],
+    [/no active zone/, JSON.stringify({ ...NEWER, zones: [{ ...ZONE, active: false }] })],
+    [/not saved as UTF-8/, JSON.stringify({ ...NEWER, zones: [{ ...ZONE, nameBg: '\uFFFD' }] })],
+    [/pokrovnik: road: empty/, JSON.stringify({ ...NEWER, zones: [{ ...ZONE, road: '' }] })],
+    [/in the future \(2 March 2099\)/, JSON.stringify({ ...NEWER, dataDate: '2099-03-02' })],
+    [/2 March 2020, earlier than yours/, JSON.stringify({ ...NEWER, dataDate: '2020-03-02' })],
   ]) {
     answer(...response);
     await press('Check for updates');
@@ -94,7 +100,7 @@ test('each answer that brings no new list has its own message', async () => {
 
 test('an update in mid-zone gives its counts, and shows once the pass has ended', async () => {
   const press = await open();
-  const fixes = simulate({ zones: [ZONE], speedKmh: 120 }).fixes();
+  const fixes = simulate({ zones: [ZONE], speedKmh: 120, startAt: TODAY }).fixes();
   await act(() => phone.runtime.drive.start());
   await act(() => phone.drive(fixes.splice(0, fixes.length / 2)));
   answer(JSON.stringify(NEWER));
@@ -103,10 +109,22 @@ test('an update in mid-zone gives its counts, and shows once the pass has ended'
   expectText(/takes effect when the pass in progress ends/);
   expectText(`${bundledZones.length} zones`);
 
+  await press('Check for updates');
+  expectText('The newest list is already downloaded.');
+  expectText(/takes effect when the pass in progress ends/);
+
   await act(() => phone.drive(fixes));
   expectText(`${bundledZones.length - 1} zones`);
-  expectText('Data from 10 September 2026');
+  expectText('List 9999, downloaded');
   expect(screen.queryByText(/takes effect/)).toBeNull();
+});
+
+test('a build with no address says so, and offers no check', async () => {
+  process.env.EXPO_PUBLIC_ZONES_URL = '';
+  await open();
+
+  expectText(/This build has no update address/);
+  expect(screen.queryByText('Check for updates')).toBeNull();
 });
 
 test('the sound check speaks the chosen language', async () => {

@@ -126,20 +126,19 @@ describe('an update that removes the zone being measured', () => {
   });
 });
 
+test('going back to the built-in list waits for the pass to end too', async () => {
+  const app = await launchUpdated();
+  const rest = await driveInto(app, THIRD);
+  await app.zoneUpdates.revert();
+  expect(app.zones.isWaiting).toBe(true);
+
+  await deliver(app, rest);
+  await expectTrip(app, THIRD);
+  expect(app.zones.current.source).toBe('bundled');
+});
+
 describe('when the database fails', () => {
-  test('a swap that could not be recorded is recorded later, so the next pass resumes', async () => {
-    const killed = await launchWith({ answer: list('2027', THIRD) });
-    killed.zones.subscribe(() => (killed.database.failOn = /^INSERT.* zones$/));
-    expect(await killed.zoneUpdates.check()).toMatchObject({ kind: 'updated' });
-    killed.database.failOn = null;
-    const rest = await driveInto(killed, THIRD);
-
-    const app = await restart(killed);
-    await deliver(app, rest);
-    await expectTrip(app, THIRD);
-  });
-
-  test('the swap waits until the end of the pass is stored, so a restart still gets its trip', async () => {
+  test('a pass whose end was not stored is resumed on its own list, after the swap too', async () => {
     const killed = await launchWith({ answer: list('2027', THIRD) });
     const rest = await driveInto(killed, SHORT);
     await killed.zoneUpdates.check();
