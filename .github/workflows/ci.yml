@@ -25,4 +25,7 @@ jobs:
           persist-credentials: false
       # The checkout belongs to the runner's user, so git would refuse it to root.
       - run: git config --global --add safe.directory '*'
+      - uses: mamba-org/setup-micromamba@v3
+        with:
+          init-shell: none
       - run: .ci/run
