@@ -9,15 +9,15 @@ export {
   type Point,
 } from './geometry/plane';
 export { clamp, lerp } from './math';
-export { isWithinLimit } from './pass/figures';
 export type * from './types';
 export * from './units';
 export { COVERAGE, isInCoverage } from './zones/coverage';
 export * from './zones/limits';
 export { InvalidZonesError, parseZoneDataset, type Zone, type ZoneDataset } from './zones/schema';
 export { ZoneIndex, type Course } from './zones/zoneIndex';
-export { findSuccessor } from './detection/arrival';
+export { findSuccessor } from './zones/cameras';
 export { SUMMARY_MS } from './session/pacing';
 export { createPlayback, type PlaybackStep } from './session/playback';
-export { CHECKPOINT_VERSION, Session, type Checkpoint, type SessionActor } from './session/session';
-export { selectView, type SessionSnapshot } from './session/view';
+export { parseCheckpoint, type Checkpoint } from './session/checkpoint';
+export { Session } from './session/session';
+export { selectView, type SessionSnapshot } from './session/machine';

@@ -54,3 +54,13 @@ export function angleBetween(aDeg: number, bDeg: number): number {
   const angle = Math.abs(aDeg - bDeg) % 360;
   return angle > 180 ? 360 - angle : angle;
 }
+
+/** A vector as a driver on the given bearing sees it. */
+export function seenFacing(
+  { east, north }: Vector,
+  bearingDeg: number,
+): { aheadM: number; rightM: number } {
+  const sin = Math.sin(bearingDeg * RADIANS);
+  const cos = Math.cos(bearingDeg * RADIANS);
+  return { aheadM: east * sin + north * cos, rightM: east * cos - north * sin };
+}

@@ -1,9 +1,12 @@
-import { NO_TRACK, type Track } from '../fixes/track';
+import { NO_GUIDANCE, type Guidance } from '../advise/guidance';
+import { NOTHING_TOLD, type Told } from '../advise/notices';
+import { NO_BELIEF, type Belief } from '../believe/belief';
 import type { Point } from '../geometry/plane';
-import type { SessionEffect, SessionOptions, Summary } from '../types';
+import type { Pass } from '../measure/pass';
+import { NOWHERE, type Place } from '../place/place';
+import type { Surroundings } from '../place/surroundings';
+import type { SessionOptions, Summary } from '../types';
 import { SECOND_MS, type Timestamp } from '../units';
-import type { Surroundings } from './surroundings';
-import type { Visit } from './visit';
 
 /**
  * All that a session knows: plain JSON of a fixed size, without geometry. Waiting times are kept as
@@ -15,26 +18,23 @@ export interface SessionContext {
   now: Timestamp;
   /** The time of the last accepted fix, poor ones included. */
   fixAt: Timestamp | null;
-  track: Track;
-  /** How much longer the last good fix counts as current. */
-  freshForMs: number;
+
+  belief: Belief;
+  place: Place;
+  /** Null before the first fix, and inside a zone. */
+  surroundings: Surroundings | null;
+  /** For as long as `place` has an entry. */
+  pass: Pass | null;
+  guidance: Guidance;
+  told: Told;
+
+  /** Since the last believed fix, and for how long that fix counts as current. */
+  blindForMs: number;
+  freshMs: number;
   /** Where the car last moved, and how long ago. */
   restingPlace: Point | null;
   stillForMs: number;
-  visit: Visit | null;
-  surroundings: Surroundings | null;
-  /** The zone whose approach has been spoken. */
-  announcedZoneId: string | null;
   summary: { content: Summary; forMs: number } | null;
-  wasAutoStopped: boolean;
-  /** How many fixes in a row the engine has failed on. */
-  faults: number;
-}
-
-/** What one event makes of the context, and what should be done about it. */
-export interface Step {
-  context: SessionContext;
-  effects: SessionEffect[];
 }
 
 /** A receiver that starts cold needs about this long to find itself. */
@@ -44,14 +44,15 @@ export const newContext = (options: SessionOptions, now: Timestamp): SessionCont
   options,
   now,
   fixAt: null,
-  track: NO_TRACK,
-  freshForMs: FIRST_FIX_MS,
+  belief: NO_BELIEF,
+  place: NOWHERE,
+  surroundings: null,
+  pass: null,
+  guidance: NO_GUIDANCE,
+  told: NOTHING_TOLD,
+  blindForMs: 0,
+  freshMs: FIRST_FIX_MS,
   restingPlace: null,
   stillForMs: 0,
-  visit: null,
-  surroundings: null,
-  announcedZoneId: null,
   summary: null,
-  wasAutoStopped: false,
-  faults: 0,
 });

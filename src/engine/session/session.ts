@@ -1,60 +1,64 @@
 import { createActor, type Actor } from 'xstate';
 
+import { CHECKPOINT_VERSION, type Checkpoint } from './checkpoint';
+import type { SessionContext } from './context';
+import { selectView, sessionMachine } from './machine';
+import { viewOf } from './view';
+import { isTimed } from '../place/place';
+import { reduce, type Reduced } from '../reducer';
 import type { DriveView, SessionEffect, SessionEvent } from '../types';
 import type { Timestamp } from '../units';
-import type { SessionContext } from './context';
-import { sessionMachine, type MachineEvent } from './machine';
-import { selectView } from './view';
 import type { ZoneIndex } from '../zones/zoneIndex';
-
-export type SessionActor = Actor<typeof sessionMachine>;
-
-/** Raise it when the context changes shape: a checkpoint of another shape is not resumed. */
-export const CHECKPOINT_VERSION = 2;
-
-export interface Checkpoint {
-  version: typeof CHECKPOINT_VERSION;
-  context: SessionContext;
-}
 
 /** The engine's front door: events go in, effects come out. */
 export class Session {
   /** For `useSelector`, with `selectView`. */
-  readonly actor: SessionActor = createActor(sessionMachine);
-  private effects: SessionEffect[] = [];
-
-  constructor() {
-    this.actor.on('*', (effect) => this.effects.push(effect));
-    this.actor.start();
-  }
+  readonly actor: Actor<typeof sessionMachine> = createActor(sessionMachine).start();
+  private context: SessionContext | null = null;
 
   get view(): DriveView {
     return selectView(this.actor.getSnapshot());
   }
 
-  /** From an entry camera, even before the entry is confirmed, until the pass ends. */
+  get isRunning(): boolean {
+    return this.context !== null;
+  }
+
+  /** From an entry camera, even before the entry is confirmed, while the car stays in the zone. */
   get isMeasuring(): boolean {
-    return Boolean(this.actor.getSnapshot().context.visit?.pass);
+    return this.context !== null && isTimed(this.context.place);
   }
 
   /** Null while the session is off. */
   get checkpoint(): Checkpoint | null {
-    const { value, context } = this.actor.getSnapshot();
-    return value === 'off' ? null : { version: CHECKPOINT_VERSION, context };
+    return this.context && { version: CHECKPOINT_VERSION, context: this.context };
   }
 
   send(event: SessionEvent, zones: ZoneIndex): SessionEffect[] {
-    return this.dispatch({ zones, ...event });
+    if (!this.context && event.type !== 'start') return [];
+
+    const { context, effects } = this.reduceSafely(event, zones);
+    this.context = context;
+    const view: DriveView = context
+      ? viewOf(context, zones)
+      : { state: 'off', wasAutoStopped: event.type !== 'stop' };
+    this.actor.send({ type: view.state, view });
+    return effects;
   }
 
   /** Carries on from a checkpoint, if the session is off. */
   resume({ context }: Checkpoint, at: Timestamp, zones: ZoneIndex): SessionEffect[] {
-    return this.dispatch({ type: 'resume', at, context, zones });
+    this.context ??= context;
+    return this.send({ type: 'tick', at }, zones);
   }
 
-  private dispatch(event: MachineEvent): SessionEffect[] {
-    const effects: SessionEffect[] = (this.effects = []);
-    this.actor.send(event);
-    return effects;
+  /** A fix that the engine fails on is no fix. If they all fail, the driver hears that it is blind. */
+  private reduceSafely(event: SessionEvent, zones: ZoneIndex): Reduced {
+    try {
+      return reduce(this.context, event, zones);
+    } catch (error) {
+      const { context, effects } = reduce(this.context, { type: 'tick', at: event.at }, zones);
+      return { context, effects: [{ type: 'fault', error }, ...effects] };
+    }
   }
 }

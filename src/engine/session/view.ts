@@ -1,56 +1,60 @@
-import type { SnapshotFrom } from 'xstate';
-
-import type { DriveView } from '../types';
+import type { SessionContext } from './context';
+import { freshForMs, gpsIntervalOf, isAtZone } from './pacing';
+import { adviceOf } from '../advise/guidance';
+import { figuresOf, termsOf } from '../measure/pass';
+import { isConfirmed, isTimed } from '../place/place';
+import { NEARBY_M } from '../place/surroundings';
+import type { RunningDriveView, ZoneAhead } from '../types';
 import { toKmh } from '../units';
-import type { sessionMachine } from './machine';
-import { gpsIntervalOf } from './pacing';
-import { NEARBY_M } from './surroundings';
 import { isInCoverage } from '../zones/coverage';
+import type { ZoneIndex } from '../zones/zoneIndex';
 
-export type SessionSnapshot = SnapshotFrom<typeof sessionMachine>;
-
-export function selectView({ value, context }: SessionSnapshot): DriveView {
-  if (value === 'off') return { state: 'off', wasAutoStopped: context.wasAutoStopped };
-
-  const { visit, freshForMs, options } = context;
-  const last = context.track.trail?.last;
-  const speedMps = last?.speedMps ?? null;
+export function viewOf(context: SessionContext, zones: ZoneIndex): RunningDriveView {
+  const { place, pass, guidance, options } = context;
+  const car = context.belief.reading;
+  const freshMs = freshForMs(context);
   const common = {
-    signal: freshForMs === 0 ? 'stale' : last ? 'live' : 'waiting',
-    staleAt: context.now + freshForMs,
+    signal: freshMs === 0 ? 'stale' : car ? 'live' : 'waiting',
+    staleAt: context.now + freshMs,
     fixAt: context.fixAt,
-    position: last ? { lat: last.lat, lon: last.lon, headingDeg: last.headingDeg } : null,
-    speedKmh: speedMps === null ? null : toKmh(speedMps),
+    position: car && { lat: car.lat, lon: car.lon, headingDeg: car.headingDeg },
+    speedKmh: car && toKmh(car.speedMps),
     gpsIntervalS: gpsIntervalOf(context),
     summary: context.summary?.content ?? null,
   } as const;
 
-  if (visit && !visit.trial) {
-    const { zone, pass } = visit;
-    const limitKmh = zone.limits[options.vehicleClass];
-    return pass
-      ? { state: 'inZone', zone, limitKmh, figures: pass.figures, ...common }
-      : {
-          state: 'notMeasured',
-          zone,
-          limitKmh,
-          remainingM: Math.max(0, zone.lengthM - visit.progress.alongM),
-          ...common,
-        };
+  const { visit } = place;
+  const course = visit && isConfirmed(place) && zones.withKey(visit.zoneKey);
+  if (!course) {
+    return {
+      ...common,
+      state: isAtZone(context) ? 'approaching' : 'idle',
+      isInCoverage: !car || isInCoverage(car),
+      ahead: zoneAhead(context, zones),
+    };
   }
 
-  const ahead = context.surroundings?.ahead;
-  return {
-    state: value.running === 'approaching' ? 'approaching' : 'idle',
-    isInCoverage: !last || isInCoverage(last),
-    ahead: ahead
-      ? {
-          zone: ahead.zone,
-          limitKmh: ahead.zone.limits[options.vehicleClass],
-          distanceM: ahead.distanceM,
-          isNearby: ahead.distanceM <= NEARBY_M,
-        }
-      : null,
-    ...common,
-  };
+  const { facts: zone, line } = course;
+  const terms = termsOf(course, options.vehicleClass);
+  const { limitKmh } = terms;
+  if (!pass || !isTimed(place)) {
+    const remainingM = zone.lengthM * (1 - visit.alongM / line.lengthM);
+    return { ...common, state: 'notMeasured', zone, limitKmh, remainingM };
+  }
+
+  const { avgKmh, maxToEndKmh, remainingM } = figuresOf(pass, terms);
+  const advice = adviceOf(guidance, maxToEndKmh, limitKmh);
+  const figures = { status: guidance.status, avgKmh, maxToEndKmh, remainingM, advice };
+  return { ...common, state: 'inZone', zone, limitKmh, figures };
+}
+
+/** A zone whose line the car is on counts as ahead until it is sure to be the car's own road. */
+function zoneAhead(context: SessionContext, zones: ZoneIndex): ZoneAhead | null {
+  const { place, surroundings, options } = context;
+  const ahead = place.visit ? { zoneKey: place.visit.zoneKey, distanceM: 0 } : surroundings?.ahead;
+  const zone = ahead && zones.withKey(ahead.zoneKey)?.facts;
+  if (!zone) return null;
+  const { distanceM } = ahead;
+  const limitKmh = zone.limits[options.vehicleClass];
+  return { zone, limitKmh, distanceM, isNearby: distanceM <= NEARBY_M };
 }

@@ -17,3 +17,7 @@ export const isMotorway = (road: string): boolean => /^A-?\d/.test(road);
 /** The time between the cameras at exactly the limit. One division keeps whole seconds whole. */
 export const leastLawfulTimeS = (lengthM: number, limitKmh: number): number =>
   (lengthM * 3600) / (limitKmh * 1000);
+
+/** An average is judged as it is shown: in whole km/h. */
+export const isWithinLimit = (avgKmh: number, limitKmh: number): boolean =>
+  Math.round(avgKmh) <= limitKmh;

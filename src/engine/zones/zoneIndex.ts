@@ -8,6 +8,8 @@ import type { Zone } from './schema';
 
 /** A zone, ready for geometry. */
 export interface Course {
+  /** Changes if a camera moves, so that a pass never carries on in a zone that has changed. */
+  key: string;
   facts: ZoneFacts;
   entry: Point;
   exit: Point;
@@ -40,13 +42,15 @@ function indexPoints(points: readonly Point[]): Flatbush | undefined {
 
 function courseOf({ entry, exit, polyline, ...facts }: Zone): Course {
   const line = new Line(polyline).between(entry, exit);
-  return { facts, entry, exit, line, entryBearingDeg: line.bearingAt(0) };
+  const key = [facts.id, facts.lengthM, entry.lat, entry.lon].join(' ');
+  return { key, facts, entry, exit, line, entryBearingDeg: line.bearingAt(0) };
 }
 
 /** The active zones in R-trees, so that a fix costs the same however many there are. */
 export class ZoneIndex {
   private readonly courses: Course[];
   private readonly byId: Map<string, Course>;
+  private readonly byKey: Map<string, Course>;
   private readonly stretches: { course: Course; middleM: number }[];
   private readonly entryTree: Flatbush | undefined;
   private readonly stretchTree: Flatbush | undefined;
@@ -54,6 +58,7 @@ export class ZoneIndex {
   constructor(zones: readonly Zone[]) {
     this.courses = zones.filter((zone) => zone.active).map(courseOf);
     this.byId = new Map(this.courses.map((course) => [course.facts.id, course]));
+    this.byKey = new Map(this.courses.map((course) => [course.key, course]));
     this.stretches = this.courses.flatMap((course) =>
       Array.from({ length: Math.ceil(course.line.lengthM / STRETCH_M) }, (_, index) => ({
         course,
@@ -68,6 +73,10 @@ export class ZoneIndex {
 
   get(id: string): Course | undefined {
     return this.byId.get(id);
+  }
+
+  withKey(key: string): Course | undefined {
+    return this.byKey.get(key);
   }
 
   /** Every zone whose entry is within `radiusM`, and perhaps some a little further. */

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
-import { HOUR_MS, type Checkpoint, type TripSample } from '@/engine';
+import { HOUR_MS, parseCheckpoint, type Checkpoint, type TripSample } from '@/engine';
 
-import { isSound } from './checkpoint';
 import type { Journal } from './journal';
 import type { Tracking } from './tracking';
 import type { DevicePort } from '../ports';
@@ -49,15 +48,15 @@ export async function findLeftover(parts: LeftoverParts): Promise<Leftover> {
   if (wasStopped) return { kind: 'nothing' };
   if (!stored) return { kind: 'unreadable' };
 
-  const { checkpoint, samples } = stored;
-  const { context: last, listVersion } = datedSchema.safeParse(checkpoint).data ?? {};
+  const { context: last, listVersion } = datedSchema.safeParse(stored.checkpoint).data ?? {};
   if (!last) return { kind: 'nothing' };
 
   const { autoStopHours } = last.options;
   if (device.now() - last.now >= (autoStopHours ?? LONGEST_REST_HOURS) * HOUR_MS) {
     return { kind: autoStopHours === null && !device.isForeground() ? 'lapsed' : 'nothing' };
   }
-  return isSound(checkpoint, zones.index)
-    ? { kind: 'resumable', checkpoint, samples, listVersion }
+  const checkpoint = parseCheckpoint(stored.checkpoint);
+  return checkpoint
+    ? { kind: 'resumable', checkpoint, samples: stored.samples, listVersion }
     : { kind: 'unsound' };
 }

@@ -1,13 +1,19 @@
 import type { Fix } from '../types';
 
+/** A fix that names a place and a time, with every "unknown" as null. */
+export interface CleanFix extends Fix {
+  accuracyM: number;
+}
+
 /** A fix less accurate than this cannot tell a road from its neighbour. */
-const MAX_GOOD_ACCURACY_M = 50;
+const POOR_ACCURACY_M = 50;
+/** Phones claim 3 m while they scatter further, so no fix is taken to be better than this. */
+const BEST_ACCURACY_M = 8;
 
 const known = (value: number | null): number | null =>
   value !== null && value >= 0 && value < Infinity ? value : null;
 
-/** The fix with every "unknown" as null, or null if it is no place on Earth at no time. */
-export function normalise({ lat, lon, at, speedMps, headingDeg, accuracyM }: Fix): Fix | null {
+export function clean({ lat, lon, at, speedMps, headingDeg, accuracyM }: Fix): CleanFix | null {
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(at))) return null;
   return {
     lat,
@@ -16,9 +22,8 @@ export function normalise({ lat, lon, at, speedMps, headingDeg, accuracyM }: Fix
     speedMps: known(speedMps),
     // Android reports an unknown heading as 0. Due north is found again from positions.
     headingDeg: headingDeg === 0 ? null : known(headingDeg),
-    accuracyM: known(accuracyM),
+    accuracyM: Math.max(known(accuracyM) ?? 0, BEST_ACCURACY_M),
   };
 }
 
-export const isPoor = (fix: Fix): fix is Fix & { accuracyM: number } =>
-  fix.accuracyM !== null && fix.accuracyM > MAX_GOOD_ACCURACY_M;
+export const isPoor = ({ accuracyM }: CleanFix): boolean => accuracyM > POOR_ACCURACY_M;

@@ -2,9 +2,8 @@ import { v5 as uuidFromName } from 'uuid';
 
 import type { Trip, ZoneFacts } from '../types';
 import { SECOND_MS, toKmh } from '../units';
-import { isWithinLimit } from './figures';
 import type { Pass } from './pass';
-import type { VehicleClass } from '../zones/limits';
+import { isWithinLimit, type VehicleClass } from '../zones/limits';
 
 const TRIP_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-2e7b5a90d1c4';
 

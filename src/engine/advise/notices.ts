@@ -1,0 +1,106 @@
+/** What should the driver be told about the zones, and about what the app can see? */
+
+import type { Belief } from '../believe/belief';
+import { CRAWL_MPS } from '../physics';
+import { isConfirmed, isTimed, type Place, type RoadEvent } from '../place/place';
+import { APPROACH_M, type Surroundings } from '../place/surroundings';
+import type { AlertContent } from '../types';
+import { MINUTE_MS, SECOND_MS } from '../units';
+import type { VehicleClass } from '../zones/limits';
+
+/** What the driver has been told, and still believes. */
+export interface Told {
+  /** The zone that is ahead. */
+  zoneKey: string | null;
+  isBlind: boolean;
+}
+
+interface Scene {
+  told: Told;
+  belief: Belief;
+  blindForMs: number;
+  place: Place;
+  surroundings: Surroundings | null;
+}
+
+export interface Noticed {
+  told: Told;
+  alert?: AlertContent;
+}
+
+export const NOTHING_TOLD: Told = { zoneKey: null, isBlind: false };
+
+/** Time to settle at the limit. Any later than the least, the notice runs into the entry's phrase. */
+const NOTICE_S = { most: 30, least: 4 };
+
+const BLIND_MS = {
+  /** Longer than a bridge or a run of stray fixes. */
+  atCamera: 10 * SECOND_MS,
+  /** The longest tunnel, 2 km, at 80 km/h. */
+  nearZone: 90 * SECOND_MS,
+  /** Six fixes at the slowest rate. */
+  elsewhere: 3 * MINUTE_MS,
+};
+
+/** The exit's alert is not here, since it needs the trip. */
+export function announce({ kind, course }: RoadEvent, vehicle: VehicleClass): AlertContent | null {
+  switch (kind) {
+    case 'confirmed':
+      return {
+        kind: 'entry',
+        limitKmh: course.facts.limits[vehicle],
+        lengthM: course.facts.lengthM,
+      };
+    case 'returned':
+      return { kind: 'resumed' };
+    case 'joined':
+      return { kind: 'notMeasured', cause: 'entryUnseen' };
+    case 'left':
+    case 'exitUnseen':
+      return { kind: 'notMeasured', cause: kind };
+    case 'parted':
+      return { kind: 'zoneEnd' };
+    default:
+      return null;
+  }
+}
+
+/** After a believed fix that brought no news of a zone. `wasUnseen`: it ended a long gap. */
+export function noticeSight(scene: Scene, wasUnseen: boolean): Noticed {
+  const { told, belief, place, surroundings } = scene;
+  const speedMps = belief.reading?.speedMps ?? 0;
+  const ahead = surroundings?.ahead;
+
+  if (told.zoneKey && wasUnseen && !place.visit && ahead?.zoneKey !== told.zoneKey) {
+    // The whole zone went by in the gap.
+    return { told: NOTHING_TOLD, alert: { kind: 'notMeasured', cause: 'exitUnseen' } };
+  }
+  const canMeasure = !place.visit || (isTimed(place) && isConfirmed(place));
+  if (told.isBlind && canMeasure && speedMps >= CRAWL_MPS) {
+    return { told: { ...told, isBlind: false }, alert: { kind: 'resumed' } };
+  }
+  if (ahead?.isOnItsRoad && ahead.zoneKey !== told.zoneKey) {
+    const arrivalS = ahead.distanceM / speedMps;
+    if (arrivalS <= NOTICE_S.most && arrivalS >= NOTICE_S.least && ahead.distanceM < APPROACH_M) {
+      return { told: { ...told, zoneKey: ahead.zoneKey }, alert: { kind: 'approach' } };
+    }
+  }
+  const hasDrivenAway = told.zoneKey && surroundings && surroundings.nearestM > APPROACH_M;
+  return { told: hasDrivenAway ? { ...told, zoneKey: null } : told };
+}
+
+/** After anything but a believed fix. Silence means that all is well, so blindness must be spoken. */
+export function noticeBlindness(
+  { told, belief, blindForMs, place, surroundings }: Scene,
+  hasMissedCamera: boolean,
+): Noticed {
+  const isNearZone =
+    place.visit !== null || (surroundings?.ahead?.distanceM ?? Infinity) <= APPROACH_M;
+  const mayBeMoving = (belief.reading?.speedMps ?? Infinity) >= CRAWL_MPS;
+  const isDue =
+    (hasMissedCamera && blindForMs >= BLIND_MS.atCamera) ||
+    (isNearZone && blindForMs >= BLIND_MS.nearZone) ||
+    (mayBeMoving && blindForMs >= BLIND_MS.elsewhere);
+  if (told.isBlind || !isDue) return { told };
+  return { told: { ...told, isBlind: true }, alert: { kind: 'notMeasured', cause: 'blind' } };
+}

@@ -1,0 +1,149 @@
+/**
+ * Can the fix be true? One that promptly continues the believed run is believed at once. Any other
+ * begins a rival run, and counts as no fix until the fixes after it have borne it out. So a jump, a
+ * stale or frozen position and a jammer all leave the same thing behind: a gap.
+ */
+
+import type { CleanFix } from './fix';
+import { ageOf, canReach, extendRun, readingOf, startRun, type Reading, type Run } from './run';
+import { distanceBetween, seenFacing, vectorBetween } from '../geometry/plane';
+import { clamp } from '../math';
+import { CRAWL_MPS, GRIP_MPS2, MAX_SPEED_MPS } from '../physics';
+import { SECOND_MS, secondsBetween, type Timestamp } from '../units';
+import { isInCoverage } from '../zones/coverage';
+
+export interface Belief {
+  run: Run | null;
+  /** The car at the end of `run`. */
+  reading: Reading | null;
+  rival: Run | null;
+  /** By how much the fixes' clock has been set. Readings keep to the clock that came first. */
+  clockMs: number;
+}
+
+/** The car's way from one reading to the next. A first reading is both ends of its move. */
+export interface Move {
+  from: Reading;
+  to: Reading;
+}
+
+interface Believed {
+  belief: Belief;
+  moves: Move[];
+}
+
+export const NO_BELIEF: Belief = { run: null, reading: null, rival: null, clockMs: 0 };
+
+/** One fix may go missing. After two, almost any place is within reach, and reaching it proves little. */
+const PROMPT_STEPS = 2.5;
+/** A receiver opens with its last known position, however old. */
+const CACHED_AFTER_S = 10;
+
+/** How long a rival must last to be believed. */
+const PATIENCE_S = {
+  /** Two more fixes. */
+  gap: 1.5,
+  /** Reflections displace a receiver for a few seconds on end. */
+  jump: 10,
+  /** Drivers report being jammed for up to two minutes, and the longest tunnel takes less. */
+  most: 180,
+};
+/** The first fix on a new clock lies this near, in driving time. A smaller slip is lag or jitter. */
+const CLOCK_SLIP_S = 4;
+
+export function believe(
+  belief: Belief,
+  fix: CleanFix,
+  now: Timestamp,
+  askedIntervalS: number,
+): Believed {
+  const { run, reading, rival, clockMs } = belief;
+  if (isFrozen(run, fix) || isFrozen(rival, fix)) return { belief, moves: [] };
+
+  if (run && follows(run, fix, askedIntervalS)) {
+    return adopt(extendRun(run, fix), reading, clockMs);
+  }
+  if (!run && secondsBetween(fix.at, now) <= CACHED_AFTER_S) {
+    return adopt(startRun(fix, null), null, clockMs);
+  }
+
+  // A rival in a plausible place may just be a receiver that has slowed down.
+  const joins =
+    rival &&
+    (patienceFor(rival, run) > PATIENCE_S.gap
+      ? follows(rival, fix, askedIntervalS)
+      : canReach(rival, fix));
+  const challenger = joins ? extendRun(rival, fix) : startRun(fix, run);
+  return ageOf(challenger) >= patienceFor(challenger, run)
+    ? giveWay(belief, challenger)
+    : { belief: { run, reading, rival: challenger, clockMs }, moves: [] };
+}
+
+/** The very same position again, from a car too fast to have stopped on the spot. */
+const isFrozen = (run: Run | null, { lat, lon, at }: CleanFix): boolean =>
+  run?.last.lat === lat &&
+  run.last.lon === lon &&
+  (at === run.last.at || run.odometer.speedMps > GRIP_MPS2) &&
+  secondsBetween(run.last.at, at) < PATIENCE_S.most;
+
+function follows(run: Run, fix: CleanFix, askedIntervalS: number): boolean {
+  const usualS = Math.max(run.stepS, askedIntervalS);
+  return secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * usualS && canReach(run, fix, usualS);
+}
+
+/** The stranger a rival's first fix, the longer the rival must last. */
+function patienceFor({ first, courseDeg }: Run, run: Run | null): number {
+  if (!run || !isInCoverage(run.last) || canReach(run, first)) return PATIENCE_S.gap;
+  if (!isInCoverage(first)) return PATIENCE_S.most;
+
+  const { aheadM, rightM } = seenFacing(vectorBetween(run.last, first), run.courseDeg ?? 0);
+  const isDeadStop = courseDeg === null && run.odometer.speedMps > GRIP_MPS2;
+  const isSentAgain = first.at < run.last.at && aheadM < -first.accuracyM;
+  const strangeS =
+    isDeadStop || isSentAgain
+      ? PATIENCE_S.most
+      : clamp(Math.hypot(aheadM, rightM) / MAX_SPEED_MPS, PATIENCE_S.jump, PATIENCE_S.most);
+  // A bad start must not lock out the good fixes after it.
+  return clamp(ageOf(run), PATIENCE_S.gap, strangeS);
+}
+
+function adopt(run: Run, from: Reading | null, clockMs: number): Believed {
+  const to = readingOf(run, clockMs);
+  return { belief: { run, reading: to, rival: null, clockMs }, moves: [{ from: from ?? to, to }] };
+}
+
+/** Believes the rival, and works out how the car got from the old run to its first fix. */
+function giveWay(belief: Belief, rival: Run): Believed {
+  const { run, reading } = belief;
+  const { first } = rival;
+  let { clockMs } = belief;
+  let from = reading;
+
+  const isContinuous = run && canReach(run, first);
+  if (run && reading && !isContinuous) {
+    const speedMps = Math.max(rival.odometer.speedMps, CRAWL_MPS);
+    const drivingMs = Math.ceil((distanceBetween(run.last, first) / speedMps) * SECOND_MS);
+    const slipMs = first.at - run.last.at - drivingMs;
+    const isClockSet =
+      rival.last.at - run.last.at < (ageOf(rival) - CLOCK_SLIP_S) * SECOND_MS ||
+      (drivingMs < CLOCK_SLIP_S * SECOND_MS && slipMs > CLOCK_SLIP_S * SECOND_MS);
+    if (isClockSet) clockMs += slipMs;
+    // The old run's time cannot be right, so the jump counts as a gap that is long enough to drive it.
+    from = ageOf(run) < PATIENCE_S.jump ? null : { ...reading, at: first.at - clockMs - drivingMs };
+  }
+
+  const to = readingOf(rival, clockMs);
+  const via = { ...to, lat: first.lat, lon: first.lon, at: first.at - clockMs };
+  return {
+    belief: {
+      run: isContinuous ? { ...rival, first: run.first } : rival,
+      reading: to,
+      rival: null,
+      clockMs,
+    },
+    moves: [
+      { from: from ?? via, to: via },
+      { from: via, to },
+    ],
+  };
+}

@@ -1,0 +1,65 @@
+import type { Move } from '../believe/belief';
+import type { Reading } from '../believe/run';
+import type { Line } from '../geometry/line';
+import { distanceBetween } from '../geometry/plane';
+import { lerp } from '../math';
+import { CRAWL_MPS, SIDEWAYS_ERROR_M } from '../physics';
+import { secondsBetween } from '../units';
+import { CAMERA_RADIUS_M } from '../zones/cameras';
+import type { Course, ZoneIndex } from '../zones/zoneIndex';
+
+/** The car at one point of a zone's line. */
+export interface Spot extends Pick<Reading, 'at' | 'doubtM' | 'speedMps' | 'isSpeedMeasured'> {
+  alongM: number;
+}
+
+/** The longest gap across which a camera is still timed. */
+export const MAX_GAP_S = 60;
+
+export const isUnseen = ({ from, to }: Move): boolean => secondsBetween(from.at, to.at) > MAX_GAP_S;
+
+/** The zone whose entry camera the move crossed. */
+export function findEntry(zones: ZoneIndex, move: Move): { course: Course; spot: Spot } | null {
+  for (const course of zones.entriesAround(move.to, reachOf(move))) {
+    const spot = findCrossing(course.line, 'entry', move);
+    if (spot) return { course, spot };
+  }
+  return null;
+}
+
+/** The car as it passed a camera in the line's direction, if the move did. */
+export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): Spot | null {
+  const { from, to } = move;
+  const alongM = camera === 'entry' ? 0 : line.lengthM;
+  const reachM = reachOf(move);
+  const start = line.locate(from, alongM - reachM, alongM + reachM);
+  const end = line.locate(to, alongM - reachM, alongM + reachM);
+  if (isUnseen(move) || start.alongM > alongM || end.alongM <= alongM) return null;
+
+  const gainM = end.alongM - start.alongM;
+  const isWithin45Deg = Math.abs(end.offsetM - start.offsetM) <= Math.max(gainM, SIDEWAYS_ERROR_M);
+  const share = (alongM - start.alongM) / gainM;
+  // Beyond the camera the road may bend any way, so it is enough for the inner end to be on it.
+  const asideM = Math.min(
+    Math.abs(lerp(start.offsetM, end.offsetM, share)),
+    (camera === 'entry' ? end : start).distanceM,
+  );
+  if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + to.accuracyM) return null;
+
+  // The speed is taken to change evenly between the two ends.
+  const fromMps = Math.max(from.speedMps, CRAWL_MPS);
+  const toMps = Math.max(to.speedMps, CRAWL_MPS);
+  const cameraMps = Math.sqrt(lerp(fromMps ** 2, toMps ** 2, share));
+  const timeShare = (share * (fromMps + toMps)) / (fromMps + cameraMps);
+  return {
+    at: Math.round(lerp(from.at, to.at, timeShare)),
+    alongM,
+    doubtM: to.doubtM,
+    speedMps: lerp(from.speedMps, to.speedMps, timeShare),
+    isSpeedMeasured: false,
+  };
+}
+
+/** A winding road is seldom twice as long as the straight way. */
+export const reachOf = ({ from, to }: Move): number =>
+  2 * (distanceBetween(from, to) + CAMERA_RADIUS_M);

@@ -1,0 +1,177 @@
+/** Where, on which zone, is the car? Follows one move past the cameras and along the lines. */
+
+import { findCrossing, findEntry, isUnseen, reachOf, type Spot } from './crossing';
+import {
+  BAND_M,
+  evidenceFrom,
+  findRoad,
+  FROM_ENTRY,
+  keptToRoad,
+  turnFrom,
+  weigh,
+} from './evidence';
+import {
+  CORRIDOR_M,
+  endVisit,
+  isConfirmed,
+  isTimed,
+  NOWHERE,
+  type Place,
+  type Placed,
+  type RoadEvent,
+  type Visit,
+} from './place';
+import type { Move } from '../believe/belief';
+import type { Reading } from '../believe/run';
+import type { LinePosition } from '../geometry/line';
+import { CRAWL_MPS, MAX_SPEED_MPS, SIDEWAYS_ERROR_M } from '../physics';
+import { HOUR_MS, SECOND_MS, secondsBetween } from '../units';
+import { CAMERA_RADIUS_M, findSuccessor, pastEntryM } from '../zones/cameras';
+import type { Course, ZoneIndex } from '../zones/zoneIndex';
+
+/** A place on a line, and that line's zone. */
+interface OnLine extends Place {
+  visit: Visit;
+  course: Course;
+}
+
+/** Longer than a road takes to stray out of the corridor and back. */
+const AWAY_S = 30;
+/** A lorry driver's daily rest is 11 hours. */
+const REMEMBERED_MS = 12 * HOUR_MS;
+/** Within this long, no hairpin hides much more road than the straight way shows. */
+const GLANCE_S = 3;
+/** A receiver at rest reports up to this speed. A queue creeps faster. */
+const STANDING_MPS = 0.5;
+
+export function follow({ entry, visit }: Place, move: Move, zones: ZoneIndex): Placed {
+  const course = visit && zones.withKey(visit.zoneKey);
+  const kept = entry && isAwaited(entry, course, move.to, zones) ? entry : null;
+  const stay = course
+    ? carryOn({ entry: kept, visit, course }, move, zones)
+    : { place: { entry: kept, visit: null }, events: [] };
+
+  const { place, events } = stay;
+  const hasEntered = events.some(({ kind }) => kind === 'entered');
+  if (hasEntered || (isTimed(place) && isConfirmed(place))) return stay;
+
+  const camera = findEntry(zones, move);
+  if (camera) return after(events, enter(camera.course, camera.spot, false, move, zones));
+
+  const road = !place.visit && findRoad(zones, move.to);
+  if (!road) return stay;
+  const { alongM } = road.position;
+  const evidence = evidenceFrom(alongM, move, road.course.key === place.entry?.zoneKey);
+  const joined = { zoneKey: road.course.key, at: move.to.at, alongM, awaySince: null, evidence };
+  return { place: { entry: place.entry, visit: joined }, events };
+}
+
+const after = (earlier: RoadEvent[], { place, events }: Placed): Placed => ({
+  place,
+  events: [...earlier, ...events],
+});
+
+/** Whether the exit camera can still pair the car with this entry. */
+function isAwaited(
+  entry: NonNullable<Place['entry']>,
+  visited: Course | null | undefined,
+  car: Reading,
+  zones: ZoneIndex,
+): boolean {
+  const course = zones.withKey(entry.zoneKey);
+  if (!course || car.at - entry.at > REMEMBERED_MS) return false;
+  return course === visited || course.line.locate(car).alongM <= course.line.lengthM;
+}
+
+/** Starts the clock at an entry camera, and follows the rest of the move. */
+function enter(course: Course, spot: Spot, isSure: boolean, move: Move, zones: ZoneIndex): Placed {
+  const { key: zoneKey } = course;
+  const { at } = spot;
+  const entry = { zoneKey, at, isConfirmed: isSure };
+  const visit = { zoneKey, at, alongM: 0, awaySince: null, evidence: isSure ? null : FROM_ENTRY };
+  const events: RoadEvent[] = [{ kind: 'entered', course, spot }];
+  if (isSure) events.push({ kind: 'confirmed', course });
+  return after(events, carryOn({ entry, visit, course }, move, zones));
+}
+
+function carryOn(here: OnLine, move: Move, zones: ZoneIndex): Placed {
+  const { entry, visit, course } = here;
+  const { at } = move.to;
+  const unseenS = secondsBetween(visit.at, at);
+  const reachM = Math.max(reachOf(move), unseenS > GLANCE_S ? unseenS * MAX_SPEED_MPS : 0);
+  const position = course.line.locate(move.to, visit.alongM - reachM, visit.alongM + reachM);
+  const { alongM, distanceM } = position;
+  if (alongM > course.line.lengthM) return passEnd(here, move, zones);
+
+  const isBehind = alongM < visit.alongM - CORRIDOR_M;
+  // Out through the entry, or perhaps round and in again: either way the old entry is void.
+  if (alongM < -CAMERA_RADIUS_M || (isBehind && isUnseen(move))) {
+    return { ...endVisit(here, course, 'left'), place: NOWHERE };
+  }
+  if (!isBehind && distanceM <= CORRIDOR_M) return advance(here, position, move.to);
+
+  const awaySince = visit.awaySince ?? at;
+  if (secondsBetween(awaySince, at) >= AWAY_S) return endVisit(here, course, 'left');
+  return {
+    place: { entry, visit: { ...visit, awaySince } },
+    events: isTimed(here) ? [{ kind: 'estimated', course, at, alongM }] : [],
+  };
+}
+
+function advance(here: OnLine, position: LinePosition, car: Reading): Placed {
+  const { visit, course } = here;
+  const { at, speedMps, isSpeedMeasured } = car;
+  const alongM = Math.max(visit.alongM, position.alongM);
+  const events: RoadEvent[] = [];
+  let { entry } = here;
+  let { evidence } = visit;
+
+  if (evidence) {
+    const verdict = weigh(evidence, course, position, alongM - visit.alongM);
+    const isOncoming = !isTimed(here) && turnFrom(course, position, car) > 90;
+    if (verdict === 'beside' || isOncoming) return endVisit(here, course, 'left');
+    evidence = verdict === 'onRoad' ? null : verdict;
+    if (!evidence) events.push(confirmation(here));
+    if (!evidence && entry && isTimed(here)) entry = { ...entry, isConfirmed: true };
+  }
+
+  if (entry && isTimed(here)) {
+    // Where the road strays from the line, the distance can be off by as much.
+    const doubtM = car.doubtM + Math.max(0, position.distanceM - BAND_M.motorway);
+    // A car that stands this near may not have passed the camera, and its wait would flatter it.
+    const isAtCamera = position.alongM < SIDEWAYS_ERROR_M && speedMps < STANDING_MPS;
+    if (isAtCamera) entry = { ...entry, at };
+    const spot = { at, alongM, doubtM, speedMps, isSpeedMeasured };
+    events.push({ kind: isAtCamera ? 'entered' : 'advanced', course, spot });
+  }
+  const { zoneKey } = visit;
+  return { place: { entry, visit: { zoneKey, at, alongM, awaySince: null, evidence } }, events };
+}
+
+function confirmation(here: OnLine): RoadEvent {
+  const { entry, course } = here;
+  if (!isTimed(here)) return { kind: 'joined', course };
+  return { kind: entry?.isConfirmed ? 'returned' : 'confirmed', course };
+}
+
+function passEnd(here: OnLine, move: Move, zones: ZoneIndex): Placed {
+  const { entry, visit, course } = here;
+  const isOnRoad = !visit.evidence || keptToRoad(visit.evidence, course);
+  const spot = isOnRoad && findCrossing(course.line, 'exit', move);
+  const soonestAt = (entry?.at ?? 0) + (course.line.lengthM / MAX_SPEED_MPS) * SECOND_MS;
+  if (!spot || (isTimed(here) && spot.at < soonestAt)) {
+    const cause = spot || isUnseen(move) ? 'exitUnseen' : 'left';
+    return { ...endVisit(here, course, cause), place: NOWHERE };
+  }
+
+  const events: RoadEvent[] = isTimed(here)
+    ? [{ kind: 'exited', course, spot }]
+    : endVisit(here, course, 'left').events;
+  const next = events.length > 0 && findSuccessor(zones, course);
+  if (!next) return { place: NOWHERE, events };
+
+  // The car is known to be on this road, so the zone after a shared camera needs no evidence.
+  const earlierS = Math.max(0, pastEntryM(next, course.exit)) / Math.max(spot.speedMps, CRAWL_MPS);
+  const start = { ...spot, at: spot.at - Math.round(earlierS * SECOND_MS), alongM: 0 };
+  return after(events, enter(next, start, true, move, zones));
+}
