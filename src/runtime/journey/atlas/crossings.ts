@@ -1,0 +1,63 @@
+export type Country = 'RO' | 'RS' | 'TR' | 'GR' | 'MK';
+
+/** Each name gives the Bulgarian side, then the other. Roads call the first one "Ruse border". */
+type Crossing = [
+  country: Country,
+  nameEn: string,
+  nameBg: string,
+  lat: number,
+  lon: number,
+  ...aliases: string[],
+];
+
+/** Each country's busiest crossing comes first, and is the one that its name alone stands for. */
+export const CROSSINGS: readonly Crossing[] = [
+  [
+    'RO',
+    'Ruse/Giurgiu',
+    'Русе/Гюргево',
+    43.88,
+    26.01,
+    'Danube Bridge',
+    'Дунав мост',
+    'Dunav most',
+    'Yergöğü',
+  ],
+  [
+    'RO',
+    'Vidin/Calafat',
+    'Видин/Калафат',
+    44.01,
+    22.94,
+    'Danube Bridge 2',
+    'Дунав мост 2',
+    'Dunav most 2',
+    'Kalafat',
+  ],
+  ['RO', 'Durankulak/Vama Veche', 'Дуранкулак/Вама Веке', 43.74, 28.57],
+  ['RO', 'Kardam/Negru Vodă', 'Кардам/Негру Вода', 43.79, 28.16, 'Yovkovo', 'Йовково'],
+  ['RO', 'Silistra/Ostrov', 'Силистра/Остров', 44.12, 27.28, 'Călărași', 'Кълъраш'],
+  ['RO', 'Oryahovo/Bechet', 'Оряхово/Бекет', 43.74, 23.95],
+  ['RO', 'Nikopol/Turnu Măgurele', 'Никопол/Турну Мъгуреле', 43.71, 24.89],
+  ['RO', 'Svishtov/Zimnicea', 'Свищов/Зимнич', 43.62, 25.37],
+  ['RO', 'Kaynardzha/Lipnița', 'Кайнарджа/Липница', 44.02, 27.57],
+  ['RO', 'Krushari/Dobromir', 'Крушари/Добромир', 43.97, 27.76],
+  ['RS', 'Kalotina/Gradina', 'Калотина/Градина', 43, 22.84],
+  ['RS', 'Vrashka Chuka/Vrška Čuka', 'Връшка чука/Вършка чука', 43.85, 22.38],
+  ['RS', 'Bregovo/Mokranje', 'Брегово/Мокране', 44.15, 22.62],
+  ['RS', 'Strezimirovtsi/Strezimirovci', 'Стрезимировци/Стрезимировци', 42.81, 22.44],
+  ['RS', 'Oltomantsi/Ribarci', 'Олтоманци/Рибарци', 42.41, 22.51],
+  ['TR', 'Kapitan Andreevo/Kapıkule', 'Капитан Андреево/Капъкуле', 41.72, 26.35],
+  ['TR', 'Lesovo/Hamzabeyli', 'Лесово/Хамзабейли', 41.96, 26.61],
+  ['TR', 'Malko Tarnovo/Dereköy', 'Малко Търново/Дерекьой', 41.97, 27.46],
+  ['GR', 'Kulata/Promachonas', 'Кулата/Промахон', 41.38, 23.36, 'Promahonas', 'Промахонас'],
+  ['GR', 'Makaza/Nymfaia', 'Маказа/Нимфея', 41.27, 25.43, 'Nymfea', 'Nymphaea'],
+  ['GR', 'Ilinden/Exochi', 'Илинден/Ексохи', 41.43, 23.82],
+  ['GR', 'Kapitan Petko Voyvoda/Ormenio', 'Капитан Петко войвода/Орменион', 41.74, 26.17],
+  ['GR', 'Zlatograd/Thermes', 'Златоград/Термес', 41.35, 25.07],
+  ['GR', 'Rudozem/Dimario', 'Рудозем/Димарио', 41.39, 24.85],
+  ['GR', 'Ivaylovgrad/Kyprinos', 'Ивайловград/Кипринос', 41.57, 26.17],
+  ['MK', 'Gyueshevo/Deve Bair', 'Гюешево/Деве баир', 42.22, 22.46],
+  ['MK', 'Zlatarevo/Novo Selo', 'Златарево/Ново село', 41.39, 22.97],
+  ['MK', 'Stanke Lisichkovo/Delčevo', 'Станке Лисичково/Делчево', 42, 22.87, 'Logodazh', 'Логодаж'],
+];

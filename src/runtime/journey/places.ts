@@ -1,0 +1,101 @@
+import { distance as editsBetween } from 'fastest-levenshtein';
+
+import type { Point } from '@/engine';
+
+import { beginAll, wordsOf } from '../words';
+import { COUNTRY_NAMES, CROSSINGS, type Country } from './atlas/crossings';
+import { CAPITALS, TOWNS } from './atlas/towns';
+import { once } from './once';
+
+interface Named {
+  nameEn: string;
+  nameBg: string;
+}
+
+/** Where a journey can begin or end. */
+export interface Place extends Named, Point {
+  /** Its name in the atlas's roads. */
+  id: string;
+  /** The far side of a border crossing. */
+  abroad?: Named & { country: Country };
+  aliases: readonly string[];
+}
+
+const towns = [...CAPITALS, ...TOWNS].map(([nameEn, nameBg, lat, lon, ...aliases]): Place => ({
+  id: nameEn,
+  nameEn,
+  nameBg,
+  lat,
+  lon,
+  aliases,
+}));
+
+const crossings = CROSSINGS.map(([country, bothEn, bothBg, lat, lon, ...aliases]): Place => {
+  const [nameEn = '', farEn = ''] = bothEn.split('/');
+  const [nameBg = '', farBg = ''] = bothBg.split('/');
+  return {
+    id: `${nameEn} border`,
+    nameEn,
+    nameBg,
+    lat,
+    lon,
+    abroad: { country, nameEn: farEn, nameBg: farBg },
+    aliases: [farEn, farBg, bothEn, bothBg, ...aliases, ...COUNTRY_NAMES[country]],
+  };
+});
+
+/** The likeliest first: provincial capitals, other towns, then border crossings. */
+export const PLACES: readonly Place[] = [...towns, ...crossings];
+
+export const placeById = (id: string | undefined): Place | undefined =>
+  PLACES.find((place) => place.id === id);
+
+const allNames = once(() =>
+  PLACES.flatMap((place) =>
+    [...new Set([place.nameEn, place.nameBg, ...place.aliases, place.id])].map((name) => {
+      const words = wordsOf(name);
+      return { place, name, words, text: words.join(' ') };
+    }),
+  ),
+);
+
+type Name = ReturnType<typeof allNames>[number];
+
+/** The places with a name that passes a test, in the order of the tests. */
+const placesWhere = (...tests: ((name: Name) => boolean)[]): Place[] => [
+  ...new Set(tests.flatMap((test) => allNames().filter(test)).map(({ place }) => place)),
+];
+
+/** What half a name may stand for, the likeliest first. */
+export function suggestPlaces(query: string): Place[] {
+  const typed = wordsOf(query);
+  const whole = typed.join(' ');
+  return placesWhere(
+    ({ text }) => text === whole,
+    ({ text }) => text.startsWith(whole),
+    ({ words }) => beginAll(typed, words),
+  );
+}
+
+/** The place of this name. Its first word may be left out or cut short: Tarnovo, V. Tarnovo. */
+export function findPlace(query: string): Place | undefined {
+  const typed = wordsOf(query);
+  const whole = typed.join(' ');
+  return placesWhere(
+    ({ text }) => text === whole,
+    ({ words }) => words.at(-1) === typed.at(-1) && beginAll(typed, words),
+  )[0];
+}
+
+/** The names that a misspelt one is closest to, one for each place. */
+export function nearestNames(query: string, count: number): string[] {
+  const whole = wordsOf(query).join(' ');
+  const ranked = allNames()
+    .map((name) => ({
+      ...name,
+      edits: name.text.startsWith(whole) ? 0 : editsBetween(whole, name.text),
+    }))
+    .sort((a, b) => a.edits - b.edits);
+  const best = ranked.filter((name) => ranked.find(({ place }) => place === name.place) === name);
+  return [...new Set(best.map(({ name }) => name))].slice(0, count);
+}

@@ -1,0 +1,56 @@
+/**
+ * A journey is the fastest way over the atlas's roads (`network.ts`), with the zones that lie on it
+ * (`placement.ts`). The atlas knows nothing of zones, so a downloaded list needs no change to it.
+ */
+
+import { STREET } from './atlas/roads';
+import { bestWay, type Leg } from './network';
+import { isWhole, type Passage, type Placement } from './placement';
+import type { Place } from './places';
+
+export interface Stops {
+  from: Place;
+  via?: Place | undefined;
+  to: Place;
+}
+
+export interface Route {
+  km: number;
+  /** Each main road once, in the order that it is first met. */
+  roads: string[];
+  passages: Passage[];
+}
+
+/** A second way is usual if, where it differs, it takes at most this many times as long. */
+const USUAL_DETOUR = 1.1;
+/** Less of a road than this does not name a route, unless there is a zone on it. */
+const MAIN_ROAD_KM = 10;
+
+export const placesOf = ({ from, via, to }: Stops): Place[] => (via ? [from, via, to] : [from, to]);
+
+const kmOf = (legs: readonly Leg[]): number => legs.reduce((sum, { km }) => sum + km, 0);
+
+function routeOf(way: readonly Leg[], placement: Placement): Route {
+  const km = kmOf(way);
+  const passages = placement.along(way);
+  const isMain = (road: string): boolean =>
+    kmOf(way.filter((leg) => leg.road === road)) >= Math.min(MAIN_ROAD_KM, km / 4) ||
+    passages.some(({ zone }) => zone.road === road);
+  const roads = [...new Set(way.map(({ road }) => road))];
+  return { km, passages, roads: roads.filter((road) => road !== STREET && isMain(road)) };
+}
+
+const zonesOf = ({ passages }: Route): string =>
+  passages.map((passage) => `${passage.zone.id} ${String(isWhole(passage))}`).join();
+
+/** The fastest route, and a second one if it is usual too and meets other zones. */
+export function planRoutes(stops: Stops, placement: Placement): [Route] | [Route, Route] {
+  const names = placesOf(stops).map(({ id }) => id);
+  const fastest = bestWay(names);
+  const first = routeOf(fastest, placement);
+  const second = routeOf(
+    bestWay(names, (leg) => leg.hours * (fastest.includes(leg) ? USUAL_DETOUR : 1)),
+    placement,
+  );
+  return zonesOf(first) === zonesOf(second) ? [first] : [first, second];
+}
