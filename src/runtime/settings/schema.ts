@@ -17,6 +17,9 @@ export const settingsSchema = z.object({
   voiceAmount: z.enum(VOICE_AMOUNTS).catch('normal'),
   /** Null until chosen, which follows the interface. */
   voiceLang: z.enum(LANGUAGES).nullable().catch(null),
+  /** Null until the driver has answered its offer. */
+  badgeOn: z.boolean().nullable().catch(null),
+  wasBatteryOffered: z.boolean().catch(false),
   uiLang: z.enum(['system', ...LANGUAGES]).catch('system'),
   theme: z.enum(THEMES).catch('system'),
   retentionMonths: z.literal(RETENTION_MONTHS).catch(3),
