@@ -61,7 +61,8 @@ test('a speed that had to wait for the voice is spoken as the screen shows it by
   let endPhrase;
   fake.ports.speech.speak = (text) => {
     const shown = drive.session.view.figures?.advice.speedKmh;
-    for (const [, spoken] of text.matchAll(/hold (\d+)/gi)) speeds.push([Number(spoken), shown]);
+    for (const [, spoken] of text.matchAll(/(?:Slow to|No faster than) (\d+)/g))
+      speeds.push([Number(spoken), shown]);
     return new Promise((resolve) => (endPhrase = resolve));
   };
   const zones = [zoneById('a1-tsaratsovo-radinovo')];

@@ -61,7 +61,7 @@ export class Drive {
   constructor(private readonly parts: DriveParts) {
     const { device, settings, permissions, voice, tracking, zones, recorder } = parts;
     this.state = tracking.state;
-    this.watchdog = new Watchdog(this, permissions, tracking, voice, device);
+    this.watchdog = new Watchdog(this.session, permissions, tracking, voice, device);
     this.observers = [voice, this.watchdog, zones, recorder, ...parts.observers];
 
     settings.state.subscribe((values, before) => {
@@ -78,7 +78,7 @@ export class Drive {
   }
 
   get isRunning(): boolean {
-    return this.session.checkpoint !== null;
+    return this.session.isRunning;
   }
 
   /** Once the zones are loaded, carries on a session that was cut short or clears up after it. */
@@ -88,13 +88,14 @@ export class Drive {
 
   /** If nothing starts, `state` or the permissions' state says why. */
   start(): Promise<void> {
-    const { permissions, tracking, device } = this.parts;
+    const { permissions, tracking, voice, device } = this.parts;
     return this.inTurn(async () => {
       await this.recover();
       if (this.isRunning) return;
       // If the check itself fails, the system's answer to tracking decides.
       const problem = await permissions.obtain().catch(device.log);
       if (problem || !(await tracking.begin())) return;
+      voice.announce('started');
       this.update(this.send({ type: 'start', at: this.now, options: this.options }));
     });
   }

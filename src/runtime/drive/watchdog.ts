@@ -1,4 +1,4 @@
-import { SECOND_MS, type Timestamp } from '@/engine';
+import { SECOND_MS, type Session, type Timestamp } from '@/engine';
 
 import type { DriveObserver, DriveUpdate } from './observer';
 import type { Tracking } from './tracking';
@@ -18,7 +18,7 @@ export class Watchdog implements DriveObserver {
   private standing: Notice | null = null;
 
   constructor(
-    private readonly session: { readonly isRunning: boolean },
+    private readonly session: Session,
     private readonly permissions: Permissions,
     private readonly tracking: Tracking,
     private readonly voice: Voice,

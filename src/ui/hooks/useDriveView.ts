@@ -22,5 +22,5 @@ export function useDriveView(session: Session): DriveView {
 }
 
 export function useIsRunning(session: Session): boolean {
-  return useSession(session, ({ value }) => value !== 'off');
+  return useSession(session, () => session.isRunning);
 }
