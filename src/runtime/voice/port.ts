@@ -7,4 +7,6 @@ export interface SpeechPort {
   speak: (text: string, language: Language) => Promise<void>;
   /** Ends the phrase, even one that has not begun to sound, and restores other audio. */
   stop: () => Promise<void>;
+  /** Opens the system's page for adding a voice, where an app may. */
+  installVoice?: () => Promise<void>;
 }

@@ -7,7 +7,7 @@ import type { SpeechPort } from './port';
 import type { DevicePort } from '../ports';
 
 export interface VoiceState {
-  /** The languages that the device has no voice for. Without Bulgarian, English is spoken. */
+  /** The languages that the device has no voice for. English is spoken in their place. */
   missing: Language[];
   /** The last phrase failed, or never ended. */
   isFailing: boolean;
@@ -17,6 +17,14 @@ export type Wording = (language: Language) => string;
 
 /** The longest phrase takes about 8 s, and twice that at the slowest usual speech rate. */
 const DEADLINE_MS = 20 * SECOND_MS;
+
+/** English stands in for a missing voice, and no other language does: a visitor would not follow. */
+const spokenFor = ({ missing }: VoiceState, chosen: Language): Language | undefined =>
+  ([chosen, 'en'] as const).find((language) => !missing.includes(language));
+
+/** Whether the driver cannot count on hearing the next phrase. */
+export const isSpeechless = (state: VoiceState, chosen: Language): boolean =>
+  state.isFailing || !spokenFor(state, chosen);
 
 /** The device's speech, made dependable: a phrase has a voice for its language, and always ends. */
 export class Speaker {
@@ -38,10 +46,8 @@ export class Speaker {
     return this.phrase !== null;
   }
 
-  /** Bulgarian is no stand-in for English: a visitor would not understand it. */
   languageFor(chosen: Language): Language | undefined {
-    const { missing } = this.state.getState();
-    return ([chosen, 'en'] as const).find((language) => !missing.includes(language));
+    return spokenFor(this.state.getState(), chosen);
   }
 
   /** Resolves when the phrase is over, however that came about. */
@@ -83,7 +89,8 @@ export class Speaker {
   private async speak(wording: Wording, chosen: Language, isWanted: () => boolean): Promise<void> {
     let isFailing = false;
     try {
-      if (!this.hasLookedForVoices) await this.findVoices();
+      // An engine lists no voices while it is being updated.
+      if (!this.hasLookedForVoices || !this.languageFor(chosen)) await this.findVoices();
       const language = this.languageFor(chosen);
       if (language && isWanted()) await this.port.speak(wording(language), language);
     } catch (error) {
