@@ -1,7 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { LocationProblem, Permission, PermissionsPort, PermissionStatus } from './port';
+import type {
+  LocationProblem,
+  Permission,
+  PermissionsPort,
+  PermissionStatus,
+  SystemSwitch,
+} from './port';
 import type { DevicePort } from '../ports';
 
 /** What the system allows the app, as last seen. */
@@ -29,7 +35,7 @@ export class Permissions {
     return status;
   }
 
-  async request(permission: Permission): Promise<PermissionStatus> {
+  async request(permission: Permission | SystemSwitch): Promise<PermissionStatus> {
     await this.port.request(permission);
     return this.check();
   }

@@ -13,13 +13,20 @@ export interface PermissionStatus {
   /** Null where the platform has no such permission. */
   hasAlways: boolean | null;
   hasNotifications: boolean | null;
+  /** "Display over other apps". This and the rest are Android's alone. */
+  hasOverlay?: boolean;
+  isBatteryOptimised?: boolean;
+  doesSaverStopGps?: boolean;
 }
 
 export type Permission = 'whileUsing' | 'always' | 'notifications';
 
+/** What Android has no dialog for. A request opens its page in the system's settings. */
+export type SystemSwitch = 'overlay' | 'battery' | 'saver';
+
 export interface PermissionsPort {
   check: () => Promise<PermissionStatus>;
-  request: (permission: Permission) => Promise<void>;
+  request: (permission: Permission | SystemSwitch) => Promise<void>;
   /** Calls the listener when the status may have changed with the app still on screen. */
   onChange?: (listener: () => void) => void;
   /** Null in a browser, which lets no page open its settings. */
