@@ -3,6 +3,7 @@ import { Journal } from './drive/journal';
 import { Tracking } from './drive/tracking';
 import { History } from './history/history';
 import { Retention } from './history/retention';
+import { listenToDisplay } from './liveDisplay/events';
 import { LiveDisplay } from './liveDisplay/liveDisplay';
 import { Permissions } from './permissions/permissions';
 import type { DevicePort, Ports } from './ports';
@@ -25,6 +26,7 @@ export interface Runtime {
   recorder: Recorder;
   permissions: Permissions;
   voice: Voice;
+  installVoice: Ports['speech']['installVoice'];
   liveDisplay: LiveDisplay;
   drive: Drive;
   /** The settings and the text of any downloaded zone list are read. No zone is parsed yet. */
@@ -47,9 +49,9 @@ export function createRuntime(ports: Ports): Runtime {
   history.onDeleteAll(() => recorder.delete());
   const journal = new Journal(storage, history, recorder, device);
 
-  const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, device);
   const permissions = new Permissions(ports.permissions, device);
   const voice = new Voice(ports.speech, settings, device);
+  const liveDisplay = new LiveDisplay(ports.liveDisplay, settings, voice, device);
   const tracking = new Tracking(ports.location, settings, voice, device);
   const drive = new Drive({
     device,
@@ -63,7 +65,7 @@ export function createRuntime(ports: Ports): Runtime {
     observers: [liveDisplay, settings],
   });
   ports.location.onFixes((fixes) => drive.receive(fixes));
-  ports.liveDisplay.onStale?.(() => drive.receive([]));
+  listenToDisplay(ports.liveDisplay, { drive, settings, voice, device });
 
   const canRender = settings
     .sync()
@@ -88,6 +90,7 @@ export function createRuntime(ports: Ports): Runtime {
     recorder,
     permissions,
     voice,
+    installVoice: ports.speech.installVoice,
     liveDisplay,
     drive,
     canRender,

@@ -26,6 +26,8 @@ export const system = onDevice('location', () => ({
   permission: 'always',
   /** The most that the driver grants when asked. */
   answer: 'always',
+  /** The build for Google Play has no "always" in its manifest. */
+  isPlayBuild: false,
   isPrecise: true,
   isSwitchedOn: true,
   /** An error with which the system refuses to start or change tracking. */
@@ -56,8 +58,13 @@ function foregroundPermission() {
   };
 }
 
-const backgroundPermission = () =>
-  respond(system.permission === 'always', system.permission !== 'notAsked');
+function backgroundPermission() {
+  if (system.isPlayBuild) {
+    const message = 'You need to add `ACCESS_BACKGROUND_LOCATION` to the AndroidManifest';
+    throw Object.assign(new Error(message), { code: 'ERR_NO_PERMISSION_IN_MANIFEST' });
+  }
+  return respond(system.permission === 'always', system.permission !== 'notAsked');
+}
 
 export const getForegroundPermissionsAsync = native(foregroundPermission);
 export const getBackgroundPermissionsAsync = native(backgroundPermission);

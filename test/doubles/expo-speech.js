@@ -1,66 +1,17 @@
-/** On Android, the module as `patches/` leaves it. */
-import { Platform } from 'react-native';
-
+/** The iOS module. The app does not link Android's. */
 import { isSessionAudible, isSessionDucking } from './expo-audio';
-import { system as location } from './expo-location';
-import { afterMs, isInForeground, native, onDevice } from '../support/device';
-
-const isAndroid = Platform.OS === 'android';
-/** About 15 characters a second. */
-const CHARACTER_MS = 65;
-const LEAD_IN_MS = isAndroid ? 500 : 0;
-
-export const VoiceQuality = { Default: 'Default', Enhanced: 'Enhanced' };
-
-const voice = (identifier, language) => ({
-  identifier,
-  name: identifier,
-  quality: 'Default',
-  language,
-});
-
-/** For tests: the system's side. */
-export const system = onDevice('speech', () => ({
-  voices: isAndroid
-    ? [
-        voice('bg-bg-x-ifk-network', 'bg-BG'),
-        voice('bg-bg-x-ifk-local', 'bg-BG'),
-        voice('en-gb-x-gba-network', 'en-GB'),
-        voice('en-gb-x-gba-local', 'en-GB'),
-      ]
-    : [
-        voice('com.apple.voice.compact.bg-BG.Daria', 'bg-BG'),
-        voice('com.apple.speech.synthesis.voice.Bubbles', 'en-US'),
-        voice('com.apple.voice.compact.en-GB.Daniel', 'en-GB'),
-      ],
-  /** 'fails' or 'hangs'. iOS reports no errors, so there both mean that nothing more is heard. */
-  fault: null,
-  /** Every phrase begun. `wasHeard` is set when it ends, if all of it was audible. */
-  phrases: [],
-}));
+import { native } from '../support/device';
+import { sound, speech } from '../support/loudspeaker';
 
 const queue = [];
 let cancel;
 
-/** For tests: whether other apps' music is turned down. */
-export const isDucking = () => (isAndroid ? queue.length > 0 : isSessionDucking());
-
-/** Android 17 silences a background app that has no foreground service. */
-const isAudible = () => (isAndroid ? isInForeground() || location.hasService : isSessionAudible());
-
 function speakNext() {
-  if (queue.length === 0) return;
+  if (queue.length === 0 || speech.fault) return;
   const [{ text, options }] = queue;
-  if (system.fault === 'fails' && isAndroid) queue.shift().options.onError?.(new Error());
-  if (system.fault) return;
-
-  const { language, voice: identifier } = options;
-  const at = Date.now() + LEAD_IN_MS;
-  const phrase = { text, language, voice: identifier, at, wasDucked: isDucking() };
-  const wasAudible = isAudible();
-  system.phrases.push(phrase);
-  cancel = afterMs(LEAD_IN_MS + text.length * CHARACTER_MS, () => {
-    phrase.wasHeard = wasAudible && isAudible();
+  const { language } = options;
+  const phrase = { text, language, at: Date.now(), wasDucked: isSessionDucking() };
+  cancel = sound(phrase, isSessionAudible, () => {
     queue.shift();
     speakNext();
     options.onDone?.();
@@ -77,7 +28,7 @@ export function speak(text, options = {}) {
 
 export const stop = native(() => {
   cancel?.();
-  for (const { options } of queue.splice(0)) if (!system.fault) options.onStopped?.();
+  for (const { options } of queue.splice(0)) if (!speech.fault) options.onStopped?.();
 });
 
-export const getAvailableVoicesAsync = native(() => [...system.voices]);
+export const getAvailableVoicesAsync = native(() => [...speech.voices]);

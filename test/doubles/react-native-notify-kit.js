@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { AuthorizationStatus, EventType } from 'react-native-notify-kit/dist/types/Notification';
 import validateChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel';
 import validateNotification from 'react-native-notify-kit/dist/validators/validateNotification';
@@ -15,6 +16,7 @@ export const system = onDevice('notifications', () => ({
   isGranted: true,
   answer: true,
   isChannelBlocked: false,
+  isBatteryOptimised: false,
   /** 'fails' or 'hangs'. */
   fault: null,
   channels: new Map(),
@@ -35,6 +37,17 @@ export const system = onDevice('notifications', () => ({
 }));
 
 let onBackgroundEvent;
+let onForegroundEvent;
+
+const report = (type, detail) =>
+  (isInForeground() ? onForegroundEvent : onBackgroundEvent)?.({ type, detail });
+
+/** For tests: taps a button of the notification in the shade. */
+export function pressAction(label) {
+  const [notification] = system.shade;
+  const { pressAction } = notification.android.actions.find(({ title }) => title === label);
+  return report(EventType.ACTION_PRESS, { notification, pressAction });
+}
 
 function takeDown(id) {
   system.posted.get(id)?.cancelTimeout?.();
@@ -46,10 +59,7 @@ function post(notification, at) {
   const { channelId, timeoutAfter } = notification.android;
   if (!system.isGranted || system.isChannelBlocked || !system.channels.has(channelId)) return;
 
-  const reportTimeout = () => {
-    if (!isInForeground())
-      onBackgroundEvent?.({ type: EventType.DISMISSED, detail: { notification } });
-  };
+  const reportTimeout = () => report(EventType.DISMISSED, { notification });
   takeDown(notification.id);
   const cancelTimeout = timeoutAfter && afterMs(timeoutAfter, reportTimeout);
   system.posted.set(notification.id, { at, notification, cancelTimeout });
@@ -96,4 +106,8 @@ export default {
     system.alarms.delete(id);
   }),
   onBackgroundEvent: (observer) => void (onBackgroundEvent = observer),
+  onForegroundEvent: (observer) => void (onForegroundEvent = observer),
+  isBatteryOptimizationEnabled: native(() => system.isBatteryOptimised),
+  openBatteryOptimizationSettings: () =>
+    Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'),
 };

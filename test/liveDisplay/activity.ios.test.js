@@ -1,4 +1,4 @@
-import { lastWords, ongoing, parked, startedPhone } from './drives';
+import { driveTo, lastWords, ongoing, parked, startedPhone } from './drives';
 
 const HOUR_S = 3600;
 const IDLE = /^No zone nearby/;
@@ -12,6 +12,13 @@ async function open(phone) {
   await phone.wait(2000);
   await phone.toForeground();
 }
+
+test('an update that iOS draws 15 s late is not yet stale', async () => {
+  const phone = await startedPhone();
+  await phone.drive(driveTo(500));
+  const lives = phone.lockScreen.updates.map(({ at, staleAt }) => staleAt - at);
+  expect(Math.min(...lives)).toBeGreaterThan(15_000);
+});
 
 test('opening the app starts the 8 hours afresh', async () => {
   const phone = await startedPhone({ autoStopHours: null });

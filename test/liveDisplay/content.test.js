@@ -1,8 +1,6 @@
-import { frameOf } from '@/runtime/liveDisplay/frame';
+import { frameFor, VIEWS } from './views';
 
-import { NOW, VIEWS } from './views';
-
-const contentOf = (name, language = 'en') => frameOf(VIEWS[name], NOW, language).content;
+const contentOf = (name, language = 'en') => frameFor(VIEWS[name], { language }).content;
 const wordsOf = ({ title, average, advice, distance, limitLabel, footnote }) =>
   [title, average, advice, distance?.long, limitLabel, footnote]
     .filter(Boolean)
@@ -19,9 +17,10 @@ test.each(
     safe: 'Safe | Average 120 km/h | Max to end 141 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
     safeToTheEnd:
       'Safe | Average 101 km/h | Keep to the limit | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
-    watch: 'Watch | Average 150 km/h | Hold 114 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
+    watch:
+      'Watch | Average 150 km/h | Slow to 110 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
     over: 'Over | Average 171 km/h | Keep to the limit | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
-    notMeasured: 'Not measured | Keep to the limit | Limit 130 | Vakarel – Ihtiman',
+    notMeasured: 'Not measured | Keep to the limit | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
     stale: 'No GPS signal | If this lasts, open the app',
     endedUnder: 'Under | Average 130 km/h | Zone ended | Limit 130 | Vakarel – Ihtiman',
     endedOver: 'Over | Average 144 km/h | Zone ended | Limit 130 | Vakarel – Ihtiman',
@@ -37,7 +36,8 @@ test.each(
 test('the figures go out as numbers too', () => {
   expect(contentOf('watch')).toMatchObject({
     avgKmh: 150,
-    maxToEndKmh: 114,
+    maxToEndKmh: 110,
+    holdKmh: 110,
     remainingKm: 4.2,
     status: 'watch',
     limit: 130,
@@ -53,16 +53,32 @@ test.each(['notMeasured', 'stale'])('%s has no figures', (name) => {
     status: name,
     avgKmh: null,
     maxToEndKmh: null,
-    remainingKm: null,
   });
 });
 
 test('Bulgarian has its own units and a decimal comma', () => {
   expect(wordsOf(contentOf('watch', 'bg'))).toBe(
-    'Внимание | Средна 150 км/ч | Карайте с до 114 км/ч | Още 4,2 км | Ограничение 130 | Вакарел – Ихтиман',
+    'Внимание | Средна 150 км/ч | Намалете до 110 км/ч | Още 4,2 км | Ограничение 130 | Вакарел – Ихтиман',
   );
 });
 
 test.each(Object.keys(VIEWS))('%s has no English in Bulgarian', (name) => {
   expect(wordsOf(contentOf(name, 'bg'))).not.toMatch(/[a-z]/);
+});
+
+test('a glance has the speed to drive, and exists only in and just before a zone', () => {
+  const glances = Object.entries(VIEWS).flatMap(([name, view]) => {
+    const { figure, caption } = frameFor(view).glance?.fresh ?? {};
+    return figure ? [[name, `${figure} | ${caption}`.replaceAll('\u00A0', ' ')]] : [];
+  });
+  expect(Object.fromEntries(glances)).toEqual({
+    zoneAhead: '1.8 km | Zone ahead',
+    safe: '120 | 4.2 km left',
+    safeToTheEnd: '101 | 4.2 km left',
+    watch: '↓110 | 4.2 km left',
+    over: '≤130 | 4.2 km left',
+    notMeasured: '≤130 | 4.2 km left',
+    stale: '– | No GPS signal',
+    sharedCamera: '120 | 4.2 km left',
+  });
 });

@@ -1,4 +1,5 @@
 import { driveTo, lastWords, ongoing, parked, startedPhone, zone } from './drives';
+import { isAndroid } from '../pocket/support';
 
 const STALE = 'No GPS signal · If this lasts, open the app';
 const textsOn = ({ lockScreen }) => lockScreen.showing.map(({ text }) => text);
@@ -12,7 +13,7 @@ test('it appears at Start, follows a pass on a locked phone, and goes at Stop', 
   await phone.drive(driveTo(zone.lengthM + 200, 160));
   const texts = phone.lockScreen.updates.map(({ text }) => text).join('\n');
   expect(texts).toMatch(
-    /^Zone ahead.*^Watch · Average 16[01] km\/h · Hold 1\d\d km\/h.*^Over · Average 16[01] km\/h · Keep to the limit.*(Zone ended|Last zone: 16[01])/ms,
+    /^Zone ahead.*^↓ Slow to 1\d\d km\/h · Watch · Average 16[01] km\/h.*^Over · Average 16[01] km\/h · Keep to the limit.*(Zone ended|Last zone: 16[01])/ms,
   );
 
   await phone.runtime.drive.stop();
@@ -55,9 +56,9 @@ test('an update that came too soon is drawn before the next slow fix', async () 
   expect(phone.lockScreen.showing).toEqual(ongoing(/^No zone nearby/));
 });
 
-test('in a tunnel it says so though timers are frozen, and recovers after it', async () => {
+test('in a tunnel it says so, though Android freezes timers, and recovers after it', async () => {
   const phone = await startedPhone();
-  await phone.toBackground();
+  await phone.toBackground({ freezeTimers: isAndroid });
   const fixes = driveTo(3000);
   await phone.drive(fixes.slice(0, 40));
 
@@ -75,7 +76,7 @@ test('a killed app leaves no figures behind, and takes its display over when it 
   await phone.drive(fixes.slice(0, 40));
 
   phone.kill();
-  await phone.wait(5000);
+  await phone.wait(isAndroid ? 5000 : 20_000);
   expect(textsOn(phone).join()).not.toMatch(/\d/);
   await phone.wait(15_000);
   expect(textsOn(phone)).toEqual([STALE]);

@@ -1,12 +1,11 @@
 import { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
 
 import { notificationOf } from '@/platform/liveDisplay/notification';
-import { frameOf } from '@/runtime/liveDisplay/frame';
 
 import { driveTo, lastWords, parked, startedPhone } from './drives';
-import { NOW, VIEWS } from './views';
+import { frameFor, VIEWS } from './views';
 
-const notificationFor = (view) => notificationOf('id', frameOf(view, NOW, 'en').content);
+const notificationFor = (view) => notificationOf('id', frameFor(view).content);
 
 test('it is ongoing, silent and readable on the lock screen', async () => {
   const { notifications } = await startedPhone();
@@ -33,7 +32,7 @@ test('each status has a colour and a shape of its own', () => {
 
 test('the bar runs from camera to camera', () => {
   expect(notificationFor(VIEWS.safe).android.progress).toEqual({ max: 100, current: 58 });
-  expect(notificationFor(VIEWS.notMeasured).android.progress).toBeUndefined();
+  expect(notificationFor(VIEWS.zoneAhead).android.progress).toBeUndefined();
 });
 
 test("markup in a zone's name stays text", () => {
@@ -57,4 +56,51 @@ test('its timeouts bring auto-stop to a phone that gets no fixes at all', async 
   await phone.wait(3.3 * 3_600_000);
   expect(phone.runtime.drive.session.view).toEqual({ state: 'off', wasAutoStopped: true });
   expect(phone.lockScreen.showing).toEqual(lastWords(/^Tracking stopped/));
+});
+
+test('it asks for no chip far from a zone', async () => {
+  const phone = await startedPhone();
+  await phone.drive(parked(5, 1));
+  expect(phone.notifications.shade[0].data).toEqual({});
+});
+
+describe('its buttons', () => {
+  async function tap(phone, label) {
+    await require('react-native-notify-kit').pressAction(label);
+    await phone.settle();
+  }
+
+  test.each(['toBackground', 'toForeground'])(
+    'mute and unmute, but not on a double tap (%s)',
+    async (move) => {
+      const phone = await startedPhone();
+      const { settings } = phone.runtime;
+      await phone[move]();
+      await tap(phone, 'Mute');
+      await phone.wait(300);
+      await tap(phone, 'Unmute');
+      expect(settings.values.voiceOn).toBe(false);
+
+      await phone.wait(1000);
+      await tap(phone, 'Unmute');
+      expect(settings.values.voiceOn).toBe(true);
+    },
+  );
+
+  test('stop the session without opening the app', async () => {
+    const phone = await startedPhone();
+    await phone.toBackground();
+    await phone.drive(driveTo(500));
+    expect(phone.notifications.shade[0].android.actions[1].pressAction).toEqual({ id: 'stop' });
+    await tap(phone, 'Stop');
+    expect([phone.tracking, phone.lockScreen.showing]).toEqual([null, []]);
+  });
+
+  test('stop it for good even if the tap is what launches a killed app', async () => {
+    const phone = await startedPhone();
+    await phone.drive(driveTo(500));
+    phone.kill();
+    await Promise.all([phone.launch({ headless: true }), tap(phone, 'Stop')]);
+    expect([phone.tracking, phone.lockScreen.showing]).toEqual([null, []]);
+  });
 });

@@ -1,6 +1,11 @@
+import { frameOf } from '@/runtime/liveDisplay/frame';
+
 import { START_AT } from '../../dev/simulator/journey';
 
 export const NOW = START_AT;
+
+export const frameFor = (view, circumstances) =>
+  frameOf(view, NOW, { language: 'en', voice: 'on', ...circumstances });
 
 const zone = { nameEn: 'Vakarel – Ihtiman', nameBg: 'Вакарел – Ихтиман', lengthM: 10_000 };
 const running = { signal: 'live', staleAt: NOW + 5000, gpsIntervalS: 1, summary: null };
@@ -31,9 +36,9 @@ export const VIEWS = {
   outsideCoverage: { ...idle, isInCoverage: false },
   safe,
   safeToTheEnd: inZone('safe', 101, { kind: 'keepToLimit' }),
-  watch: inZone('watch', 150.2, { kind: 'hold', speedKmh: 114 }),
-  over: inZone('over', 171, { kind: 'outOfReach', speedKmh: 22 }),
-  notMeasured: { ...running, state: 'notMeasured', zone, limitKmh: 130 },
+  watch: inZone('watch', 150.2, { kind: 'hold', speedKmh: 110 }),
+  over: inZone('over', 171, { kind: 'keepToLimit' }),
+  notMeasured: { ...running, state: 'notMeasured', zone, limitKmh: 130, remainingM: 4240 },
   stale: { ...safe, signal: 'stale', staleAt: NOW },
   endedUnder: { ...idle, summary: completed(130.4, 'under') },
   endedOver: { ...idle, summary: completed(144, 'over') },

@@ -184,11 +184,11 @@ describe('a database that cannot be read at launch', () => {
 
   test('is given up after a minute, with a word to the driver, and Start still works', async () => {
     const { phone, rest } = await relaunchedLocked();
+    await phone.toForeground();
     await phone.drive(rest);
     expect(phone.speech.phrases.at(-1).text).toBe(INTERRUPTED);
     expect(phone.tracking).toBeNull();
 
-    await phone.toForeground();
     await phone.runtime.drive.start();
     await phone.drive(journey().fixes());
     expect(phone.runtime.history.recent.trip.avgKmh).toBeCloseTo(120, 0);

@@ -12,16 +12,26 @@ export const isAndroid = Platform.OS === 'android';
 const short = zoneById('a3-balgarchevo-pokrovnik');
 export const chain = ['a4-lyubimets-momkovo', 'a4-momkovo-svilengrad'].map(zoneById);
 
-export const APPROACH = 'Average-speed zone ahead, limit 140.';
+export const APPROACH = 'Average-speed zone ahead.';
 export const ENTRY = 'Average-speed zone, limit 140.';
 export const EXIT = 'Zone ended. Average 120 kilometres per hour.';
-export const NOT_MEASURED = 'Not measured. You are inside an average-speed zone, limit 140.';
+export const NOT_MEASURED = 'Not measured. You are inside an average-speed zone.';
 export const INTERRUPTED = 'Average speed is not being measured. Open the app when it is safe.';
 
 /** Starting a second from now. Left as it is, it meets the cameras after 45 s and 115 s. */
 export const journey = (plan) =>
   simulate({ zones: [short], speedKmh: 120, startAt: Date.now() + 1000, ...plan });
 export const MID_ZONE = 80;
+
+/** No other zone lies on the 14 km before this one. */
+export const fromAfar = () =>
+  journey({ zones: [zoneById('i-2-struyno-shumen')], speedKmh: 90, fromM: -14_000 });
+
+/** Drives until the phrase is being spoken, and returns the fixes that are left. */
+export async function driveInto(phrase, phone, fixes = journey().fixes()) {
+  while (phone.speech.phrases.at(-1)?.text !== phrase) await phone.drive([fixes.shift()]);
+  return fixes;
+}
 
 export const query = ({ runtime }, sql) =>
   runtime.storage.read((database) => database.getAllAsync(sql, []));

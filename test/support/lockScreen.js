@@ -6,9 +6,9 @@ function liveActivities() {
   const { system } = require('expo-widgets');
   const textOf = (face) =>
     joined(
-      face.title,
-      face.average,
-      face.advice,
+      ...(face.holdKmh === null
+        ? [face.title, face.average, face.warning, face.advice]
+        : [`↓ ${face.advice}`, face.title, face.warning, face.average]),
       face.distance?.long,
       face.limitLabel,
       face.footnote,

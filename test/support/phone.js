@@ -28,6 +28,7 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
   const appStateListeners = new Set();
   const linkListeners = new Set();
   let areTimersFrozen = false;
+  let hasHadScreen = false;
 
   function endProcess() {
     device.process.isAlive = false;
@@ -40,6 +41,12 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     jest.setSystemTime(killedAt);
     jest.resetModules();
     require('expo-location').system.hasService = false;
+  }
+
+  function tearDown() {
+    if (hasHadScreen) return;
+    phone.teardowns += 1;
+    phone.kill();
   }
 
   function connectReactNative(initialUrl) {
@@ -85,13 +92,16 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     runtime: null,
     /** The system's side of each double, to set and to read. */
     location: Object.assign(require('expo-location').system, location),
-    speech: require('expo-speech').system,
+    speech: require('./loudspeaker').speech,
+    inCar: require('@modules/in-car').system,
     audio: require('expo-audio').system,
     notifications: require('react-native-notify-kit').system,
     lockScreen: createLockScreen(),
     openedSettings: [],
     /** The failures that the app carried on from. */
     logged: [],
+    /** How often Android has destroyed a runtime that it launched with no screen. */
+    teardowns: 0,
 
     /** The options that the system tracks with, or null. */
     get tracking() {
@@ -102,7 +112,7 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
       return phone.speech.phrases.filter(({ wasHeard }) => wasHeard).map(({ text }) => text);
     },
     get isMusicDucked() {
-      return require('expo-speech').isDucking();
+      return require('@modules/in-car').isDucking() || require('expo-audio').isSessionDucking();
     },
 
     /** `headless` is the system launching the app only to hand it fixes. Nothing is rendered. */
@@ -110,6 +120,10 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
       device.appState = headless ? 'background' : 'active';
       areTimersFrozen = headless;
       connectReactNative(url);
+      hasHadScreen = !headless;
+      if (headless && require('react-native').Platform.OS === 'android') {
+        require('expo-task-manager').loadHeadless(tearDown);
+      }
       phone.runtime = require('@/app/runtime').runtime;
       await phone.runtime.ready;
       await settle();
@@ -126,6 +140,7 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
     },
     toForeground() {
       areTimersFrozen = false;
+      hasHadScreen = true;
       return setAppState('active');
     },
     /** Hands a link to the running app, without bringing it on screen. */
@@ -145,15 +160,15 @@ export function createPhone({ now = START_AT, languageTag = 'en-GB', location = 
       }
       await moveClockTo(until);
     },
-    /** One delivery to the background task, now, whatever the fixes' own times. */
+    /** One delivery to the background task, now. The system does not wait for the task to end. */
     async deliver(...fixes) {
-      await require('expo-location').deliverFixes(fixes);
+      void require('expo-location').deliverFixes(fixes);
       await settle();
     },
     /** Changes location in the system's settings, without the app coming on screen. */
     async changeLocation(changes) {
       Object.assign(phone.location, changes);
-      await require('expo-location').deliverFailure();
+      void require('expo-location').deliverFailure();
       await settle();
     },
     /** Delivers each fix when its time comes. */

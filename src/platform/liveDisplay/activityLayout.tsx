@@ -39,7 +39,7 @@ export function activityLayout(
   const flood =
     environment.colorScheme === 'dark' || environment.isLuminanceReduced ? face.dark : face.light;
   const isUrgent = face.status === 'watch' || face.status === 'over';
-  const holdKmh = isUrgent ? face.maxToEndKmh : null;
+  const isHolding = face.holdKmh !== null;
   const wordLines = face.avgKmh === null ? 2 : 1;
 
   const text = (
@@ -75,19 +75,30 @@ export function activityLayout(
       {text(face.title, size, 'heavy', color, wordLines)}
     </HStack>
   );
-  const advice = (size: number, color: string) =>
-    text(
-      face.advice,
-      isUrgent ? size * 1.3 : size,
-      isUrgent ? 'heavy' : 'medium',
-      color,
-      wordLines,
-    );
-  const average = (size: number, color: string) =>
+  // A glance must find the speed to drive, so while there is one the average comes second.
+  const figure = (size: number, color: string) =>
     face.avgKmh !== null && (
-      <HStack modifiers={spokenAs(face.average)}>{text(face.avgKmh, size, 'heavy', color)}</HStack>
+      <HStack spacing={0} modifiers={spokenAs(isHolding ? face.advice : face.average)}>
+        {isHolding && <Image systemName="arrow.down" size={size * 0.6} color={color} />}
+        {text(face.holdKmh ?? face.avgKmh, size, 'heavy', color)}
+      </HStack>
     );
+  const secondLine = (size: number, color: string) =>
+    isUrgent && !isHolding
+      ? text(face.advice, size * 1.3, 'heavy', color)
+      : text(isHolding ? face.average : face.advice, size, 'medium', color, wordLines);
   const unit = (color: string) => face.avgKmh !== null && text(props.kmh, 13, 'medium', color);
+  const time = (size: number, color: string) =>
+    face.avgKmh !== null && text(props.asOf, size, 'medium', color);
+  const noVoice = (size: number, color: string) =>
+    face.warning !== null && (
+      <Image
+        systemName="speaker.slash.fill"
+        size={size}
+        color={color}
+        modifiers={spokenAs(face.warning)}
+      />
+    );
   const disc = (size: number, color: string) => (
     <Circle modifiers={[foregroundStyle(color), frame({ width: size, height: size })]} />
   );
@@ -101,13 +112,14 @@ export function activityLayout(
       </ZStack>
     );
   const road = (color: string) =>
-    face.footnote !== null && (
+    (face.warning ?? face.footnote) !== null && (
       <VStack spacing={4}>
         {face.remainingKm !== null && face.lengthKm !== null && (
           <ProgressView value={1 - face.remainingKm / face.lengthKm} modifiers={[tint(color)]} />
         )}
         <HStack spacing={8}>
-          {text(face.footnote, 13, 'medium', color)}
+          {noVoice(13, color)}
+          {text(face.warning ?? face.footnote, 13, face.warning ? 'heavy' : 'medium', color)}
           <Spacer />
           {face.distance !== null && text(face.distance.long, 15, 'heavy', color)}
         </HStack>
@@ -124,15 +136,18 @@ export function activityLayout(
     banner: (
       <VStack alignment="leading" spacing={4} modifiers={flooded(14)}>
         <HStack spacing={8}>
-          {average(52, flood.ink)}
+          {figure(52, flood.ink)}
           <VStack alignment="leading" spacing={0}>
             {status(17, flood.ink)}
-            {unit(flood.ink)}
+            <HStack spacing={8}>
+              {unit(flood.ink)}
+              {time(13, flood.ink)}
+            </HStack>
           </VStack>
           <Spacer minLength={0} />
           {limitSign(48)}
         </HStack>
-        {advice(16, flood.ink)}
+        {secondLine(16, flood.ink)}
         {road(flood.ink)}
       </VStack>
     ),
@@ -141,44 +156,44 @@ export function activityLayout(
         <HStack spacing={4}>
           <VStack alignment="leading" spacing={0}>
             {status(12, flood.ink)}
-            {average(24, flood.ink)}
+            {figure(24, flood.ink)}
           </VStack>
           <Spacer minLength={0} />
+          {noVoice(14, flood.ink)}
           {limitSign(36)}
         </HStack>
-        {face.distance !== null && !isUrgent
-          ? text(face.distance.long, 12, 'medium', flood.ink)
-          : advice(11, flood.ink)}
+        <HStack spacing={4}>
+          {face.distance !== null && !isUrgent
+            ? text(face.distance.long, 12, 'medium', flood.ink)
+            : secondLine(11, flood.ink)}
+          <Spacer minLength={0} />
+          {time(11, flood.ink)}
+        </HStack>
       </VStack>
     ),
     compactLeading: (
       <HStack spacing={4}>
         {shape(14, face.mark)}
-        {average(16, face.mark)}
+        {face.status === 'notMeasured' ? limitSign(26) : figure(16, face.mark)}
       </HStack>
     ),
-    compactTrailing:
-      holdKmh === null ? (
-        <HStack>
-          {face.distance === null
-            ? limitSign(26)
-            : text(face.distance.short, 14, 'medium', face.mark)}
-        </HStack>
-      ) : (
-        <HStack spacing={2} modifiers={spokenAs(face.advice)}>
-          <Image systemName="arrow.down" size={12} color={face.mark} />
-          {text(holdKmh, 16, 'heavy', face.mark)}
-        </HStack>
-      ),
+    compactTrailing: (
+      <HStack spacing={4}>
+        {noVoice(12, face.mark)}
+        {face.distance === null
+          ? limitSign(26)
+          : text(face.distance.short, 14, 'medium', face.mark)}
+      </HStack>
+    ),
     minimal: (
       <VStack spacing={0}>
         {shape(face.avgKmh === null ? 14 : 9, face.mark)}
-        {average(12, face.mark)}
+        {figure(12, face.mark)}
       </VStack>
     ),
     expandedLeading: (
       <HStack spacing={4} alignment="firstTextBaseline" modifiers={[padding({ leading: 8 })]}>
-        {average(36, face.mark)}
+        {figure(36, face.mark)}
         {unit(face.mark)}
       </HStack>
     ),
@@ -186,7 +201,7 @@ export function activityLayout(
     expandedBottom: (
       <VStack alignment="leading" spacing={2} modifiers={[padding({ horizontal: 8 })]}>
         {status(15, face.mark)}
-        {advice(14, face.mark)}
+        {secondLine(14, face.mark)}
         {road(face.mark)}
       </VStack>
     ),

@@ -17,6 +17,8 @@ export interface ActivityProps {
   fresh: Face;
   stale: Face;
   kmh: string;
+  /** iOS may never redraw the activity of a force-quit app, so the figures carry their time. */
+  asOf: string;
   sign: typeof roadSign;
 }
 
@@ -36,6 +38,7 @@ export const propsOf = ({ content, whenStale, labels }: LiveFrame): ActivityProp
   fresh: faceOf(content),
   stale: faceOf(whenStale),
   kmh: labels.kmh,
+  asOf: labels.asOf,
   sign: roadSign,
 });
 

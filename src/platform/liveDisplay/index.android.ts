@@ -3,12 +3,19 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   TriggerType,
+  type Event,
 } from 'react-native-notify-kit';
 
 import { SECOND_MS, type Timestamp } from '@/engine';
-import type { LiveDisplayPort, LiveFrame } from '@/runtime/liveDisplay/port';
+import {
+  LIVE_COMMANDS,
+  type LiveCommand,
+  type LiveDisplayPort,
+  type LiveFrame,
+} from '@/runtime/liveDisplay/port';
 
-import { channelNamed, notificationOf } from './notification';
+import { floatBadge } from './badge';
+import { channelNamed, notificationOf, ongoingOf } from './notification';
 
 const LIVE_ID = 'live';
 const FAREWELL_ID = 'farewell';
@@ -20,6 +27,19 @@ const MAX_ALARM_DELAY_MS = 15 * SECOND_MS;
 
 let channelName: string | null = null;
 let alarmAt: Timestamp | null = null;
+let onStale: (() => Promise<void>) | undefined;
+let onCommand: ((command: LiveCommand) => Promise<void>) | undefined;
+
+async function handle({ type, detail }: Event): Promise<void> {
+  if (detail.notification?.id !== LIVE_ID) return;
+  // A timeout is reported as a dismissal.
+  if (type === EventType.DISMISSED) await onStale?.();
+  const command = LIVE_COMMANDS.find((id) => id === detail.pressAction?.id);
+  if (type === EventType.ACTION_PRESS && command) await onCommand?.(command);
+}
+
+notifee.onBackgroundEvent(handle);
+notifee.onForegroundEvent((event) => void handle(event));
 
 /** Whether the driver lets the app post on its channel, which this creates or renames. */
 async function openChannel({ labels }: LiveFrame): Promise<boolean> {
@@ -48,22 +68,20 @@ async function postponeAlarm({ staleAt, whenStale }: LiveFrame): Promise<void> {
   alarmAt = timestamp;
 }
 
-/** An ongoing notification beside the location service's own, which cannot be changed. */
+/** An ongoing notification beside the location service's own, which cannot be changed, and the badge. */
 export const liveDisplay: LiveDisplayPort = {
   async show(frame) {
+    floatBadge(frame);
     if (!(await openChannel(frame))) return 'disabled';
     if (alarmAt === null) await notifee.cancelDisplayedNotification(FAREWELL_ID);
 
-    // The system takes the figures down on time, whether or not the app's timers run.
-    const timeoutAfter = Math.max(1, frame.staleAt - Date.now());
-    await notifee.displayNotification(
-      notificationOf(LIVE_ID, frame.content, { ongoing: true, autoCancel: false, timeoutAfter }),
-    );
+    await notifee.displayNotification(ongoingOf(LIVE_ID, frame, Date.now()));
     await postponeAlarm(frame);
     return 'shown';
   },
 
   async end(farewell) {
+    floatBadge(null);
     alarmAt = null;
     await notifee.cancelNotification(LIVE_ID);
     if (farewell && (await openChannel(farewell))) {
@@ -71,10 +89,6 @@ export const liveDisplay: LiveDisplayPort = {
     }
   },
 
-  onStale(listener) {
-    // A timeout is reported as a dismissal.
-    notifee.onBackgroundEvent(async ({ type, detail }) => {
-      if (type === EventType.DISMISSED && detail.notification?.id === LIVE_ID) await listener();
-    });
-  },
+  onStale: (listener) => void (onStale = listener),
+  onCommand: (listener) => void (onCommand = listener),
 };

@@ -1,11 +1,12 @@
 import { createLiveActivity, type LiveActivity } from 'expo-widgets';
 import { AppState } from 'react-native';
 
-import { HOUR_MS, MINUTE_MS, type Timestamp } from '@/engine';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '@/engine';
 import type { LiveDisplayPort, LiveFrame, ShowOutcome } from '@/runtime/liveDisplay/port';
 
 import { activityLayout } from './activityLayout';
 import { lastPropsOf, propsOf, type ActivityProps } from './activityProps';
+import { hasCode } from '../nativeError';
 
 type Activity = LiveActivity<ActivityProps>;
 
@@ -13,6 +14,11 @@ type Activity = LiveActivity<ActivityProps>;
 const RETIRE_AFTER_MS = 8 * HOUR_MS - 20 * MINUTE_MS;
 /** Only an app on screen can start the 8 hours afresh, so it does whenever this much is used up. */
 const RENEW_AFTER_MS = 15 * MINUTE_MS;
+/**
+ * iOS may draw an update this late, and it must not be stale by then. A living app says "No GPS
+ * signal" on time by itself, so only a dead one leaves its figures up for longer.
+ */
+const SLOWEST_REDRAW_MS = 15 * SECOND_MS;
 
 const activities = createLiveActivity('Drive', activityLayout);
 
@@ -36,14 +42,13 @@ async function endAll(lastProps?: ActivityProps): Promise<void> {
   await Promise.all([current.end('default', lastProps), remove(others)]);
 }
 
-const isSwitchedOff = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
+const staleDateOf = ({ staleAt }: LiveFrame): Date => new Date(staleAt + SLOWEST_REDRAW_MS);
 
 async function replace(old: Activity[], frame: LiveFrame): Promise<ShowOutcome> {
   try {
-    activities.start(propsOf(frame), undefined, new Date(frame.staleAt));
+    activities.start(propsOf(frame), undefined, staleDateOf(frame));
   } catch (error) {
-    if (isSwitchedOff(error)) return 'disabled';
+    if (hasCode(error, 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED')) return 'disabled';
     // An old activity is better than none.
     if (old.length > 0) return update(old, frame);
     throw error;
@@ -56,7 +61,7 @@ async function replace(old: Activity[], frame: LiveFrame): Promise<ShowOutcome> 
 
 async function update([current, ...others]: Activity[], frame: LiveFrame): Promise<ShowOutcome> {
   if (!current) return 'deferred';
-  await Promise.all([current.update(propsOf(frame), new Date(frame.staleAt)), remove(others)]);
+  await Promise.all([current.update(propsOf(frame), staleDateOf(frame)), remove(others)]);
   return 'shown';
 }
 

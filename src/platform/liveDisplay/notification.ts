@@ -5,11 +5,11 @@ import {
   AndroidVisibility,
   type AndroidChannel,
   type Notification,
-  type NotificationAndroid,
 } from 'react-native-notify-kit';
 
+import type { Timestamp } from '@/engine';
 import { themes } from '@/look/colors';
-import type { LiveContent } from '@/runtime/liveDisplay/port';
+import type { LiveContent, LiveFrame } from '@/runtime/liveDisplay/port';
 
 import { drawableOf, markOf } from './looks';
 
@@ -33,16 +33,14 @@ const line = (...parts: (string | null | undefined)[]): string =>
     .join(' · ')
     .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-export function notificationOf(
-  id: string,
-  content: LiveContent,
-  behaviour: Pick<NotificationAndroid, 'ongoing' | 'autoCancel' | 'timeoutAfter'> = {},
-): Notification {
-  const { status, remainingKm, lengthKm } = content;
+export function notificationOf(id: string, content: LiveContent): Notification {
+  const { status, holdKmh, remainingKm, lengthKm, title, average, advice, distance } = content;
+  const [first, second, third] =
+    holdKmh === null ? [title, average, advice] : [`↓ ${advice}`, title, average];
   return {
     id,
-    title: line(content.title, content.average),
-    body: line(content.advice, content.distance?.long),
+    title: line(first, second),
+    body: line(content.warning, third, distance?.long),
     subtitle: line(content.limitLabel, content.footnote),
     android: {
       channelId: CHANNEL_ID,
@@ -58,7 +56,29 @@ export function notificationOf(
         remainingKm !== null && {
           progress: { max: 100, current: Math.round(100 * (1 - remainingKm / lengthKm)) },
         }),
-      ...behaviour,
+    },
+  };
+}
+
+/** The session's own notification. The system takes it down on time, whatever the app is doing. */
+export function ongoingOf(id: string, frame: LiveFrame, now: Timestamp): Notification {
+  const { content, glance, commands, staleAt } = frame;
+  const notification = notificationOf(id, content);
+  return {
+    ...notification,
+    // These become the extras by which Android 16 shows a chip in the status bar.
+    ...(glance && {
+      data: {
+        'android.requestPromotedOngoing': true,
+        'android.shortCriticalText': glance.fresh.figure,
+      },
+    }),
+    android: {
+      ...notification.android,
+      ongoing: true,
+      autoCancel: false,
+      timeoutAfter: Math.max(1, staleAt - now),
+      actions: commands.map(({ id, label }) => ({ title: label, pressAction: { id } })),
     },
   };
 }

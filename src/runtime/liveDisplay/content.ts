@@ -17,6 +17,7 @@ export const notice = (
   status,
   avgKmh: null,
   maxToEndKmh: null,
+  holdKmh: null,
   remainingKm: null,
   lengthKm: null,
   limit: null,
@@ -26,6 +27,7 @@ export const notice = (
   advice,
   distance: null,
   footnote: null,
+  warning: null,
 });
 
 /** True both in a tunnel and after the system has killed the app. */
@@ -55,7 +57,7 @@ const averageOf = (kmh: number, language: Language): Pick<LiveContent, 'avgKmh' 
 
 const limitOf = (kmh: number, language: Language): Pick<LiveContent, 'limit' | 'limitLabel'> => ({
   limit: kmh,
-  limitLabel: `${commonMessages[language].limit} ${kmh}`,
+  limitLabel: liveDisplayMessages[language].limit(kmh),
 });
 
 function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
@@ -76,36 +78,36 @@ function inside(view: ZoneView, language: Language): LiveContent {
   const words = liveDisplayMessages[language];
   const format = formats[language];
   const status = view.state === 'inZone' ? view.figures.status : 'notMeasured';
+  const { remainingM } = view.state === 'inZone' ? view.figures : view;
+  const short = format.distance(remainingM);
   const content = {
     ...notice(status, common.status[status], common.keepToLimit),
     ...limitOf(view.limitKmh, language),
+    remainingKm: toKm(remainingM),
+    lengthKm: toKm(view.zone.lengthM),
+    distance: { short, long: common.left(short) },
     footnote: view.summary ? lastZone(view.summary, language) : format.name(view.zone),
   };
   if (view.state === 'notMeasured') return content;
 
-  const { avgKmh, remainingM, advice } = view.figures;
-  const short = format.distance(remainingM);
+  const { avgKmh, advice } = view.figures;
   return {
     ...content,
     ...averageOf(avgKmh, language),
-    ...((advice.kind === 'hold' || advice.kind === 'upTo') && {
+    ...(advice.kind !== 'keepToLimit' && {
       maxToEndKmh: advice.speedKmh,
+      holdKmh: advice.kind === 'hold' ? advice.speedKmh : null,
       advice: words[advice.kind](format.speed(advice.speedKmh)),
     }),
-    remainingKm: toKm(remainingM),
-    lengthKm: toKm(view.zone.lengthM),
-    distance: { short, long: common.left(short) },
   };
 }
 
 /** At a shared camera the summary is one line, so that it hides none of the new zone's figures. */
 function lastZone(summary: Summary, language: Language): string {
-  const { result, status } = commonMessages[language];
-  const outcome =
-    summary.kind === 'completed'
-      ? `${formats[language].speed(summary.trip.avgKmh)}, ${result[summary.trip.result]}`
-      : status.notMeasured;
-  return liveDisplayMessages[language].lastZone(outcome.toLowerCase());
+  const words = liveDisplayMessages[language].lastZone;
+  return summary.kind === 'completed'
+    ? words[summary.trip.result](formats[language].speed(summary.trip.avgKmh))
+    : words.notMeasured;
 }
 
 function afterZone(summary: Summary, language: Language): LiveContent {

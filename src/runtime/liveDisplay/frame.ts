@@ -1,35 +1,75 @@
-import { MINUTE_MS, type RunningDriveView, type Timestamp } from '@/engine';
+import { MINUTE_MS, SECOND_MS, type RunningDriveView, type Timestamp } from '@/engine';
 import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { liveDisplayMessages } from '@/i18n/messages/liveDisplay';
 
 import { contentOf, notice, staleNotice } from './content';
-import type { LiveContent, LiveFrame } from './port';
+import { glanceOf, isInOrJustBeforeZone } from './glance';
+import type { LiveCommand, LiveContent, LiveFrame } from './port';
+
+/** What a frame shows besides the session. */
+export interface Circumstances {
+  language: Language;
+  voice: 'on' | 'muted' | 'failing';
+  isBadgeOn: boolean;
+  /** Fixes have been missing for longer than any tunnel lasts. */
+  isLongLost: boolean;
+}
 
 /**
- * Words that cannot go out of date get a stale date too. On Android it wakes the app, which is how
- * auto-stop comes to a phone in an underground car park.
+ * Words that cannot go out of date get a stale date too, because on Android it wakes the app. That
+ * is how one without its service comes to say that it is blind, and one in a garage to stop itself.
  */
-const NOTICE_MS = 15 * MINUTE_MS;
+const NOTICE_MS = { recent: 45 * SECOND_MS, longLost: 15 * MINUTE_MS };
 
-function frame(content: LiveContent, staleAt: Timestamp, language: Language): LiveFrame {
+function plainFrame(
+  content: LiveContent,
+  now: Timestamp,
+  staleAt: Timestamp,
+  language: Language,
+): LiveFrame {
   const words = liveDisplayMessages[language];
+  const { kmh, time } = formats[language];
   return {
     content,
     staleAt,
     whenStale: staleNotice(language),
     whenRetired: notice('ended', words.retired, words.stillTracking),
-    labels: { name: words.name, kmh: formats[language].kmh },
+    glance: null,
+    isBadgeOn: false,
+    commands: [],
+    labels: { name: words.name, kmh, asOf: words.asOf(time(now)) },
   };
 }
 
-export const frameOf = (view: RunningDriveView, now: Timestamp, language: Language): LiveFrame =>
-  view.staleAt > now
-    ? frame(contentOf(view, language), view.staleAt, language)
-    : frame(staleNotice(language), now + NOTICE_MS, language);
+export function frameOf(
+  view: RunningDriveView,
+  now: Timestamp,
+  { language, voice, isBadgeOn, isLongLost }: Circumstances,
+): LiveFrame {
+  const words = liveDisplayMessages[language];
+  const isLive = view.staleAt > now;
+  const content = {
+    ...(isLive ? contentOf(view, language) : staleNotice(language)),
+    warning: voice === 'failing' ? words.noVoice : null,
+  };
+  const staleAt = isLive ? view.staleAt : now + NOTICE_MS[isLongLost ? 'longLost' : 'recent'];
+  const frame = plainFrame(content, now, staleAt, language);
+  // A result has no distance, even when the next zone is near.
+  const hasGlance = isInOrJustBeforeZone(view) && (isLive ? content.distance : !isLongLost);
+  const commands: LiveCommand[] = [voice === 'muted' ? 'unmute' : 'mute', 'stop'];
+  return {
+    ...frame,
+    glance: hasGlance
+      ? { fresh: glanceOf(content, language), stale: glanceOf(frame.whenStale, language) }
+      : null,
+    isBadgeOn,
+    commands: commands.map((id) => ({ id, label: words.commands[id] })),
+  };
+}
 
 export function autoStopFrame(now: Timestamp, language: Language): LiveFrame {
   const { stoppedAt, parked } = liveDisplayMessages[language];
   const content = notice('ended', stoppedAt(formats[language].time(now)), parked);
-  return frame(content, now + NOTICE_MS, language);
+  return plainFrame(content, now, now + NOTICE_MS.longLost, language);
 }

@@ -2,11 +2,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { SECOND_MS, type RunningDriveView, type Timestamp } from '@/engine';
 
-import { autoStopFrame, frameOf } from './frame';
+import { autoStopFrame, frameOf, type Circumstances } from './frame';
 import type { LiveDisplayPort, LiveFrame } from './port';
 import type { DriveObserver, DriveUpdate } from '../drive/observer';
 import type { DevicePort } from '../ports';
 import type { Settings } from '../settings/settings';
+import { isSpeechless } from '../voice/speaker';
+import type { Voice } from '../voice/voice';
+import { WATCHFUL_MS } from '../watchful';
 
 interface LiveDisplayState {
   /** Why a running session has no display: `disabled` in the system's settings, or `failed`. */
@@ -17,6 +20,8 @@ type Call = () => Promise<LiveDisplayState['problem']>;
 
 /** Both systems ration redraws, and drop those that come faster. */
 const REDRAW_MS = 2 * SECOND_MS;
+/** With no fixes, updates come only from ticks, which are further apart. */
+const TICKS_WITHIN_S = 10;
 
 /** Keeps the Lock Screen in step with the session. Nothing ever waits for it. */
 export class LiveDisplay implements DriveObserver {
@@ -24,6 +29,8 @@ export class LiveDisplay implements DriveObserver {
   /** Null once ended; undefined at launch, when an earlier process may have left a display. */
   private sent: { frame: LiveFrame; at: Timestamp } | null | undefined;
   private mustRedraw = false;
+  private view: RunningDriveView | null = null;
+  private staleSince: Timestamp | null = null;
   /** Draws an update that came too soon, if no other follows it. */
   private catchUp: ReturnType<typeof setTimeout> | undefined;
   private nextCall: Call | null = null;
@@ -32,16 +39,23 @@ export class LiveDisplay implements DriveObserver {
   constructor(
     private readonly port: LiveDisplayPort,
     private readonly settings: Settings,
+    private readonly voice: Voice,
     private readonly device: DevicePort,
   ) {
     // On screen a display can be started again, and the system's settings may have changed.
     device.onForeground(() => {
       this.mustRedraw = true;
     });
+    // The next fix may be half a minute away, and Mute must answer its tap.
+    settings.state.subscribe(({ voiceOn }, before) => {
+      if (this.view && voiceOn !== before.voiceOn) this.draw(this.view, device.now());
+    });
   }
 
   observe({ now, view }: DriveUpdate): void {
     clearTimeout(this.catchUp);
+    this.view = view.state === 'off' ? null : view;
+    this.staleSince = this.view?.signal === 'stale' ? (this.staleSince ?? now) : null;
     if (view.state === 'off') {
       this.end(now, view.wasAutoStopped);
     } else if (this.sent && Math.abs(now - this.sent.at) < REDRAW_MS) {
@@ -54,14 +68,26 @@ export class LiveDisplay implements DriveObserver {
   private draw(view: RunningDriveView, now: Timestamp): void {
     // Figures that the system has taken down are not put back for their last moment.
     const hasLapsed = this.sent && this.sent.frame.staleAt <= now;
-    const frame = frameOf(view, hasLapsed ? now + REDRAW_MS : now, this.settings.uiLanguage);
+    const frame = frameOf(view, hasLapsed ? now + REDRAW_MS : now, this.circumstancesAt(now));
     // The next chance to draw may be a second late, after one lost fix.
-    const nextChanceAt = now + (2 * view.gpsIntervalS + 1) * SECOND_MS;
+    const nextChanceS = view.signal === 'stale' ? TICKS_WITHIN_S : 2 * view.gpsIntervalS + 1;
+    const nextChanceAt = now + nextChanceS * SECOND_MS;
     if (!this.mustRedraw && this.sent && servesFor(this.sent.frame, frame, nextChanceAt)) return;
 
     this.mustRedraw = false;
     this.sent = { frame, at: now };
     void this.call(async () => ((await this.port.show(frame)) === 'disabled' ? 'disabled' : null));
+  }
+
+  private circumstancesAt(now: Timestamp): Circumstances {
+    const { uiLanguage, voiceLanguage, values } = this.settings;
+    const whenOn = isSpeechless(this.voice.state.getState(), voiceLanguage) ? 'failing' : 'on';
+    return {
+      language: uiLanguage,
+      voice: values.voiceOn ? whenOn : 'muted',
+      isBadgeOn: values.badgeOn === true,
+      isLongLost: now - (this.staleSince ?? now) >= WATCHFUL_MS,
+    };
   }
 
   private end(now: Timestamp, wasAutoStopped: boolean): void {
@@ -98,8 +124,11 @@ export class LiveDisplay implements DriveObserver {
   }
 }
 
+const gistOf = ({ content, glance, commands }: LiveFrame): string =>
+  JSON.stringify([content, glance, commands]);
+
 /** Whether the frame on show says the same, and goes stale neither too late nor too soon. */
 const servesFor = (shown: LiveFrame, wanted: LiveFrame, nextChanceAt: Timestamp): boolean =>
   shown.staleAt <= wanted.staleAt &&
   shown.staleAt >= Math.min(wanted.staleAt, nextChanceAt) &&
-  JSON.stringify(shown.content) === JSON.stringify(wanted.content);
+  gistOf(shown) === gistOf(wanted);

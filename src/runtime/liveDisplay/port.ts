@@ -10,6 +10,8 @@ export interface LiveContent {
   avgKmh: number | null;
   /** Only where it is fit to advise: neither a crawl nor far above the limit. */
   maxToEndKmh: number | null;
+  /** The speed to hold. While there is one, it is the largest figure. */
+  holdKmh: number | null;
   remainingKm: number | null;
   lengthKm: number | null;
   limit: number | null;
@@ -19,13 +21,26 @@ export interface LiveContent {
   average: string | null;
   /** "Limit 140". */
   limitLabel: string | null;
-  /** What to do: "Hold 114 km/h". */
+  /** What to do: "Slow to 110 km/h". */
   advice: string | null;
   /** To the next camera: "4.2 km left", and "4.2 km" where there is no room. */
   distance: { long: string; short: string } | null;
   /** The zone's name, or how the zone before it ended. */
   footnote: string | null;
+  /** That the voice is not working, so that its silence means nothing. */
+  warning: string | null;
 }
+
+/** All that fits over a navigation app. */
+export interface Glance {
+  /** The one figure that matters, in at most seven characters: "↓110". */
+  figure: string;
+  /** "4.2 km left". */
+  caption: string;
+}
+
+export const LIVE_COMMANDS = ['mute', 'unmute', 'stop'] as const;
+export type LiveCommand = (typeof LIVE_COMMANDS)[number];
 
 export interface LiveFrame {
   content: LiveContent;
@@ -34,14 +49,19 @@ export interface LiveFrame {
   whenStale: LiveContent;
   /** For a display that the system will not let live as long as the session. */
   whenRetired: LiveContent;
-  /** `name` is the display's in the system's settings. */
-  labels: { name: string; kmh: string };
+  /** For Android's chip and badge. Null unless the car is in or just before a zone. */
+  glance: { fresh: Glance; stale: Glance } | null;
+  isBadgeOn: boolean;
+  /** The buttons of a display that can have any. */
+  commands: { id: LiveCommand; label: string }[];
+  /** `name` is the display's in the system's settings, and `asOf` the figures' time: "at 14:05". */
+  labels: { name: string; kmh: string; asOf: string };
 }
 
 /** `disabled` in the system's settings, or `deferred` until the app is on screen. */
 export type ShowOutcome = 'shown' | 'disabled' | 'deferred';
 
-/** The Live Activity on iOS, and the ongoing notification on Android. Calls never overlap. */
+/** The Live Activity on iOS, and the notification and badge on Android. Calls never overlap. */
 export interface LiveDisplayPort {
   /** Creates the display, or updates it, or takes over one that an earlier process left. */
   show: (frame: LiveFrame) => Promise<ShowOutcome>;
@@ -49,4 +69,5 @@ export interface LiveDisplayPort {
   end: (farewell?: LiveFrame) => Promise<void>;
   /** Where the system wakes the app as a frame goes stale, calls the listener then. */
   onStale?: (listener: () => Promise<void>) => void;
+  onCommand?: (listener: (command: LiveCommand) => Promise<void>) => void;
 }
