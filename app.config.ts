@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
+import { findZonesUrl } from './plugins/repository';
 import { LANGUAGES, type Language } from './src/i18n/language';
 import { commonMessages } from './src/i18n/messages/common';
 import { systemMessages } from './src/i18n/messages/system';
@@ -12,7 +13,10 @@ import { drawableOf, LOOKS } from './src/platform/liveDisplay/looks';
 
 /** The iOS bundle identifier and the Android package. A store needs one of your own. */
 const appId = process.env.APP_ID ?? 'org.example.averagespeed';
-/** The App Store demands a text for the motion code that expo-location links, used or not. */
+/**
+ * The App Store demands a text for the motion code that expo-location links, used or not. Google
+ * Play allows background location only to an app that cannot work without it.
+ */
 const isForAppStore = process.env.APP_STORE === '1';
 
 const icon = (name: string): string => `./assets/icons/${name}.png`;
@@ -43,7 +47,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: icon('icon'),
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, localeOf(language)])),
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { zonesUrl: findZonesUrl(__dirname), eas: { projectId: process.env.EAS_PROJECT_ID } },
 
   ios: {
     bundleIdentifier: appId,
@@ -65,7 +69,11 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     // expo-task-manager's jobs are persisted ones, and crash without the boot permission.
-    permissions: permissions('POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'),
+    permissions: permissions(
+      'POST_NOTIFICATIONS',
+      'POST_PROMOTED_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+    ),
     // The template and the libraries declare these for features that the app does not use.
     blockedPermissions: permissions(
       'ACCESS_NOTIFICATION_POLICY',
@@ -73,7 +81,6 @@ const config: ExpoConfig = {
       'MODIFY_AUDIO_SETTINGS',
       'READ_EXTERNAL_STORAGE',
       'SCHEDULE_EXACT_ALARM',
-      'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ),
@@ -93,6 +100,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Built with Xcode 27, an app without scenes dies at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-file-system',
     'expo-font',
     [
@@ -103,7 +112,7 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         motionUsagePermission: isForAppStore && systemMessages.en.motion,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: !isForAppStore,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: icon('notification'),
       },

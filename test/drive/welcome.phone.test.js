@@ -14,11 +14,13 @@ test('asks for each permission in turn, and only on a tap', async () => {
   expect(screen.getByText(/The figures are GPS estimates/)).toBeTruthy();
   await press('Continue');
   expect(phone.location.permission).toBe('notAsked');
+  // Apple refuses an app that offers a way round its prompt.
+  expect(screen.queryByText('Not now') !== null).toBe(isAndroid);
 
-  await press('Allow location');
+  await press(isAndroid ? 'Allow location' : 'Continue');
   expect(phone.location.permission).toBe('whileUsing');
   await press('Continue');
-  await press('Allow always');
+  await press(isAndroid ? 'Allow always' : 'Continue');
   expect(phone.location.permission).toBe('always');
   await press('Continue');
   for (const button of isAndroid ? ['Allow notifications', 'Continue'] : []) await press(button);
@@ -33,7 +35,7 @@ test('asks for each permission in turn, and only on a tap', async () => {
 test('a refusal is acknowledged, skips "always", and leads to the banner', async () => {
   const { screen, press, isAndroid } = await firstLaunch('denied');
   await press('Continue');
-  await press('Allow location');
+  await press(isAndroid ? 'Allow location' : 'Continue');
   expect(screen.getByText(/^Not allowed/)).toBeTruthy();
 
   await press('Continue');

@@ -9,7 +9,9 @@ export const ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'POST_NOTIFICATIONS',
+  'POST_PROMOTED_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
   'WAKE_LOCK',
 ];
 
@@ -34,6 +36,7 @@ export const INFO_PLIST_KEYS = [
   'NSSupportsLiveActivities',
   'NSSupportsLiveActivitiesFrequentUpdates',
   'RCTMetroPort',
+  'UIApplicationSceneManifest',
   'UIBackgroundModes',
   'UILaunchStoryboardName',
   'UIRequiredDeviceCapabilities',

@@ -65,7 +65,8 @@ describe.each(['ios', 'android'])(
       const display =
         native.NotifeeApiModule?.displayNotification ?? native.ExpoWidgets.activity.update;
       expect(JSON.stringify(display.mock.calls)).toMatch(/Safe.*120/);
-      expect(native.ExpoSpeech.speak.mock.lastCall[1]).toContain('Average 120');
+      const { speak } = native.InCarGuidance ?? native.ExpoSpeech;
+      expect(speak.mock.lastCall.join()).toMatch(/average 120/i);
 
       await press('open-History');
       await press('trip-row');

@@ -145,10 +145,12 @@ test('without a Bulgarian voice, choosing it says that English is spoken', async
   expectText(/no offline Bulgarian voice, so alerts are spoken in English/);
 });
 
+const ASK_ALWAYS = require('react-native').Platform.OS === 'ios' ? 'Continue' : 'Allow always';
+
 test('an optional permission is offered until it is granted', async () => {
   phone.location.permission = 'whileUsing';
   const press = await open();
-  await press('Allow always');
+  await press(ASK_ALWAYS);
 
   expect(phone.location.permission).toBe('always');
   expect(screen.queryByText('Permissions')).toBeNull();
@@ -157,7 +159,7 @@ test('an optional permission is offered until it is granted', async () => {
 test('a permission that is refused leads to the system settings', async () => {
   Object.assign(phone.location, { permission: 'whileUsing', answer: 'whileUsing' });
   const press = await open();
-  await press('Allow always');
+  await press(ASK_ALWAYS);
   await press('Open system settings');
 
   expect(phone.openedSettings).toEqual(['app']);

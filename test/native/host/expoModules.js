@@ -100,11 +100,8 @@ export function createExpo(platform, assetFolder) {
       hasStartedLocationUpdatesAsync: answering(false),
     },
     ExponentConstants: { manifest: { version: '1.0.0' } },
+    ExpoPrint: {},
     ExpoSharing: { shareAsync: answering() },
-    ExpoSpeech: {
-      getVoices: answering([{ identifier: 'en-gb-local', language: 'en-GB' }]),
-      speak: jest.fn((id) => modules.ExpoSpeech.emit('Exponent.speakingDone', { id })),
-    },
     ExpoSQLite: { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/SQLite' },
     ExpoTaskManager: { EVENT_NAME: 'TaskManager.executeTask' },
     FileSystem: {
@@ -114,7 +111,21 @@ export function createExpo(platform, assetFolder) {
     },
     ...(platform === 'ios' && {
       ExpoAudio: { AudioPlayer, AudioRecorder: class {} },
+      ExpoSpeech: {
+        getVoices: answering([{ identifier: 'Daniel', language: 'en-GB' }]),
+        speak: jest.fn((id) => modules.ExpoSpeech.emit('Exponent.speakingDone', { id })),
+      },
       ExpoWidgets: createWidgets(),
+    }),
+    ...(platform === 'android' && {
+      InCarBadge: { isAllowed: answering(true), hide: answering() },
+      InCarGuidance: {
+        listEngines: answering(['com.google.android.tts']),
+        listVoices: answering([{ name: 'en-gb-local', language: 'en', country: 'GB' }]),
+        speak: answering('spoken'),
+        stop: answering(),
+      },
+      InCarPower: { stayAwake: answering(), rest: answering(), doesSaverStopGps: answering(false) },
     }),
   };
   const modules = Object.fromEntries(

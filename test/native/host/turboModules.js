@@ -61,6 +61,7 @@ export function createTurboModules(platform, complain) {
         createTriggerNotification: answering(),
         displayNotification: answering(),
         getNotificationSettings: answering({ authorizationStatus: 1, android: {} }),
+        isBatteryOptimizationEnabled: answering(true),
         isChannelBlocked: answering(false),
       },
       PermissionsAndroid: { checkPermission: answering(true) },

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { phoneMessages } from '@/i18n/messages/phone';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import type { Permission } from '@/runtime/permissions/port';
@@ -11,20 +12,26 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Group } from './Group';
+import { MUST_LEAD_TO_PROMPT } from '../welcome/PermissionStep';
 
 /** The optional permissions that are not granted. Drive deals with the one that is required. */
 export function PermissionsGroup(): ReactElement | null {
-  const status = useStore(useRuntime().permissions.state);
+  const { permissions, device } = useRuntime();
+  const status = useStore(permissions.state);
+  const { battery } = useMessages(phoneMessages);
   const { title } = useMessages(settingsMessages).permissions;
   // Neither system grants "always" before "while using".
   const lacksAlways = status?.hasAlways === false && status.problem === null;
   const lacksNotifications = status?.hasNotifications === false;
 
-  if (!lacksAlways && !lacksNotifications) return null;
+  if (!lacksAlways && !lacksNotifications && !status?.isBatteryOptimised) return null;
   return (
     <Group title={title}>
       {lacksAlways && <PermissionOffer permission="always" />}
       {lacksNotifications && <PermissionOffer permission="notifications" />}
+      {status?.isBatteryOptimised && (
+        <Offer {...battery} onPress={() => void permissions.request('battery').catch(device.log)} />
+      )}
     </Group>
   );
 }
@@ -32,7 +39,8 @@ export function PermissionsGroup(): ReactElement | null {
 /** A system that was refused before shows no dialog, so the second tap leads to its settings. */
 function PermissionOffer({ permission }: { permission: Permission }): ReactElement {
   const { permissions, device } = useRuntime();
-  const { title, detail, allow } = useMessages(welcomeMessages).permissions[permission];
+  const words = useMessages(welcomeMessages);
+  const { title, detail, allow } = words.permissions[permission];
   const { openSettings } = useMessages(settingsMessages).permissions;
   const [wasAsked, setWasAsked] = useState(false);
 
@@ -43,6 +51,19 @@ function PermissionOffer({ permission }: { permission: Permission }): ReactEleme
     setWasAsked(true);
   };
 
+  const first = MUST_LEAD_TO_PROMPT ? words.next : allow;
+  const action = wasAsked ? openSettings : first;
+  return <Offer title={title} detail={detail} action={action} onPress={() => void ask()} />;
+}
+
+interface OfferProps {
+  title: string;
+  detail: string;
+  action: string;
+  onPress: () => void;
+}
+
+function Offer({ title, detail, action, onPress }: OfferProps): ReactElement {
   return (
     <>
       <View accessible>
@@ -51,7 +72,7 @@ function PermissionOffer({ permission }: { permission: Permission }): ReactEleme
           {detail}
         </Text>
       </View>
-      <Button label={wasAsked ? openSettings : allow} onPress={() => void ask()} />
+      <Button label={action} onPress={onPress} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import { useSetting } from '@/ui/hooks/useSetting';
 
 import { Group } from './Group';
 import { Note } from './Note';
+import { VoiceHelp } from './VoiceHelp';
 
 export function VoiceGroup(): ReactElement {
   const { voice, settings, device } = useRuntime();
@@ -65,6 +66,7 @@ export function VoiceGroup(): ReactElement {
       )}
       <Button icon="volume-up" label={words.soundCheck} onPress={checkSound} />
       {hasFailed && <Note icon="error-outline" text={words.soundCheckFailed} />}
+      <VoiceHelp />
     </Group>
   );
 }

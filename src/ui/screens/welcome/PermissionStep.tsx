@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import type { Permission } from '@/runtime/permissions/port';
@@ -22,6 +22,9 @@ const ICONS: Record<Permission, IconName> = {
 
 /** Of the screen's height. */
 const ICON_SHARE = 1 / 8;
+
+/** Apple wants one neutral button before its prompt: no "Allow", and no way round it. */
+export const MUST_LEAD_TO_PROMPT = Platform.OS === 'ios';
 
 interface Props {
   permission: Permission;
@@ -47,17 +50,19 @@ export function PermissionStep({ permission, isGranted, onNext }: Props): ReactE
     <StepPage
       buttons={
         <>
-          <Button
-            testID="welcome-next"
-            kind={isAnswered ? 'primary' : 'secondary'}
-            label={isAnswered ? words.next : words.skip}
-            onPress={onNext}
-            style={stepButtonStyle}
-          />
+          {(isAnswered || !MUST_LEAD_TO_PROMPT) && (
+            <Button
+              testID="welcome-next"
+              kind={isAnswered ? 'primary' : 'secondary'}
+              label={isAnswered ? words.next : words.skip}
+              onPress={onNext}
+              style={stepButtonStyle}
+            />
+          )}
           {!isAnswered && (
             <Button
               kind="primary"
-              label={allow}
+              label={MUST_LEAD_TO_PROMPT ? words.next : allow}
               onPress={() => void ask()}
               style={stepButtonStyle}
             />
