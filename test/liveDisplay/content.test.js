@@ -13,6 +13,7 @@ test.each(
     noZone: 'No zone nearby',
     zoneFarAhead: 'No zone nearby | Next in 23.5 km | Vakarel – Ihtiman',
     zoneAhead: 'Zone ahead | Starts in 1.8 km | Limit 130 | Vakarel – Ihtiman',
+    atZone: 'In a zone? | Checking the road | Vakarel – Ihtiman',
     outsideCoverage: 'Outside coverage: no zones detected',
     safe: 'Safe | Average 120 km/h | Max to end 141 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
     safeToTheEnd:
@@ -37,7 +38,7 @@ test('the figures go out as numbers too', () => {
   expect(contentOf('watch')).toMatchObject({
     avgKmh: 150,
     maxToEndKmh: 110,
-    holdKmh: 110,
+    lead: { kind: 'hold', kmh: 110 },
     remainingKm: 4.2,
     status: 'watch',
     limit: 130,
@@ -73,6 +74,7 @@ test('a glance has the speed to drive, and exists only in and just before a zone
   });
   expect(Object.fromEntries(glances)).toEqual({
     zoneAhead: '1.8 km | Zone ahead',
+    atZone: '– | In a zone?',
     safe: '120 | 4.2 km left',
     safeToTheEnd: '101 | 4.2 km left',
     watch: '↓110 | 4.2 km left',

@@ -1,5 +1,5 @@
 import { bundledZones } from '../../dev/bundledZones';
-import { simulate } from '../../dev/simulator/journey';
+import { simulate, START_AT } from '../../dev/simulator/journey';
 import { createPhone } from '../support/phone';
 
 /** The shortest motorway zone of over 5 km. Its limit is 140. */
@@ -22,13 +22,17 @@ export const parked = (forS, everyS) =>
     accuracyM: 5,
   }));
 
+const START_PHRASE_MS = 3500;
+
+/** Tracking is on, and the phrase that says so is over and forgotten. */
 export async function startedPhone(settings = {}, prepare = () => {}) {
-  const phone = createPhone();
+  const phone = createPhone({ now: START_AT - START_PHRASE_MS });
   const runtime = await phone.launch();
   await runtime.settings.update(settings);
   prepare(phone);
   await runtime.drive.start();
-  await phone.settle();
+  await phone.wait(START_PHRASE_MS);
+  phone.speech.phrases = [];
   return phone;
 }
 

@@ -33,6 +33,7 @@ export const VIEWS = {
   noZone: idle,
   zoneFarAhead: ahead(23_460),
   zoneAhead: ahead(1840),
+  atZone: ahead(0),
   outsideCoverage: { ...idle, isInCoverage: false },
   safe,
   safeToTheEnd: inZone('safe', 101, { kind: 'keepToLimit' }),

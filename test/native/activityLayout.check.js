@@ -125,6 +125,12 @@ test.each(['banner', 'bannerSmall'])(
   },
 );
 
+test('with no speed to hold, the limit leads and the average that is too high comes second', () => {
+  const { banner, minimal } = render(propsFor('over'));
+  expect(textsIn(banner).join(' | ')).toMatch(/^≤130 .* Keep to the limit \| Average 171/);
+  expect(textsIn(minimal)).toEqual(['≤130']);
+});
+
 test('a zone that is not measured has its limit and the distance left in every form', () => {
   const { banner, bannerSmall, compactLeading, compactTrailing } = render(propsFor('notMeasured'));
   for (const form of [[banner], [bannerSmall], [compactLeading, compactTrailing]]) {

@@ -13,9 +13,10 @@ const short = zoneById('a3-balgarchevo-pokrovnik');
 export const chain = ['a4-lyubimets-momkovo', 'a4-momkovo-svilengrad'].map(zoneById);
 
 export const APPROACH = 'Average-speed zone ahead.';
-export const ENTRY = 'Average-speed zone, limit 140.';
-export const EXIT = 'Zone ended. Average 120 kilometres per hour.';
-export const NOT_MEASURED = 'Not measured. You are inside an average-speed zone.';
+export const ENTRY = 'Zone started. Limit 140, for 2 kilometres.';
+export const EXIT = 'Zone ended. Average 120.';
+export const NOT_MEASURED = 'In a zone. Your average is unknown.';
+export const BLIND = 'No GPS signal. I cannot warn you.';
 export const INTERRUPTED = 'Average speed is not being measured. Open the app when it is safe.';
 
 /** Starting a second from now. Left as it is, it meets the cameras after 45 s and 115 s. */

@@ -6,9 +6,14 @@ function liveActivities() {
   const { system } = require('expo-widgets');
   const textOf = (face) =>
     joined(
-      ...(face.holdKmh === null
+      ...((face.lead?.kind ?? 'average') === 'average'
         ? [face.title, face.average, face.warning, face.advice]
-        : [`↓ ${face.advice}`, face.title, face.warning, face.average]),
+        : [
+            (face.lead.kind === 'hold' ? '↓ ' : '') + face.advice,
+            face.title,
+            face.warning,
+            face.average,
+          ]),
       face.distance?.long,
       face.limitLabel,
       face.footnote,

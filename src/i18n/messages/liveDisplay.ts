@@ -2,8 +2,9 @@ import { defineMessages } from '../language';
 
 /** Signs that read the same in any language. */
 const figures = {
-  slowTo: (kmh: number): string => `↓${kmh}`,
-  atMost: (kmh: number): string => `≤${kmh}`,
+  average: (kmh: number): string => String(kmh),
+  hold: (kmh: number): string => `↓${kmh}`,
+  limit: (kmh: number): string => `≤${kmh}`,
   none: '–',
 };
 
@@ -17,6 +18,8 @@ export const liveDisplayMessages = defineMessages({
     figures,
     upTo: (speed: string) => `Max to end ${speed}`,
     startsIn: (distance: string) => `Starts in ${distance}`,
+    atZone: 'In a zone?',
+    checkingRoad: 'Checking the road',
     zoneEnded: 'Zone ended',
     lastZone: {
       under: (speed: string) => `Last zone: ${speed}, under`,
@@ -40,6 +43,8 @@ export const liveDisplayMessages = defineMessages({
     figures,
     upTo: (speed) => `Макс. до края ${speed}`,
     startsIn: (distance) => `Започва след ${distance}`,
+    atZone: 'В отсечка?',
+    checkingRoad: 'Пътят се проверява',
     zoneEnded: 'Край на отсечката',
     lastZone: {
       under: (speed) => `Предишна: ${speed}, в нормата`,

@@ -39,8 +39,9 @@ export function activityLayout(
   const flood =
     environment.colorScheme === 'dark' || environment.isLuminanceReduced ? face.dark : face.light;
   const isUrgent = face.status === 'watch' || face.status === 'over';
-  const isHolding = face.holdKmh !== null;
-  const wordLines = face.avgKmh === null ? 2 : 1;
+  const lead = face.lead;
+  const isAdvising = lead !== null && lead.kind !== 'average';
+  const wordLines = lead === null ? 2 : 1;
 
   const text = (
     value: string | number | null,
@@ -75,21 +76,23 @@ export function activityLayout(
       {text(face.title, size, 'heavy', color, wordLines)}
     </HStack>
   );
-  // A glance must find the speed to drive, so while there is one the average comes second.
   const figure = (size: number, color: string) =>
-    face.avgKmh !== null && (
-      <HStack spacing={0} modifiers={spokenAs(isHolding ? face.advice : face.average)}>
-        {isHolding && <Image systemName="arrow.down" size={size * 0.6} color={color} />}
-        {text(face.holdKmh ?? face.avgKmh, size, 'heavy', color)}
+    lead !== null && (
+      <HStack spacing={0} modifiers={spokenAs(isAdvising ? face.advice : face.average)}>
+        {lead.kind === 'hold' && <Image systemName="arrow.down" size={size * 0.6} color={color} />}
+        {text(lead.kind === 'limit' ? `≤${lead.kmh}` : lead.kmh, size, 'heavy', color)}
       </HStack>
     );
-  const secondLine = (size: number, color: string) =>
-    isUrgent && !isHolding
-      ? text(face.advice, size * 1.3, 'heavy', color)
-      : text(isHolding ? face.average : face.advice, size, 'medium', color, wordLines);
-  const unit = (color: string) => face.avgKmh !== null && text(props.kmh, 13, 'medium', color);
+  const secondLine = (size: number, color: string) => (
+    <HStack spacing={8}>
+      {lead?.kind !== 'hold' &&
+        text(face.advice, size, isAdvising ? 'heavy' : 'medium', color, wordLines)}
+      {isAdvising && text(face.average, size, 'medium', color)}
+    </HStack>
+  );
+  const unit = (color: string) => lead !== null && text(props.kmh, 13, 'medium', color);
   const time = (size: number, color: string) =>
-    face.avgKmh !== null && text(props.asOf, size, 'medium', color);
+    lead !== null && text(props.asOf, size, 'medium', color);
   const noVoice = (size: number, color: string) =>
     face.warning !== null && (
       <Image
@@ -165,7 +168,7 @@ export function activityLayout(
         <HStack spacing={4}>
           {face.distance !== null && !isUrgent
             ? text(face.distance.long, 12, 'medium', flood.ink)
-            : secondLine(11, flood.ink)}
+            : text(isAdvising ? face.average : face.advice, 12, 'medium', flood.ink, wordLines)}
           <Spacer minLength={0} />
           {time(11, flood.ink)}
         </HStack>
@@ -174,7 +177,7 @@ export function activityLayout(
     compactLeading: (
       <HStack spacing={4}>
         {shape(14, face.mark)}
-        {face.status === 'notMeasured' ? limitSign(26) : figure(16, face.mark)}
+        {figure(16, face.mark)}
       </HStack>
     ),
     compactTrailing: (
@@ -187,7 +190,7 @@ export function activityLayout(
     ),
     minimal: (
       <VStack spacing={0}>
-        {shape(face.avgKmh === null ? 14 : 9, face.mark)}
+        {shape(lead === null ? 14 : 9, face.mark)}
         {figure(12, face.mark)}
       </VStack>
     ),

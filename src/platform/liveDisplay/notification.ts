@@ -33,10 +33,15 @@ const line = (...parts: (string | null | undefined)[]): string =>
     .join(' · ')
     .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
+/** All of a notification's text has one size, so what would be largest comes first. */
+function inOrder({ lead, title, average, advice }: LiveContent): (string | null)[] {
+  if (!lead || lead.kind === 'average') return [title, average, advice];
+  return [lead.kind === 'hold' ? `↓ ${advice ?? ''}` : advice, title, average];
+}
+
 export function notificationOf(id: string, content: LiveContent): Notification {
-  const { status, holdKmh, remainingKm, lengthKm, title, average, advice, distance } = content;
-  const [first, second, third] =
-    holdKmh === null ? [title, average, advice] : [`↓ ${advice}`, title, average];
+  const { status, remainingKm, lengthKm, distance } = content;
+  const [first, second, third] = inOrder(content);
   return {
     id,
     title: line(first, second),

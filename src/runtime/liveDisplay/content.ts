@@ -17,7 +17,7 @@ export const notice = (
   status,
   avgKmh: null,
   maxToEndKmh: null,
-  holdKmh: null,
+  lead: null,
   remainingKm: null,
   lengthKm: null,
   limit: null,
@@ -65,12 +65,25 @@ function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
   const words = liveDisplayMessages[language];
   const short = formats[language].distance(ahead.distanceM);
   const { isNearby } = ahead;
+  const footnote = formats[language].name(ahead.zone);
+  // The car is on the zone's line, which may yet turn out to be the road beside its own.
+  if (ahead.distanceM === 0)
+    return { ...notice('idle', words.atZone, words.checkingRoad), footnote };
   return {
     ...notice('idle', isNearby ? common.zoneAhead : common.noZoneNearby),
     ...(isNearby && limitOf(ahead.limitKmh, language)),
     distance: { short, long: isNearby ? words.startsIn(short) : common.nextIn(short) },
-    footnote: formats[language].name(ahead.zone),
+    footnote,
   };
+}
+
+function leadOf(view: ZoneView): LiveContent['lead'] {
+  if (view.state === 'inZone') {
+    const { advice, status, avgKmh } = view.figures;
+    if (advice.kind === 'hold') return { kind: 'hold', kmh: advice.speedKmh };
+    if (status === 'safe') return { kind: 'average', kmh: Math.round(avgKmh) };
+  }
+  return { kind: 'limit', kmh: view.limitKmh };
 }
 
 function inside(view: ZoneView, language: Language): LiveContent {
@@ -83,6 +96,7 @@ function inside(view: ZoneView, language: Language): LiveContent {
   const content = {
     ...notice(status, common.status[status], common.keepToLimit),
     ...limitOf(view.limitKmh, language),
+    lead: leadOf(view),
     remainingKm: toKm(remainingM),
     lengthKm: toKm(view.zone.lengthM),
     distance: { short, long: common.left(short) },
@@ -96,7 +110,6 @@ function inside(view: ZoneView, language: Language): LiveContent {
     ...averageOf(avgKmh, language),
     ...(advice.kind !== 'keepToLimit' && {
       maxToEndKmh: advice.speedKmh,
-      holdKmh: advice.kind === 'hold' ? advice.speedKmh : null,
       advice: words[advice.kind](format.speed(advice.speedKmh)),
     }),
   };
@@ -125,6 +138,7 @@ function afterZone(summary: Summary, language: Language): LiveContent {
     ...notice(result === 'under' ? 'safe' : 'over', common.result[result], words.zoneEnded),
     ...averageOf(avgKmh, language),
     ...limitOf(limitKmh, language),
+    lead: { kind: 'average', kmh: Math.round(avgKmh) },
     footnote: formats[language].name(zoneNameSnapshot),
   };
 }

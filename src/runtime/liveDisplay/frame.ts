@@ -55,8 +55,7 @@ export function frameOf(
   };
   const staleAt = isLive ? view.staleAt : now + NOTICE_MS[isLongLost ? 'longLost' : 'recent'];
   const frame = plainFrame(content, now, staleAt, language);
-  // A result has no distance, even when the next zone is near.
-  const hasGlance = isInOrJustBeforeZone(view) && (isLive ? content.distance : !isLongLost);
+  const hasGlance = isInOrJustBeforeZone(view) && !isLongLost;
   const commands: LiveCommand[] = [voice === 'muted' ? 'unmute' : 'mute', 'stop'];
   return {
     ...frame,

@@ -7,17 +7,13 @@ import type { Glance, LiveContent } from './port';
 /** Under a minute on a motorway. */
 const JUST_BEFORE_M = 2000;
 
+/** The result of the last zone belongs to neither. */
 export const isInOrJustBeforeZone = (view: RunningDriveView): boolean =>
-  'zone' in view || (view.ahead !== null && view.ahead.distanceM <= JUST_BEFORE_M);
+  'zone' in view || (!view.summary && (view.ahead?.distanceM ?? Infinity) <= JUST_BEFORE_M);
 
-/** An average that is too high is never the figure: it is the one speed not to drive. */
-export function glanceOf(content: LiveContent, language: Language): Glance {
+export function glanceOf({ lead, title, distance }: LiveContent, language: Language): Glance {
   const { figures } = liveDisplayMessages[language];
-  const { status, title, holdKmh, avgKmh, limit, distance } = content;
-  if (!distance || limit === null) return { figure: figures.none, caption: title };
-  if (status === 'idle') return { figure: distance.short, caption: title };
-
-  const caption = distance.long;
-  if (holdKmh !== null) return { figure: figures.slowTo(holdKmh), caption };
-  return { figure: status === 'safe' ? String(avgKmh) : figures.atMost(limit), caption };
+  return lead && distance
+    ? { figure: figures[lead.kind](lead.kmh), caption: distance.long }
+    : { figure: distance?.short ?? figures.none, caption: title };
 }

@@ -10,8 +10,8 @@ export interface LiveContent {
   avgKmh: number | null;
   /** Only where it is fit to advise: neither a crawl nor far above the limit. */
   maxToEndKmh: number | null;
-  /** The speed to hold. While there is one, it is the largest figure. */
-  holdKmh: number | null;
+  /** The largest figure. In a zone it is never an average that is too high: the one speed not to drive. */
+  lead: { kind: 'average' | 'hold' | 'limit'; kmh: number } | null;
   remainingKm: number | null;
   lengthKm: number | null;
   limit: number | null;
