@@ -15,6 +15,7 @@ import { PermissionsGroup } from './PermissionsGroup';
 import { RecorderGroup } from './RecorderGroup';
 import { RetentionGroup } from './RetentionGroup';
 import { SyncBanner } from './SyncBanner';
+import { ThemeGroup } from './ThemeGroup';
 import { VoiceGroup } from './VoiceGroup';
 import { ZoneDataGroup } from './ZoneDataGroup';
 
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </Section>
         <LanguageGroup />
         <VoiceGroup />
+        <ThemeGroup />
         <RetentionGroup />
         <AutoStopGroup />
         <PermissionsGroup />
