@@ -142,11 +142,11 @@ for (const [name, across] of [
 test('a stepper and mute take every tap', async ({ page }) => {
   await page.goto('/practice');
   const finger = await createFinger(page);
-  await expect(page.getByTestId('set-speed')).toHaveText('130');
+  await expect(page.getByTestId('set-speed')).toHaveText('120');
   await finger.tap(button(page, 'Slower'));
   await finger.tapAgain(button(page, 'Slower'));
   await finger.tapAgain(button(page, 'Slower'));
-  await expect(page.getByTestId('set-speed')).toHaveText('100');
+  await expect(page.getByTestId('set-speed')).toHaveText('90');
 
   const voice = page.getByRole('switch', { name: 'Voice alerts' });
   await finger.tap(voice);

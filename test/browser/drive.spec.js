@@ -14,6 +14,15 @@ async function expectFigure(page, testId, truth, tolerance) {
   }).toPass({ timeout: 15_000 });
 }
 
+/** Runs in the page. */
+function nameLargestFigure(panel) {
+  const sizeOf = (text) => parseFloat(globalThis.getComputedStyle(text).fontSize);
+  const [largest] = [...panel.querySelectorAll('[dir=auto]')]
+    .filter((text) => /\d/.test(text.textContent))
+    .sort((a, b) => sizeOf(b) - sizeOf(a));
+  return largest.closest('[data-testid]').dataset.testid;
+}
+
 const status = (page) => page.getByTestId('status');
 const panel = (page) => page.getByTestId('panel');
 
@@ -25,11 +34,11 @@ test('the figures on screen are those of the physics, through a shared camera', 
   const { driveTo } = await setOff(page, SPEEDING);
   const boxes = new Set();
 
-  for (const [alongM, word, advice] of [
-    [900, 'Safe', /^Max to end/],
-    [2900, 'Watch', /^Hold/],
-    [3740, 'Watch', /^Keep to the limit.*Max to end \d/],
-    [4040, 'Over', /^Keep to the limit/],
+  for (const [alongM, word, largest] of [
+    [900, 'Safe', 'average'],
+    [2500, 'Watch', 'hold'],
+    [3740, 'Watch', 'keep-to-limit'],
+    [4040, 'Over', 'keep-to-limit'],
   ]) {
     const { at, speedMps } = await driveTo(alongM);
     const elapsedH = (at - first.entryAt) / 3_600_000;
@@ -37,12 +46,19 @@ test('the figures on screen are those of the physics, through a shared camera', 
     await expectFigure(page, 'remaining', leftKm, 0.06);
     await expectFigure(page, 'average', first.runningAvgKmh(at), 0.6);
     await expectFigure(page, 'speed', speedMps * 3.6, 0.6);
-    // Advice is rounded down, and allows for a road a little shorter than its official length.
-    await expectFigure(page, 'advice', leftKm / (lengthM / 1000 / 140 - elapsedH) - 1.2, 1.3);
     await expect(status(page)).toHaveText(word);
-    await expect(page.getByTestId('advice')).toHaveText(advice);
-    const sign = page.getByRole('img', { name: /^Limit 140/ });
-    boxes.add(JSON.stringify([await panel(page).boundingBox(), await sign.boundingBox()]));
+    await expect(page.getByRole('img', { name: /^Limit 140/ })).toBeVisible();
+    expect(await panel(page).evaluate(nameLargestFigure)).toBe(largest);
+
+    const maxToEndKmh = leftKm / (lengthM / 1000 / 140 - elapsedH);
+    if (largest === 'average') await expectFigure(page, 'max-to-end', maxToEndKmh - 0.5, 1);
+    if (largest === 'hold') {
+      await expect(page.getByTestId('hold')).toHaveText(/[05]$/);
+      // Below max-to-end, by what 7 s and the braking cost.
+      await expectFigure(page, 'hold', maxToEndKmh - 15, 15);
+    }
+    const bar = page.getByRole('progressbar');
+    boxes.add(JSON.stringify([await panel(page).boundingBox(), await bar.boundingBox()]));
   }
   expect([...boxes], 'nothing moves as the figures change').toHaveLength(1);
 
@@ -73,7 +89,7 @@ test('a lawful pass is announced, stays safe to the end, and opens from its summ
   await expect(page.getByRole('img', { name: /^Limit 140/ })).toBeVisible();
 
   await driveTo(50);
-  await expect(status(page)).toHaveText('Entering a zone');
+  await expect(status(page)).toHaveText('Checking the road');
   await driveTo(2200);
   await expect(status(page)).toHaveText('Safe');
   await expect(page.getByTestId('advice')).toHaveText(/^Keep to the limit.*—$/);
@@ -100,12 +116,13 @@ test('acceptance 6: a session started in mid-zone is not measured, and saves no 
 }) => {
   const { driveTo } = await setOff(
     page,
-    simulate({ zones: [LONE_ZONE], fromM: 1400, speedKmh: 120 }),
+    simulate({ zones: [LONE_ZONE], fromM: 1200, speedKmh: 120 }),
   );
   await driveTo(1900);
   await expect(status(page)).toHaveText('Not measured');
   await expect(page.getByTestId('average')).toHaveText('—');
-  await expect(page.getByTestId('remaining')).toBeHidden();
+  await expect(page.getByRole('img', { name: /^Limit 140/ })).toBeVisible();
+  await expectFigure(page, 'remaining', (LONE_ZONE.lengthM - 1900) / 1000, 0.09);
 
   await driveTo(2550);
   await expect(status(page)).toHaveText('No zone nearby');

@@ -9,29 +9,38 @@ test('a newcomer practises in one click, with no permission, and nothing is save
   await page.clock.install();
   await page.goto('/');
   await page.getByRole('button', { name: 'Try a practice drive' }).click();
-  await expect(page.getByText('Simulated. Nothing is saved.')).toBeVisible();
+  const hint = page.getByTestId('hint');
+  await expect(hint).toContainText('simulated');
+  const playUntil = (words) =>
+    expect(async () => {
+      await page.clock.runFor(500);
+      expect(await hint.textContent()).toMatch(words);
+    }).toPass({ intervals: [0] });
 
-  await page.clock.runFor(25_000);
+  await playUntil(/^Green/);
   await expect(page.getByTestId('status')).toHaveText('Safe');
-  await expect(page.getByTestId('average')).toHaveText('130');
+  await expect(page.getByTestId('average')).toHaveText('120');
+  await page.getByRole('switch', { name: 'Voice alerts' }).click();
 
-  await page.getByRole('button', { name: 'Faster' }).click({ clickCount: 4 });
-  await expect(page.getByTestId('set-speed')).toHaveText('170');
+  await playUntil(/^Amber/);
+  await page.getByRole('button', { name: 'Slower' }).click({ clickCount: 4 });
+  await expect(page.getByTestId('set-speed')).toHaveText('120');
   await page.getByRole('switch', { name: 'Fast-forward' }).click();
-  await page.clock.runFor(45_000);
+  await page.clock.runFor(10_000);
   await expect(page.getByText('Practice finished')).toBeVisible();
-  await expect(page.getByTestId('summary').last()).toHaveText(/^170.*Over/);
+  await expect(page.getByTestId('summary')).toContainText('Under');
 
-  await page.getByTestId('summary').first().click();
-  await expect(page.getByText('Tsaratsovo – Radinovo').filter({ visible: true })).toBeVisible();
+  await page.getByTestId('summary').click();
+  await expect(page.getByText('Balgarchevo – Pokrovnik').filter({ visible: true })).toBeVisible();
   await goBack(page);
 
   await page.getByRole('button', { name: 'Again' }).click();
-  await expect(page.getByTestId('set-speed')).toHaveText('130');
+  await expect(page.getByTestId('set-speed')).toHaveText('120');
   await page.getByRole('button', { name: 'End the practice drive' }).click();
   await expect(page.getByTestId('welcome-next')).toBeVisible();
 
   await openDrive(page);
+  await expect(page.getByRole('switch', { name: 'Voice alerts' })).toBeChecked();
   await page.getByRole('button', { name: 'History' }).click();
   await expect(page.getByText('No trips yet')).toBeVisible();
 });

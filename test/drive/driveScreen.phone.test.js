@@ -173,3 +173,34 @@ test.each([
   await press('Dismiss');
   expect(screen.queryAllByText(words)).toHaveLength(0);
 });
+
+test('several notices take turns, and a dismissed one returns only with its cause', async () => {
+  const { screen, press, act, runtime } = await renderApp(createPhone());
+  const fillStorage = (problem) => act(() => runtime.storage.state.setState({ problem }));
+  await fillStorage('full');
+  await act(() => runtime.liveDisplay.state.setState({ problem: 'disabled' }));
+  const shown = () => [/storage is full/, /Lock Screen/].map((text) => !!screen.queryByText(text));
+  expect(shown()).toEqual([true, false]);
+
+  await press('Dismiss');
+  expect(shown()).toEqual([false, true]);
+  await fillStorage(null);
+  await fillStorage('full');
+  expect(shown()).toEqual([true, false]);
+});
+
+test('a chosen theme reaches the system’s bars, and System hands them back', async () => {
+  const { screen, act, runtime } = await renderApp(createPhone());
+  const { Appearance, StatusBar } = require('react-native');
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const inks = () => [
+    screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle,
+    screen.UNSAFE_getByType(require('expo-navigation-bar').NavigationBar).props.style,
+  ];
+
+  await act(() => runtime.settings.update({ theme: 'dark' }));
+  expect(inks()).toEqual(['light-content', 'light']);
+  await act(() => runtime.settings.update({ theme: 'system' }));
+  expect(inks()).toEqual(['dark-content', 'dark']);
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+});

@@ -6,6 +6,8 @@ import { TOURS } from '../browser/support/tours';
 const LOCALES = { en: 'en-GB', bg: 'bg-BG' };
 const SIZES = [
   { width: 320, height: 568 },
+  { width: 568, height: 320 },
+  { width: 390, height: 280 },
   { width: 844, height: 390 },
   { width: 1280, height: 800 },
   { width: 390, height: 844 },

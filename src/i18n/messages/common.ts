@@ -64,7 +64,7 @@ export const commonMessages = defineMessages({
       safe: 'В нормата',
       watch: 'Внимание',
       over: 'Превишение',
-      notMeasured: 'Без измерване',
+      notMeasured: 'Средната е неизвестна',
       stale: 'Няма GPS сигнал',
     },
     result: { under: 'В нормата', over: 'Превишение' },

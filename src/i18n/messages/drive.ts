@@ -4,7 +4,6 @@ export const driveMessages = defineMessages({
   en: {
     start: 'Start',
     stop: 'Stop',
-
     keepMeasuring: 'Keep measuring',
     stopAnyway: 'Stop anyway',
     off: 'Tracking is off',
@@ -39,17 +38,12 @@ export const driveMessages = defineMessages({
     openSettings: 'Open settings',
     allowInBrowser: 'Allow it for this site, from the icon beside the address bar.',
     stillBlocked: 'Still blocked. In this site’s settings, set Location to Allow, then reload.',
-    tracking: {
-      trackingRefused: {
-        title: 'The system refused to start tracking',
-        detail: 'Keep the app on screen and tap Start again.',
-      },
-      slowRate: {
-        title: 'Positions are coming too slowly',
-        detail: 'A camera may be missed. Keep the app on screen.',
-      },
+    trackingRefused: {
+      title: 'The system refused to start tracking',
+      detail: 'Keep the app on screen and tap Start again.',
     },
     notices: {
+      slowRate: 'Positions come too slowly, and a camera may be missed. Keep the app on screen.',
       liveDisplay: {
         disabled: 'Lock Screen figures are off in the phone’s settings.',
         failed: 'Lock Screen figures cannot be shown just now.',
@@ -64,7 +58,6 @@ export const driveMessages = defineMessages({
   bg: {
     start: 'Старт',
     stop: 'Стоп',
-
     keepMeasuring: 'Продължи',
     stopAnyway: 'Спри все пак',
     off: 'Следенето е спряно',
@@ -100,17 +93,13 @@ export const driveMessages = defineMessages({
     openSettings: 'Отвори настройките',
     allowInBrowser: 'Разрешете го за този сайт от иконата до адресната лента.',
     stillBlocked: 'Още е блокирано. Разрешете го в настройките на сайта и презаредете.',
-    tracking: {
-      trackingRefused: {
-        title: 'Системата отказа следенето',
-        detail: 'Оставете приложението на екрана и натиснете „Старт“ пак.',
-      },
-      slowRate: {
-        title: 'Позициите идват твърде рядко',
-        detail: 'Може да се пропусне камера. Оставете приложението на екрана.',
-      },
+    trackingRefused: {
+      title: 'Системата отказа следенето',
+      detail: 'Оставете приложението на екрана и натиснете „Старт“ пак.',
     },
     notices: {
+      slowRate:
+        'Позициите идват рядко и може да се пропусне камера. Оставете приложението на екрана.',
       liveDisplay: {
         disabled: 'Данните на заключения екран са изключени в настройките на телефона.',
         failed: 'Данните не могат да се покажат на заключения екран.',

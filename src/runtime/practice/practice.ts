@@ -12,6 +12,7 @@ import {
 } from '@/engine';
 
 import { carBeforeEntry, driveOneSecond, fixOf, type Car } from './car';
+import { hintFor, Instructor, SWING_KMH, type Hint } from './lesson';
 import type { Route } from './route';
 import { TripAssembler } from '../drive/tripAssembler';
 import type { TripRecord } from '../history/tripTable';
@@ -29,6 +30,9 @@ export interface PracticeState {
   /** What the driver has asked for. The car takes a moment to reach it. */
   speedKmh: number;
   isFast: boolean;
+  /** It begins as the real drives' setting, which it never changes. */
+  isMuted: boolean;
+  hint: Hint;
   /** Stands for ten of the viewer's seconds, however fast the drive's own go by. */
   summary: Summary | null;
   passes: TripRecord[];
@@ -45,6 +49,7 @@ export class Practice {
   readonly session: Session;
   readonly state: StoreApi<PracticeState>;
   private readonly assembler = new TripAssembler();
+  private instructor: Instructor | null;
   private car: Car;
   /** The viewer's time, which stands still during a pause. */
   private playedMs = 0;
@@ -57,11 +62,15 @@ export class Practice {
     private readonly parts: Parts,
     private readonly route: Route,
   ) {
-    const { vehicleClass } = parts.settings.values;
-    const speedKmh = route.chain[0].facts.limits[vehicleClass] - SPEED_KMH.step;
+    const { vehicleClass, voiceOn } = parts.settings.values;
+    const { lengthM, limits } = route.chain[0].facts;
+    const speedKmh = limits[vehicleClass] - (route.isLesson ? SWING_KMH : SPEED_KMH.step);
+    this.instructor = route.isLesson ? new Instructor(lengthM, limits[vehicleClass]) : null;
     this.state = createStore<PracticeState>(() => ({
       speedKmh,
       isFast: false,
+      isMuted: !voiceOn,
+      hint: 'ahead',
       summary: null,
       passes: [],
     }));
@@ -79,6 +88,7 @@ export class Practice {
 
   /** Returns the function that pauses it. */
   play(): () => void {
+    this.parts.voice.mutePractice(this.state.getState().isMuted);
     if (this.playedMs === 0) this.report();
     const timer = setInterval(() => this.beat(), BEAT_MS);
     return () => {
@@ -87,9 +97,17 @@ export class Practice {
     };
   }
 
+  /** The viewer takes the wheel, and keeps it. */
   changeSpeed(steps: number): void {
+    this.instructor = null;
     const { min, max, step } = SPEED_KMH;
     this.state.setState(({ speedKmh }) => ({ speedKmh: clamp(speedKmh + steps * step, min, max) }));
+  }
+
+  toggleMute(): void {
+    const isMuted = !this.state.getState().isMuted;
+    this.state.setState({ isMuted });
+    this.parts.voice.mutePractice(isMuted);
   }
 
   toggleFastForward(): void {
@@ -110,13 +128,14 @@ export class Practice {
     const { device, drive } = this.parts;
     if (!device.isForeground() || drive.isRunning) return;
 
-    const { isFast, speedKmh, summary } = this.state.getState();
+    const { isFast, summary } = this.state.getState();
     this.playedMs += BEAT_MS;
     if (summary && this.playedMs >= this.summaryEndsMs) this.state.setState({ summary: null });
 
-    this.owedMs += BEAT_MS * (isFast ? FAST_FORWARD : 1);
+    const pace = this.instructor && this.car.alongM > 0 ? this.instructor.pace : 1;
+    this.owedMs += BEAT_MS * (isFast ? FAST_FORWARD : pace);
     for (; this.owedMs >= SECOND_MS && !this.isOver; this.owedMs -= SECOND_MS) {
-      this.car = driveOneSecond(this.car, speedKmh);
+      this.car = driveOneSecond(this.car, this.state.getState().speedKmh);
       this.report();
     }
   }
@@ -129,7 +148,17 @@ export class Practice {
       if (record) this.complete(record);
     }
     this.speak(effects);
+    this.teach();
     if (this.isOver) this.session.send({ type: 'stop', at: fix.at }, this.route.zones);
+  }
+
+  private teach(): void {
+    const { view } = this.session;
+    const before = this.state.getState();
+    const speedKmh = this.instructor?.steer(view) ?? before.speedKmh;
+    const hint = hintFor(view, speedKmh, this.instructor);
+    if (speedKmh !== before.speedKmh || hint !== before.hint)
+      this.state.setState({ speedKmh, hint });
   }
 
   private complete(record: TripRecord): void {

@@ -5,6 +5,7 @@ export type Chain = readonly [Course] | readonly [Course, Course];
 
 export interface Route {
   chain: Chain;
+  isLesson: boolean;
   /** Only the chain's zones, since the run-up may lie inside another. */
   zones: ZoneIndex;
 }
@@ -15,19 +16,19 @@ function chainFrom(index: ZoneIndex, zoneId: string): Chain | undefined {
   return first && (second ? [first, second] : [first]);
 }
 
-const bySoonestSharedCamera = (a: Chain, b: Chain): number =>
-  b.length - a.length ||
-  a[0].facts.lengthM - b[0].facts.lengthM ||
-  (a[1]?.facts.lengthM ?? 0) - (b[1]?.facts.lengthM ?? 0);
+function shortestZone(all: readonly Zone[], index: ZoneIndex): Chain | undefined {
+  const [shortest] = all
+    .flatMap(({ id }) => index.get(id) ?? [])
+    .sort((a, b) => a.facts.lengthM - b.facts.lengthM);
+  return shortest && [shortest];
+}
 
-/** From the given zone or, without one, the route that comes to a shared camera soonest. */
+/** From the given zone or, without one, the lesson's: the shortest zone alone. */
 export function chooseRoute(all: readonly Zone[], index: ZoneIndex, zoneId?: string): Route | null {
-  const [chain] = (zoneId === undefined ? all.map(({ id }) => id) : [zoneId])
-    .map((id) => chainFrom(index, id))
-    .filter((each) => each !== undefined)
-    .sort(bySoonestSharedCamera);
+  const isLesson = zoneId === undefined;
+  const chain = isLesson ? shortestZone(all, index) : chainFrom(index, zoneId);
   if (!chain) return null;
 
   const ids = chain.map(({ facts }) => facts.id);
-  return { chain, zones: new ZoneIndex(all.filter(({ id }) => ids.includes(id))) };
+  return { chain, isLesson, zones: new ZoneIndex(all.filter(({ id }) => ids.includes(id))) };
 }

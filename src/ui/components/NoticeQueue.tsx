@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   icon: { alignItems: 'center', paddingLeft: space.l, paddingRight: space.m },

@@ -1,17 +1,17 @@
 import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { DriveView, Session, Status, Summary, Trip } from '@/engine';
 
 import { Frame, type TitleBar } from './Frame';
 import { KeepAwake } from './KeepAwake';
-import { MuteButton } from './MuteButton';
+import { useLayout } from './layout';
 import { OpenRoadPanel } from './OpenRoadPanel';
 import { SummaryBand } from './SummaryBand';
 import { ZonePanel } from './ZonePanel';
-import { Field } from '../components/Field';
 import { useDriveView } from '../hooks/useDriveView';
 import { DriveMap } from '../map/DriveMap';
+import { space } from '../theme';
 
 interface Props extends PropsWithChildren {
   session: Session;
@@ -21,6 +21,10 @@ interface Props extends PropsWithChildren {
   /** Replaces the session's own summary, for a session whose clock is not the viewer's. */
   summary?: Summary | null;
   titleBar?: TitleBar;
+  /** Stands under the figures, and waits while a pass's result stands there. */
+  notice?: ReactNode;
+  /** Stands in the corner of the map that is nearest the thumb or, with no map, by the controls. */
+  corner: ReactElement | null;
 }
 
 /** Null where there is nothing to judge. A figure that is not live never has a status colour. */
@@ -41,9 +45,12 @@ export function Dashboard({
   onOpenTrip,
   summary,
   titleBar,
+  notice,
+  corner,
   children,
 }: Props): ReactElement {
   const view = useDriveView(session);
+  const hasMap = useLayout().map !== 'none';
   const running = view.state === 'off' ? null : view;
   const flood = floodOf(view);
   const zoneId = 'zone' in view ? view.zone.id : null;
@@ -54,11 +61,7 @@ export function Dashboard({
   const shownSummary = summary === undefined ? running?.summary : summary;
   const figures =
     running &&
-    ('zone' in running ? (
-      <ZonePanel view={running} />
-    ) : (
-      <OpenRoadPanel view={running} isEntering={session.isMeasuring} />
-    ));
+    ('zone' in running ? <ZonePanel view={running} /> : <OpenRoadPanel view={running} />);
 
   return (
     <Frame
@@ -68,24 +71,38 @@ export function Dashboard({
       hasFigures={running !== null}
     >
       {running && <KeepAwake />}
-      <View style={styles.mapRoom}>
-        <View style={StyleSheet.absoluteFill}>
-          <DriveMap position={running?.position ?? null} current={current} />
-        </View>
+      <ScrollView alwaysBounceVertical={false} style={styles.message}>
         {shownSummary && (
-          <Field tone="plain" style={styles.summary}>
+          <View style={styles.summary}>
             <SummaryBand summary={shownSummary} onOpenTrip={onOpenTrip} />
-          </Field>
+          </View>
         )}
-        <MuteButton />
+        <View style={shownSummary && styles.waiting}>{notice}</View>
+      </ScrollView>
+      {hasMap && (
+        <View style={styles.mapRoom}>
+          <View style={StyleSheet.absoluteFill}>
+            <DriveMap position={running?.position ?? null} current={current} />
+          </View>
+          {corner && <View style={[styles.corner, styles.onMap]}>{corner}</View>}
+        </View>
+      )}
+      <View style={styles.bottom}>
+        <View style={styles.controls}>{children}</View>
+        {!hasMap && running && corner && <View style={styles.corner}>{corner}</View>}
       </View>
-      {children}
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  mapRoom: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  message: { flexGrow: 0 },
   // A rule of plain ground keeps the band apart from a flood of its own colour.
-  summary: { position: 'absolute', top: 0, width: '100%', paddingTop: 2 },
+  summary: { paddingTop: 2 },
+  waiting: { display: 'none' },
+  mapRoom: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  corner: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginRight: space.m },
+  onMap: { alignSelf: 'flex-end', marginVertical: space.s },
+  bottom: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flex: 1 },
 });

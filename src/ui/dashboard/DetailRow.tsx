@@ -6,7 +6,7 @@ import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { useMessages } from '../hooks/useMessages';
 import { size, space } from '../theme';
-import { useScale } from './layout';
+import { useLayout, useScale } from './layout';
 import { Stat } from './Stat';
 
 /** Three digits, so that nothing shifts between 99 and 100. */
@@ -21,13 +21,14 @@ interface Props extends PropsWithChildren {
   speedKmh?: number | null;
 }
 
-/** What goes with the huge figure, and the current speed beside it. */
+/** What goes with the huge figure, and the current speed beside it or, in a low panel, below it. */
 export function DetailRow({ speedKmh, children }: Props): ReactElement {
   const scale = useScale();
+  const { isLow } = useLayout();
   const { now } = useMessages(dashboardMessages);
   return (
-    <View style={[styles.row, { minHeight: size.control * scale }]}>
-      <View testID="advice" style={styles.detail}>
+    <View style={isLow ? styles.column : [styles.row, { minHeight: size.control * scale }]}>
+      <View testID="advice" style={isLow ? styles.within : styles.detail}>
         {children}
       </View>
       {speedKmh !== undefined && (
@@ -41,6 +42,8 @@ export function DetailRow({ speedKmh, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  column: { flex: 1, alignItems: 'flex-end' },
+  within: { maxWidth: '100%' },
   detail: { flex: 1 },
   speed: { alignItems: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,7 @@ import { Field } from '../components/Field';
 import { MaxFontScale } from '../components/Text';
 import { space, type Tone } from '../theme';
 import { FieldStatusBar } from './FieldStatusBar';
-import { PANEL, ScaleContext, useLayout } from './layout';
+import { PANEL, scaleAlone, ScaleContext, scaleWithMap, useLayout } from './layout';
 
 export interface TitleBar {
   tone: Tone;
@@ -24,57 +24,61 @@ interface Props extends PropsWithChildren {
 /** A driver cannot scroll, so words follow the system's text size only as far as all still fits. */
 const MAX_FONT_SCALE = 1.3;
 
-const Scaled = ({ scale, children }: PropsWithChildren<{ scale: number }>): ReactElement => (
-  <ScaleContext value={scale}>
-    <MaxFontScale value={MAX_FONT_SCALE}>{children}</MaxFontScale>
-  </ScaleContext>
-);
-
 /** A flooded panel, with its children below it or, on a wide screen, beside it. */
 export function Frame({ tone, panel, hasFigures, titleBar, children }: Props): ReactElement {
-  const { isWide, panelWidth, scale } = useLayout(titleBar !== undefined);
+  const layout = useLayout();
+  const { map, isLow, panelWidth } = layout;
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const scale = map === 'none' ? 1 : scaleWithMap(layout, titleBar !== undefined);
+  const panelScale = map === 'none' && hasFigures ? scaleAlone(layout, panelHeight) : scale;
+
+  const isWide = map === 'beside';
+  const sides = { paddingLeft: isWide ? 0 : left, paddingRight: right };
   const paddingTop = titleBar ? 0 : top;
-  const beside = { width: left + panelWidth, paddingLeft: left, paddingBottom: bottom };
+  const panelStyle = {
+    beside: { width: left + panelWidth, paddingTop: top, paddingLeft: left, paddingBottom: bottom },
+    below: [{ paddingTop }, sides, !hasFigures && styles.yielding],
+    none: [{ paddingTop }, sides, styles.fill],
+  }[map];
+  const restStyle = {
+    beside: [styles.fill, { paddingTop }],
+    below: [styles.grow, hasFigures && styles.yielding],
+    none: styles.yielding,
+  }[map];
   const rows = {
-    minHeight: PANEL.height * scale,
-    paddingHorizontal: PANEL.gutter * scale,
-    paddingVertical: space.s * scale,
+    minHeight: map === 'none' ? 0 : PANEL.height * panelScale,
+    paddingHorizontal: PANEL.gutter * panelScale,
+    paddingVertical: (isLow ? space.xs : space.s) * panelScale,
   };
+  const bar = titleBar && (
+    <Field tone={titleBar.tone} style={[{ paddingTop: top }, sides]}>
+      {titleBar.content}
+    </Field>
+  );
 
   return (
-    <Scaled scale={scale}>
+    <MaxFontScale value={isLow ? 1 : MAX_FONT_SCALE}>
       <FieldStatusBar tone={titleBar?.tone ?? tone} />
-      {titleBar && (
-        <Field
-          tone={titleBar.tone}
-          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
-        >
-          {titleBar.content}
-        </Field>
-      )}
+      {!isWide && bar}
       <View style={[styles.fill, isWide && styles.row]}>
-        <Field
-          testID="panel"
-          tone={tone}
-          style={[{ paddingTop }, isWide ? beside : !hasFigures && styles.yielding]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.grow, rows]}>
-            {panel}
+        <Field testID="panel" tone={tone} style={panelStyle}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.grow, rows]}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          >
+            <ScaleContext value={panelScale}>{panel}</ScaleContext>
           </ScrollView>
         </Field>
-        <View
-          style={[
-            { paddingBottom: bottom },
-            isWide
-              ? [styles.fill, { paddingTop, paddingRight: right }]
-              : [styles.grow, hasFigures && styles.yielding],
-          ]}
-        >
-          {children}
+        <View style={restStyle}>
+          {isWide && bar}
+          <View style={[styles.grow, styles.yielding, sides, { paddingBottom: bottom }]}>
+            <ScaleContext value={scale}>{children}</ScaleContext>
+          </View>
         </View>
       </View>
-    </Scaled>
+    </MaxFontScale>
   );
 }
 

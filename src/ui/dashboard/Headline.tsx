@@ -1,20 +1,23 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ZoneFacts } from '@/engine';
+
 import { Icon, type IconName } from '../components/Icon';
 import { LimitSign } from '../components/LimitSign';
 import { size, space } from '../theme';
-import { useScale } from './layout';
+import { useLayout, useScale } from './layout';
 import { Readout } from './Readout';
+import { ZoneName } from './ZoneName';
 
 /** As many letters as fit on one line between the icon and the sign. */
 const SHORT_TITLE = 12;
-const SIGN_SIZE = 68;
+const SIGN_SIZE = { full: 68, low: 48 } as const;
 
 interface Props {
   icon?: IconName;
   title: string;
-  zoneName?: string;
+  zone?: ZoneFacts;
   limitKmh?: number;
 }
 
@@ -22,12 +25,13 @@ interface Props {
 export const Headline = memo(function Headline({
   icon,
   title,
-  zoneName,
+  zone,
   limitKmh,
 }: Props): ReactElement {
   const scale = useScale();
+  const signSize = SIGN_SIZE[useLayout().isLow ? 'low' : 'full'] * scale;
   return (
-    <View style={[styles.row, { minHeight: SIGN_SIZE * scale }]}>
+    <View style={[styles.row, { minHeight: signSize }]}>
       <View aria-live="polite" style={styles.words}>
         <View style={styles.row}>
           {icon && <Icon name={icon} size={size.icon * scale} />}
@@ -39,13 +43,9 @@ export const Headline = memo(function Headline({
             {title}
           </Readout>
         </View>
-        {zoneName !== undefined && (
-          <Readout testID="zone-name" rank="caption" isSoft>
-            {zoneName}
-          </Readout>
-        )}
+        {zone && <ZoneName zone={zone} />}
       </View>
-      {limitKmh !== undefined && <LimitSign limitKmh={limitKmh} size={SIGN_SIZE * scale} />}
+      {limitKmh !== undefined && <LimitSign limitKmh={limitKmh} size={signSize} />}
     </View>
   );
 });

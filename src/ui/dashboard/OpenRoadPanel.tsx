@@ -15,20 +15,16 @@ import { Stat } from './Stat';
 import { STATUS_ICONS } from '../components/Icon';
 import { useMessages } from '../hooks/useMessages';
 
-interface Props {
-  view: Extract<RunningDriveView, { state: 'idle' | 'approaching' }>;
-  /** An entry camera is just behind, and the entry is not confirmed yet. */
-  isEntering: boolean;
-}
+type OpenRoadView = Extract<RunningDriveView, { state: 'idle' | 'approaching' }>;
 
-type Doubt = 'waiting' | 'stale' | 'outside' | 'entering' | 'headingUnknown';
+type Doubt = 'waiting' | 'stale' | 'outside' | 'checking' | 'headingUnknown';
 
 /** Why nothing can be said about the zones ahead, if that is so. */
-function doubtOf({ view, isEntering }: Props): Doubt | null {
+function doubtOf(view: OpenRoadView): Doubt | null {
   if (!view.position) return 'waiting';
   if (view.signal !== 'live') return 'stale';
   if (!view.isInCoverage) return 'outside';
-  if (isEntering) return 'entering';
+  if (view.ahead?.distanceM === 0) return 'checking';
   return view.position.headingDeg === null ? 'headingUnknown' : null;
 }
 
@@ -37,11 +33,11 @@ const mayLackReceiver = ({ signal, position }: RunningDriveView): boolean =>
   Platform.OS === 'web' && signal !== 'live' && (position?.headingDeg ?? null) === null;
 
 /** Outside the zones. */
-export function OpenRoadPanel({ view, isEntering }: Props): ReactElement {
+export function OpenRoadPanel({ view }: { view: OpenRoadView }): ReactElement {
   const common = useMessages(commonMessages);
   const words = useMessages(dashboardMessages);
   const format = useMessages(formats);
-  const doubt = doubtOf({ view, isEntering });
+  const doubt = doubtOf(view);
   const ahead = doubt ? null : view.ahead;
   const speedKmh = currentSpeedOf(view);
   if (ahead?.isNearby) return <ZoneAheadRows ahead={ahead} speedKmh={speedKmh} />;
@@ -50,7 +46,7 @@ export function OpenRoadPanel({ view, isEntering }: Props): ReactElement {
     waiting: { icon: 'gps-not-fixed', title: common.waitingForGps },
     stale: { icon: STATUS_ICONS.stale, title: common.status.stale },
     outside: { title: common.outsideCoverage },
-    entering: { icon: 'videocam', title: words.entering },
+    checking: { icon: 'videocam', title: words.checking },
     headingUnknown: { icon: 'gps-fixed', title: words.headingUnknown },
     none: { icon: 'gps-fixed', title: common.noZoneNearby },
   } as const;
@@ -88,12 +84,7 @@ function ZoneAheadRows({
   return (
     <PanelRows
       headline={
-        <Headline
-          icon="videocam"
-          title={zoneAhead}
-          zoneName={format.name(ahead.zone)}
-          limitKmh={ahead.limitKmh}
-        />
+        <Headline icon="videocam" title={zoneAhead} zone={ahead.zone} limitKmh={ahead.limitKmh} />
       }
       hero={
         <Hero

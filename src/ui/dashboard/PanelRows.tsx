@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
-import { useScale } from './layout';
+import { useLayout, useScale } from './layout';
 import { VehicleLine } from './VehicleLine';
 
 interface Props {
@@ -15,20 +15,22 @@ interface Props {
 
 /** Every running state has the same rows in the same places, so the eye knows where to land. */
 export function PanelRows({ headline, hero, detail, bar }: Props): ReactElement {
-  const scale = useScale();
+  const { isLow } = useLayout();
+  const minHeight = (isLow ? space.xl : space.xxl) * useScale();
   return (
     <>
       {headline}
-      <View style={styles.figures}>
+      <View style={[styles.figures, isLow && styles.sideBySide]}>
         {hero}
         {detail}
       </View>
-      <View style={[styles.bar, { minHeight: space.xxl * scale }]}>{bar ?? <VehicleLine />}</View>
+      <View style={[styles.bar, { minHeight }]}>{bar ?? <VehicleLine />}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { flexGrow: 1, justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   bar: { justifyContent: 'center' },
 });

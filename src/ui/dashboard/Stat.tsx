@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLayout } from './layout';
 import { DASH, Readout } from './Readout';
 
 interface Props {
   caption: string;
   /** Null draws a dash. */
   value: string | number | null;
+  rank?: 'major' | 'minor';
   isStale?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
@@ -14,8 +16,9 @@ interface Props {
 
 /** A secondary figure under its caption. */
 export const Stat = memo(function Stat({ caption, value, style, ...figure }: Props): ReactElement {
+  const alignItems = useLayout().isLow ? 'flex-end' : 'flex-start';
   return (
-    <View accessible style={style}>
+    <View accessible style={[{ alignItems }, style]}>
       <Readout rank="caption" isSoft>
         {caption}
       </Readout>

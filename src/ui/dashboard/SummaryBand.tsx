@@ -5,13 +5,12 @@ import type { Summary, Trip } from '@/engine';
 import { commonMessages } from '@/i18n/messages/common';
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 
-import { Banner } from '../components/Banner';
 import { Field } from '../components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useMessages } from '../hooks/useMessages';
-import { space } from '../theme';
-import { PANEL, useScale } from './layout';
+import { size, space } from '../theme';
+import { PANEL, useLayout, useScale } from './layout';
 import { Readout } from './Readout';
 
 const RESULT_ICON_SIZE = 20;
@@ -26,15 +25,21 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
   const { result, unfinished } = useMessages(commonMessages);
   const words = useMessages(dashboardMessages);
   const scale = useScale();
+  const padding = {
+    paddingVertical: useLayout().isLow ? space.xs : space.s * scale,
+    paddingLeft: PANEL.gutter * scale,
+    paddingRight: space.s * scale,
+  };
 
   if (summary.kind !== 'completed') {
     return (
-      <Banner
-        tone="neutral"
-        icon={STATUS_ICONS.notMeasured}
-        title={unfinished[summary.kind]}
-        detail={words.noResult}
-      />
+      <Field tone="neutral" role="alert" style={[styles.band, styles.spaced, padding]}>
+        <Icon name={STATUS_ICONS.notMeasured} />
+        <View style={styles.words}>
+          <Readout rank="label">{unfinished[summary.kind]}</Readout>
+          <Readout rank="caption">{words.noResult[summary.kind]}</Readout>
+        </View>
+      </Field>
     );
   }
 
@@ -42,11 +47,7 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
   const status = RESULT_STATUS[trip.result];
   return (
     <Field tone={status}>
-      <Touchable
-        testID="summary"
-        onPress={() => onOpenTrip(trip)}
-        style={[styles.band, { padding: space.s * scale, paddingLeft: PANEL.gutter * scale }]}
-      >
+      <Touchable testID="summary" onPress={() => onOpenTrip(trip)} style={[styles.band, padding]}>
         <Readout testID="final-average" rank="major" style={styles.figure}>
           {Math.round(trip.avgKmh)}
         </Readout>
@@ -64,7 +65,8 @@ export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Pr
 });
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center' },
+  band: { minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
+  spaced: { gap: space.m },
   figure: { flexShrink: 0, marginRight: space.m },
   words: { flex: 1 },
   result: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -5,26 +5,44 @@ import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 
-import { AdviceBlock } from './AdviceBlock';
 import { currentSpeedOf, DetailRow } from './DetailRow';
 import { Headline } from './Headline';
 import { Hero } from './Hero';
+import { KeepToLimit } from './KeepToLimit';
 import { PanelRows } from './PanelRows';
 import { Readout } from './Readout';
+import { Stat } from './Stat';
 import { ZoneBar } from './ZoneBar';
 import { STATUS_ICONS } from '../components/Icon';
 import { useMessages } from '../hooks/useMessages';
 
 type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
 
-/** Between two cameras, with figures only if the first one was seen. */
+/**
+ * Between two cameras. A glance takes the largest figure for the speed to drive, so that is the
+ * average only while it is safe. Otherwise it is the speed to hold or, failing one, the limit.
+ */
 export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
   const common = useMessages(commonMessages);
   const words = useMessages(dashboardMessages);
-  const format = useMessages(formats);
+  const { kmh } = useMessages(formats);
+  const { zone, limitKmh } = view;
   const figures = view.state === 'inZone' ? view.figures : null;
+  const { remainingM } = view.state === 'inZone' ? view.figures : view;
+  const advice = figures?.advice;
   const isStale = view.signal !== 'live';
   const status = isStale ? 'stale' : (figures?.status ?? 'notMeasured');
+  const lead = advice?.kind === 'hold' ? 'hold' : figures?.status === 'safe' ? 'average' : 'limit';
+
+  const average = { testID: 'average', value: figures && Math.round(figures.avgKmh), isStale };
+  const advised = { value: advice && 'speedKmh' in advice ? advice.speedKmh : null, isStale };
+  const hero = {
+    hold: <Hero testID="hold" hasArrow caption={`${words.hold}, ${kmh}`} {...advised} />,
+    average: (
+      <Hero caption={`${isStale ? words.lastAverage : common.average}, ${kmh}`} {...average} />
+    ),
+    limit: <KeepToLimit limitKmh={limitKmh} />,
+  }[lead];
 
   return (
     <PanelRows
@@ -32,28 +50,23 @@ export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
         <Headline
           icon={STATUS_ICONS[status]}
           title={common.status[status]}
-          zoneName={format.name(view.zone)}
-          limitKmh={view.limitKmh}
+          zone={zone}
+          limitKmh={lead === 'limit' ? undefined : limitKmh}
         />
       }
-      hero={
-        <Hero
-          testID="average"
-          caption={`${figures && isStale ? words.lastAverage : common.average}, ${format.kmh}`}
-          value={figures && Math.round(figures.avgKmh)}
-          isStale={isStale}
-        />
-      }
+      hero={hero}
       detail={
         <DetailRow speedKmh={currentSpeedOf(view)}>
-          {figures ? (
-            <AdviceBlock advice={figures.advice} isStale={isStale} />
+          {lead !== 'average' ? (
+            <Stat caption={words.average} rank={lead === 'hold' ? 'major' : 'minor'} {...average} />
+          ) : advised.value === null ? (
+            <Readout rank="label">{common.keepToLimit}</Readout>
           ) : (
-            <Readout rank="caption">{words.hints.notMeasured}</Readout>
+            <Stat testID="max-to-end" caption={words.maxToEnd} {...advised} />
           )}
         </DetailRow>
       }
-      bar={figures && <ZoneBar lengthM={view.zone.lengthM} remainingM={figures.remainingM} />}
+      bar={<ZoneBar lengthM={zone.lengthM} remainingM={remainingM} />}
     />
   );
 }

@@ -62,7 +62,7 @@ async function zone(page, visit) {
 
   const stops = {
     safe: 900,
-    hold: 2900,
+    hold: 2500,
     crawl: 3740,
     over: 4040,
     summary: 4400,
@@ -91,11 +91,10 @@ async function practice(page, visit) {
   await page.goto('/');
   await page.getByTestId('welcome-practice').click();
   await expect(page.getByRole('switch', { name: /×/ })).toBeVisible();
-  await page.clock.runFor(15 * SECOND_MS);
+  await page.clock.runFor(24 * SECOND_MS);
   await visit('running');
-  await page.getByRole('switch', { name: /×/ }).click();
   await page.clock.runFor(45 * SECOND_MS);
-  await expect(page.getByTestId('summary')).toHaveCount(2);
+  await expect(page.getByTestId('summary')).toBeVisible();
   await visit('finished');
 }
 

@@ -5,6 +5,7 @@ import { SECOND_MS } from '@/engine';
 import { driveMessages } from '@/i18n/messages/drive';
 import { Button } from '@/ui/components/Button';
 import { ControlRow } from '@/ui/dashboard/ControlRow';
+import { useLayout } from '@/ui/dashboard/layout';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -18,14 +19,13 @@ const QUESTION_MS = 6 * SECOND_MS;
 interface Props {
   canStart: boolean;
   onStart: () => void;
-
   onOpen: (name: Destination) => void;
 }
 
 /** Start or Stop, and the way to the other screens. Stop asks first if it would lose a pass. */
 export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
   const { drive } = useRuntime();
-
+  const hasRoom = useLayout().map !== 'none';
   const words = useMessages(driveMessages);
   const isRunning = useIsRunning(drive.session);
   const [isAsking, setIsAsking] = useState(false);
@@ -42,7 +42,7 @@ export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
   };
 
   if (isAsking && isRunning) {
-    // The harmless answer takes the place of Stop, so that a double tap loses nothing.
+    // The harmless answer takes the place of Stop, so that tapping on loses nothing.
     return (
       <ControlRow>
         <Button
@@ -67,7 +67,7 @@ export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
       {isRunning ? (
         <Button
           testID="stop"
-          kind="primary"
+          kind={hasRoom ? 'primary' : 'secondary'}
           label={words.stop}
           onPress={() => (drive.session.isMeasuring ? setIsAsking(true) : stop())}
           style={styles.grow}
@@ -82,7 +82,7 @@ export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
           style={styles.grow}
         />
       )}
-      <Destinations onOpen={onOpen} />
+      {(hasRoom || !isRunning) && <Destinations onOpen={onOpen} />}
     </ControlRow>
   );
 }

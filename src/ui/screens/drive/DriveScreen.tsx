@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/engine';
@@ -11,22 +11,24 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
 import { Controls } from './Controls';
+import { Corner } from './Corner';
 import { LocationBanner } from './LocationBanner';
 import { Notices } from './Notices';
 import { OffPanel } from './OffPanel';
 
-/** Of the screen's height. More notices than fit in it scroll. */
-const NOTICES_SHARE = 0.4;
-
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
   const { drive, permissions } = useRuntime();
-  const { tracking } = useMessages(driveMessages);
+  const { trackingRefused } = useMessages(driveMessages);
   const [hasTappedStart, setHasTappedStart] = useState(false);
   const location = useStore(permissions.state, (status) => status?.problem ?? null);
   // A permission that was never asked for, Start asks for.
   const obstacle = location === 'notAsked' && !hasTappedStart ? null : location;
   const { problem } = useStore(drive.state);
-  const maxHeight = useWindowDimensions().height * NOTICES_SHARE;
+  const banner = obstacle ? (
+    <LocationBanner problem={obstacle} />
+  ) : (
+    problem === 'trackingRefused' && <Banner tone="watch" icon="error" {...trackingRefused} />
+  );
 
   const openTrip = useCallback(
     ({ id }: Trip) => navigation.navigate('TripDetail', { tripId: id }),
@@ -48,16 +50,19 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
           />
         }
         onOpenTrip={openTrip}
+        notice={
+          <>
+            {banner}
+            <View style={banner && styles.waiting}>
+              <Notices />
+            </View>
+          </>
+        }
+        corner={banner ? null : <Corner />}
       >
-        <ScrollView alwaysBounceVertical={false} style={[styles.notices, { maxHeight }]}>
-          {obstacle && <LocationBanner problem={obstacle} />}
-          {!obstacle && problem && <Banner tone="watch" icon="error" {...tracking[problem]} />}
-          <Notices />
-        </ScrollView>
         <Controls
           canStart={location === null || location === 'notAsked'}
           onStart={start}
-
           onOpen={(name) => navigation.navigate(name)}
         />
       </Dashboard>
@@ -65,4 +70,4 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, notices: { flexGrow: 0 } });
+const styles = StyleSheet.create({ screen: { flex: 1 }, waiting: { display: 'none' } });

@@ -5,6 +5,7 @@ import { NoticeQueue } from '@/ui/components/NoticeQueue';
 import {
   useLiveDisplayNotice,
   useSetAsideNotice,
+  useSlowRateNotice,
   useStorageNotice,
   useVoiceNotice,
 } from './faultNotices';
@@ -13,6 +14,7 @@ import { useOldListNotice } from './oldListNotice';
 /** What a driver should know, though measuring works. The most pressing comes first. */
 export function Notices(): ReactElement {
   const notices = [
+    useSlowRateNotice(),
     useStorageNotice(),
     useSetAsideNotice(),
     useVoiceNotice(),

@@ -6,6 +6,12 @@ import type { Notice } from '@/ui/components/NoticeQueue';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
+export function useSlowRateNotice(): Notice | null {
+  const { problem } = useStore(useRuntime().drive.state);
+  const { slowRate } = useMessages(driveMessages).notices;
+  return problem === 'slowRate' ? { icon: 'error', text: slowRate } : null;
+}
+
 export function useStorageNotice(): Notice | null {
   const { problem } = useStore(useRuntime().storage.state);
   const { problems } = useMessages(storageMessages);

@@ -11,6 +11,7 @@ import type { Route } from '@/runtime/practice/route';
 import { Button } from '@/ui/components/Button';
 import { ControlRow } from '@/ui/dashboard/ControlRow';
 import { Dashboard } from '@/ui/dashboard/Dashboard';
+import { MuteButton } from '@/ui/dashboard/MuteButton';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -29,10 +30,10 @@ interface Props {
 /** One run through the route. It pauses while another screen is in front. */
 export function PracticeDrive({ route, onOpenTrip, onAgain, onClose }: Props): ReactElement {
   const runtime = useRuntime();
-  const { again } = useMessages(practiceMessages);
+  const { again, hints, simulated } = useMessages(practiceMessages);
   const { done } = useMessages(commonMessages);
   const [practice] = useState(() => new Practice(runtime, route));
-  const { summary, passes } = useStore(practice.state);
+  const { summary, passes, hint, isMuted } = useStore(practice.state);
   const isRunning = useIsRunning(practice.session);
   useFocusEffect(useCallback(() => practice.play(), [practice]));
 
@@ -46,7 +47,13 @@ export function PracticeDrive({ route, onOpenTrip, onAgain, onClose }: Props): R
       <Dashboard
         session={practice.session}
         summary={summary}
-        titleBar={{ tone: 'practice', content: <PracticeTitle onClose={onClose} /> }}
+        titleBar={{
+          tone: 'practice',
+          content: <PracticeTitle hint={isRunning ? hints[hint] : simulated} onClose={onClose} />,
+        }}
+        corner={
+          isRunning ? <MuteButton isMuted={isMuted} onToggle={() => practice.toggleMute()} /> : null
+        }
         offPanel={<Results trips={passes.map(({ trip }) => trip)} onOpenTrip={openTrip} />}
         onOpenTrip={openTrip}
       >

@@ -5,20 +5,28 @@ import { commonMessages } from '@/i18n/messages/common';
 import { practiceMessages } from '@/i18n/messages/practice';
 import { IconButton } from '@/ui/components/IconButton';
 import { Text } from '@/ui/components/Text';
+import { TITLE_BAR_HEIGHT } from '@/ui/dashboard/layout';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
-/** Says at all times that the figures below are not real. */
-export function PracticeTitle({ onClose }: { onClose: () => void }): ReactElement {
+interface Props {
+  hint: string;
+  onClose: () => void;
+}
+
+/** Says at all times that the figures are not real, and what they mean just now. */
+export function PracticeTitle({ hint, onClose }: Props): ReactElement {
   const { screens } = useMessages(commonMessages);
-  const { simulated, close } = useMessages(practiceMessages);
+  const { close } = useMessages(practiceMessages);
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
-        <Text variant="label" role="heading">
+        <Text variant="caption" role="heading">
           {screens.Practice}
         </Text>
-        <Text variant="caption">{simulated}</Text>
+        <Text testID="hint" variant="tag" aria-live="polite">
+          {hint}
+        </Text>
       </View>
       <IconButton icon="close" label={close} onPress={onClose} />
     </View>
@@ -26,6 +34,11 @@ export function PracticeTitle({ onClose }: { onClose: () => void }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
-  words: { flex: 1 },
+  bar: {
+    minHeight: TITLE_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+  },
+  words: { flex: 1, paddingVertical: space.xs },
 });

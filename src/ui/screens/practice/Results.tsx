@@ -17,9 +17,10 @@ interface Props {
 }
 
 export function Results({ trips, onOpenTrip }: Props): ReactElement {
-  const { finished, openHint } = useMessages(practiceMessages);
+  const { finished, moral, openHint } = useMessages(practiceMessages);
   const scale = useScale();
   const format = useMessages(formats);
+  const result = trips.some((trip) => trip.result === 'over') ? 'over' : 'under';
   return (
     <View style={styles.results}>
       <Headline title={finished} />
@@ -31,6 +32,7 @@ export function Results({ trips, onOpenTrip }: Props): ReactElement {
           </View>
         </View>
       ))}
+      <Readout rank="body">{moral[result]}</Readout>
       <Readout rank="caption" isSoft>
         {openHint}
       </Readout>

@@ -43,12 +43,12 @@ export function SpeedControls({ practice }: { practice: Practice }): ReactElemen
         />
       </View>
       <Button
+        isIconOnly
         role="switch"
         aria-checked={isFast}
-        aria-label={`${words.fastForward} ×${FAST_FORWARD}`}
         kind={isFast ? 'primary' : 'secondary'}
         icon="fast-forward"
-        label={`×${FAST_FORWARD}`}
+        label={`${words.fastForward} ×${FAST_FORWARD}`}
         onPress={() => practice.toggleFastForward()}
       />
     </ControlRow>

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonMessages } from '@/i18n/messages/common';
+
+import { LimitSign } from '../components/LimitSign';
+import { useMessages } from '../hooks/useMessages';
+import { space } from '../theme';
+import { useLayout, useScale } from './layout';
+import { Readout } from './Readout';
+
+const SIGN_SIZE = { full: 120, low: 96 } as const;
+/** Holds the longest word. */
+const WORDS_WIDTH = 160;
+
+/** Stands in for the huge figure where there is no speed to name, and no safe average to show. */
+export const KeepToLimit = memo(function KeepToLimit({
+  limitKmh,
+}: {
+  limitKmh: number;
+}): ReactElement {
+  const scale = useScale();
+  const { isLow } = useLayout();
+  const size = SIGN_SIZE[isLow ? 'low' : 'full'];
+  return (
+    <View
+      testID="keep-to-limit"
+      style={[styles.row, { flexGrow: isLow ? 0 : 1, gap: space.s * scale }]}
+    >
+      <LimitSign limitKmh={limitKmh} size={size * scale} />
+      <Readout rank="longTitle" style={{ width: WORDS_WIDTH * scale }}>
+        {useMessages(commonMessages).keepToLimit}
+      </Readout>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

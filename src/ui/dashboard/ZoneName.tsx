@@ -1,0 +1,31 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+
+import type { ZoneFacts } from '@/engine';
+import { formats } from '@/i18n/format';
+import { dashboardMessages } from '@/i18n/messages/dashboard';
+
+import { useLayout } from './layout';
+import { Readout } from './Readout';
+import { useMessages } from '../hooks/useMessages';
+import { useZones } from '../hooks/useZones';
+
+/** A suspension carries the list's date, since the cameras may be back at work by now. */
+export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
+  const format = useMessages(formats);
+  const { suspendedAsOf } = useMessages(dashboardMessages);
+  const { dataDate } = useZones();
+  const linesForName = (useLayout().isLow ? 1 : 2) - (zone.suspended ? 1 : 0);
+  return (
+    <>
+      {linesForName > 0 && (
+        <Readout testID="zone-name" rank="caption" isSoft numberOfLines={linesForName}>
+          {format.name(zone)}
+        </Readout>
+      )}
+      {zone.suspended && (
+        <Readout rank="tag">{suspendedAsOf(format.date(parseISO(dataDate)))}</Readout>
+      )}
+    </>
+  );
+}
