@@ -118,6 +118,7 @@ export function createExpo(platform, assetFolder) {
       ExpoWidgets: createWidgets(),
     }),
     ...(platform === 'android' && {
+      ExpoNavigationBar: {},
       InCarBadge: { isAllowed: answering(true), hide: answering() },
       InCarGuidance: {
         listEngines: answering(['com.google.android.tts']),
