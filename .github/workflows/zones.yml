@@ -2,15 +2,23 @@ name: Zone list
 
 on:
   schedule:
-    - cron: '23 4 * * 1'
+    - cron: '23 4 * * *'
   workflow_dispatch:
 
 permissions:
-  contents: read
+  actions: write
+  contents: write
+  pull-requests: write
+
+concurrency: zone-list
+
+defaults:
+  run:
+    shell: bash
 
 jobs:
-  check:
-    name: Compare with the agency's map
+  import:
+    name: Follow the agency's map
     runs-on: ubuntu-latest
     timeout-minutes: 15
     steps:
@@ -22,18 +30,51 @@ jobs:
           node-version: 20
           cache: npm
       - run: npm ci --ignore-scripts
-      - name: Check
-        shell: bash
+
+      - name: Import
+        # Indented, so that names from the map stay plain text in Markdown.
         run: |
-          report="$RUNNER_TEMP/report.txt"
-          status=0
-          npm run -s zones:check -- --verbose 2>&1 | tee "$report" || status=$?
-          case $status in
-            0) verdict="The zone list agrees with the agency's map" ;;
-            1) verdict="The agency's map has changed: see docs/zone-data.md" ;;
-            *) verdict="The agency's map could not be checked" ;;
-          esac
-          # Indented, so that names from the map stay plain text.
-          { printf '## %s\n\n' "$verdict"; sed 's/^/    /' "$report"; } >> "$GITHUB_STEP_SUMMARY"
-          if [ "$status" -ne 0 ]; then echo "::error::$verdict"; fi
-          exit "$status"
+          npm run -s --ignore-scripts zones:import -- --renew --verbose 2>&1 |
+            sed 's/^/    /' | tee "$RUNNER_TEMP/report.md" "$GITHUB_STEP_SUMMARY"
+
+      - name: Publish a new date, or propose the differences
+        env:
+          GH_TOKEN: ${{ github.token }}
+          BRANCH: zone-list
+        # A push with this token starts no workflow, so the next one is started by name.
+        run: |
+          gh auth setup-git
+          git config user.name 'github-actions[bot]'
+          git config user.email '41898282+github-actions[bot]@users.noreply.github.com'
+          request=$(gh pr list --head "$BRANCH" --json number,isCrossRepository \
+            --jq '.[] | select(.isCrossRepository | not) | .number')
+          close_request() {
+            [ -z "$request" ] || gh pr close "$request" --comment 'The map now agrees with the list.'
+          }
+
+          if git diff --quiet data; then
+            close_request
+            exit
+          elif [ -n "$(git diff -I '^  "(version|dataDate)":' data)" ]; then
+            git commit -m 'Update the zone list' -m "$(cat "$RUNNER_TEMP/report.md")" data assets
+          else
+            git commit -m "Renew the zone list's date" -m "The agency's map confirms it." data assets
+            # A protected branch refuses this, and gets a pull request instead.
+            if git push origin "HEAD:$GITHUB_REF_NAME"; then
+              gh workflow run pages.yml --ref "$GITHUB_REF_NAME"
+              close_request
+              exit
+            fi
+          fi
+
+          git push --force origin "HEAD:refs/heads/$BRANCH"
+          title=$(git log -1 --format=%s)
+          body="Compare this report with [the agency's table](https://www.bgtoll.bg/vaprosi-i-otgovori/sredna-skorost/wim). Merging publishes the list.
+
+          $(cat "$RUNNER_TEMP/report.md")"
+          if [ -n "$request" ]; then
+            gh pr edit "$request" --title "$title" --body "$body"
+          else
+            gh pr create --base "$GITHUB_REF_NAME" --head "$BRANCH" --title "$title" --body "$body"
+          fi
+          gh workflow run ci.yml --ref "$BRANCH"

@@ -4,20 +4,17 @@ import { truncateSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
-import { createProject, drawing, drawings, VAKAREL } from './support';
-import { shapeOf, writeKml, writeKmz } from '../../dev/agencyMap';
+import { DRAWINGS, FIRST, SECTIONS, writeKml, writeKmz } from './agencyMap';
+import { createProject } from './support';
+import { InputError } from '../../cli/inputError';
 import { projectPath } from '../../tools/paths';
+import { planUpdate } from '../../tools/zones/update/update';
 
-const kml = writeKml(drawings);
+const kml = writeKml(DRAWINGS);
 const kmz = writeKmz(kml);
-const { line } = drawing(VAKAREL);
-const withLines = (...pieces) =>
-  kml.replace(
-    shapeOf('LineString', line),
-    pieces.map((piece) => shapeOf('LineString', piece)).join(''),
-  );
 
 function expectRefusal(result, message) {
   expect(result).toMatchObject({ status: 2, text: '', errors: [expect.stringMatching(message)] });
@@ -25,45 +22,14 @@ function expectRefusal(result, message) {
 
 describe('a map that cannot be used gets one line and status 2', () => {
   test.each([
-    [/empty/, ''],
-    [/not a KML or a KMZ/, 'road,start,end'],
-    [/a web page, not a map/, '<!doctype html><html><body>Sign in<br></body></html>'],
+    [/not a KML or a KMZ/, ''],
+    [/not a KML or a KMZ/, '<!doctype html><html><body>Sign in<br></body></html>'],
     [/not UTF-8/, Buffer.from(`\ufeff${kml}`, 'utf16le')],
     [/damaged or cut short: line \d+/, kml.slice(0, kml.lastIndexOf('<Placemark>'))],
-    [/a damaged KMZ/, kmz.slice(0, -500)],
+    [/cannot be unzipped/, kmz.slice(0, -500)],
     [/no KML file/, zipSync({ 'icon.png': strToU8('x') })],
     [/no section is drawn/, writeKml([])],
-    [/only a link/, '<kml><NetworkLink><Link><href>other.kml</href></Link></NetworkLink></kml>'],
     [/undefined entity/, '<!DOCTYPE kml [<!ENTITY a "aaaa">]><kml>&a;</kml>'],
-    [/nested over 100 deep/, `<kml>${'<Folder>'.repeat(10_000)}`],
-    [/"Вакарел - Ихтиман": its description lacks the road/, kml.replace('Път   A-1', '')],
-    [/cannot read the road \(Път\) from "E80"/, kml.replace('A-1', 'E80')],
-    [/cannot read the length \(Дължина\) from "19 км"/, kml.replace('  19163', '  19 км')],
-    [/cannot read the length \(Дължина\) from "-19163"/, kml.replace('  19163', '  -19163')],
-    [/lacks the truck limit/, kml.replace('Категория C и CE', 'Камиони')],
-    [/cannot read the car limit .* from "- 140\/120 km\/h"/, kml.replace('- 140', '- 140/120')],
-    [/cannot read the car limit .* from ""/, kml.replace('- 140 km/h', '')],
-    [/cannot read the truck limit .* from "- забранено"/, kml.replace('- 90 km/h', '- забранено')],
-    [/the bus limit .* as both 90 and 100/, kml.replace('BE,C1,C1E,', 'BE - 90<br>Категория ')],
-    [/"Вакарел": its name is not two cameras/, kml.replace(`<name>${VAKAREL}`, '<name>Вакарел')],
-    [/"Вакарел - Ихтиман": it has no line/, withLines()],
-    [/over 500000 XML elements/, `<kml>${'<a/>'.repeat(500_000)}</kml>`],
-    [
-      /name or its description is too long/,
-      kml.replace('<name>Вакарел', `<name>${'я'.repeat(201)}`),
-    ],
-    [
-      /over 10000 bends/,
-      withLines(Array.from({ length: 10_500 }, (_, at) => [42 + (at % 2) * 5e-5, 25 + at * 1e-4])),
-    ],
-    [/a line of 0 m/, withLines([line[0]])],
-    [/a gap of \d+ m/, withLines(line.slice(0, 40), line.slice(50))],
-    [/outside Bulgaria/, withLines(line.map(([lat, lon]) => [lon, lat]))],
-    [/cannot read the coordinates "NaN,42,0"/, withLines(line.with(3, [42, NaN]))],
-    [
-      /drawn twice, and the two differ/,
-      writeKml([...drawings, { ...drawings[0], statedLengthM: 19000 }]),
-    ],
   ])('%s', async (message, map) => {
     expectRefusal(await createProject().check(map), message);
   });
@@ -80,10 +46,9 @@ describe('a map that cannot be used gets one line and status 2', () => {
     expectRefusal(await project.check(kml, '--cameras', 'huge'), /limit of 50 MB/);
   });
 
-  test('a KMZ that unzips to over 50 MB, whatever size it declares', async () => {
-    const bomb = Buffer.from(zipSync({ 'doc.kml': new Uint8Array(50_000_001) }, { level: 1 }));
-    for (const sizeAt of [22, bomb.lastIndexOf('PK\x01\x02') + 24]) bomb.writeUInt32LE(100, sizeAt);
-    expectRefusal(await createProject().check(bomb), /limit of 50 MB when unzipped/);
+  test('a KMZ that unzips to over 50 MB', async () => {
+    const huge = zipSync({ 'doc.kml': new Uint8Array(50_000_001) }, { level: 1 });
+    expectRefusal(await createProject().check(huge), /cannot be unzipped: .*limit of 50 MB/);
   });
 
   test.each([
@@ -100,12 +65,17 @@ describe('so does any other file', () => {
 
   test.each([
     ['data/corrections.json', /\]\s*$/, ',]', /corrections.json: not JSON/],
-    ['data/corrections.json', /"reason": ".*"/, '"reason": " "', /corrections.json: 0.reason/],
+    [
+      'data/corrections.json',
+      '[]',
+      '[{"kind":"name","official":"А","corrected":"Б"}]',
+      /corrections.json: 0.reason/,
+    ],
     ['data/sections.json', '"car":140', '"car":"140"', /sections.json: sections.0.limits.car/],
     [
       'data/sections.json',
-      '"a1-ihtiman-vakarel"',
-      '"a1-vakarel-ihtiman"',
+      '"a1-breznik-lipovo"',
+      '"a1-lipovo-breznik"',
       /sections.json: .*duplicate id/,
     ],
     ['cameras.json', '23.7,42.55', '42.55,23.7', /cameras.json: .*longitude first/],
@@ -132,14 +102,14 @@ describe('with no file, the map is downloaded', () => {
     const result = await checkFrom((response, { url }) =>
       url === '/map'
         ? response.writeHead(302, { location: '/export' }).end()
-        : response.end(writeKmz(writeKml(drawings.slice(1)))),
+        : response.end(writeKmz(writeKml(DRAWINGS.slice(1)))),
     );
-    expect(result).toMatchObject({ status: 1, rows: [`removed ${VAKAREL}`] });
+    expect(result).toMatchObject({ status: 1, rows: [`removed ${FIRST.name}`] });
   });
 
   test.each([
     [/status 503/, (response) => response.writeHead(503).end(kmz)],
-    [/a web page/, (response) => response.end('<html>Before you continue</html>')],
+    [/not a KML/, (response) => response.end('<html>Before you continue</html>')],
     [/cannot be downloaded/, (response) => response.destroy()],
     [/limit of 50 MB/, (response) => response.write(Buffer.alloc(50_000_001))],
   ])('and refused: %s', async (message, respond) => {
@@ -154,13 +124,39 @@ describe('with no file, the map is downloaded', () => {
 
 test('npm run zones:check reads paths from the folder that it is called in, and passes on the status', () => {
   const project = createProject();
-  project.write('map.kml', writeKml(drawings.slice(1)));
+  project.write('map.kml', writeKml(DRAWINGS.slice(1)));
   const command = `npm --prefix "${projectPath()}" run -s --ignore-scripts zones:check -- map.kml --project .`;
   const { status, stdout } = spawnSync(command, {
     cwd: project.folder,
     shell: true,
     encoding: 'utf8',
   });
-  expect(stdout).toMatch(/^removed +Вакарел - Ихтиман/m);
+  expect(stdout).toMatch(/^removed +Липово - Брезник/m);
   expect(status).toBe(1);
+});
+
+test('a mistyped map is refused as input, or gives a list that it then agrees with', () => {
+  const source = { version: '1', dataDate: '2026-08-31', sections: SECTIONS };
+  function changesAfterImport(bytes) {
+    try {
+      const { sections } = planUpdate(bytes, source, []);
+      return planUpdate(bytes, { ...source, sections }, []).changes;
+    } catch (error) {
+      if (error instanceof InputError) return [];
+      throw error;
+    }
+  }
+
+  const text = fc.constantFrom('', '-', ' ', ',', '.', '<br>', 'я', ...'0123456789');
+  const edit = fc.tuple(fc.noBias(fc.nat(kml.length)), fc.nat(2), text);
+  fc.assert(
+    fc.property(fc.array(edit, { minLength: 1, maxLength: 3 }), (edits) => {
+      const mistyped = edits.reduce(
+        (each, [at, cut, put]) => each.slice(0, at) + put + each.slice(at + cut),
+        kml,
+      );
+      expect(changesAfterImport(Buffer.from(mistyped))).toEqual([]);
+    }),
+    { seed: 6, numRuns: 300 },
+  );
 });

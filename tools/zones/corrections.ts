@@ -3,14 +3,15 @@
  * says anything else, so that it cannot hide a real change.
  */
 
+import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
-import { distanceBetween, Line, toPoint, VEHICLE_CLASSES } from '@/engine';
+import { distanceBetween, toPoint } from '@/engine';
 
-import { endGapM, endOf, ROAD_WIDTH_M, SAME_PLACE_M, SIDES, withEndAt } from './lines';
-import { keyOf, sectionKey, type MapSection, type OfficialMap } from './map/officialMap';
+import { SAME_PLACE_M, SIDES } from './lines';
+import type { DrawnSection } from './map/cameras';
 import { latLonSchema, limitsSchema } from './source';
-import { fold } from './spelling';
+import { fold, isAlike } from './spelling';
 
 const text = z.string().trim().min(1);
 const ofSection = { road: text, cameras: z.tuple([text, text]), reason: text };
@@ -29,7 +30,7 @@ const limitsCorrection = z.strictObject({
   corrected: limitsSchema,
 });
 
-/** The line runs on past a camera. */
+/** The map puts an end past its camera, or short of it. */
 const overrunCorrection = z.strictObject({
   kind: z.literal('overrun'),
   ...ofSection,
@@ -42,31 +43,29 @@ export const correctionsSchema = z.array(
 );
 
 export type Correction = z.infer<typeof correctionsSchema>[number];
+type SectionCorrection = Exclude<Correction, { kind: 'name' }>;
 
-function mendLimits(
-  section: MapSection,
-  { official, corrected }: z.infer<typeof limitsCorrection>,
-): MapSection | undefined {
-  const isFaulty = VEHICLE_CLASSES.every((each) => section.limits[each] === official[each]);
-  return isFaulty ? { ...section, limits: corrected, hasCorrectedLimits: true } : undefined;
+function mended(drawn: DrawnSection, correction: SectionCorrection): DrawnSection | undefined {
+  if (correction.kind === 'limits') {
+    const isFaulty = isEqual(drawn.limits, correction.official);
+    return isFaulty
+      ? { ...drawn, limits: correction.corrected, hasCorrectedLimits: true }
+      : undefined;
+  }
+
+  const { statedLengthM, maxOverrunM } = correction.official;
+  const position = toPoint(correction.corrected.end);
+  const side = SIDES.find((each) => {
+    const gapM = distanceBetween(drawn[each].position, position);
+    return gapM > SAME_PLACE_M && gapM <= maxOverrunM;
+  });
+  const isFaulty = side && (drawn.statedLengthM ?? statedLengthM) === statedLengthM;
+  return isFaulty ? { ...drawn, [side]: { ...drawn[side], position } } : undefined;
 }
 
-function mendOverrun(
-  section: MapSection,
-  { official, corrected }: z.infer<typeof overrunCorrection>,
-): MapSection | undefined {
-  const end = toPoint(corrected.end);
-  const line = new Line(section.line);
-  const { alongM, distanceM } = line.locate(end);
-  const overrunM = Math.min(alongM, line.lengthM - alongM);
-  const isFaulty =
-    section.statedLengthM === official.statedLengthM &&
-    distanceM <= ROAD_WIDTH_M &&
-    overrunM > SAME_PLACE_M / 2 &&
-    overrunM <= official.maxOverrunM;
-  const side = alongM === overrunM ? 'from' : 'to';
-  return isFaulty ? { ...section, line: withEndAt(section.line, side, end) } : undefined;
-}
+const isAbout = ({ road, cameras }: SectionCorrection, drawn: DrawnSection): boolean =>
+  road.replace('A-', 'A') === drawn.road &&
+  cameras.every((name) => SIDES.some((side) => isAlike(name, drawn[side].nameBg)));
 
 /** Applies corrections to one map, and remembers which of them it needed. */
 export class Corrector {
@@ -74,48 +73,20 @@ export class Corrector {
 
   constructor(private readonly corrections: readonly Correction[]) {}
 
-  /** Corrects a whole name, or else each of its parts between dashes. */
+  /** Corrects a section's whole name, or one camera's. */
   respell(name: string): string {
-    return (
-      this.correctedName(name) ??
-      name.replace(/\P{Dash}+/gu, (part) =>
-        part.replace(part.trim(), (words) => this.correctedName(words) ?? words),
-      )
-    );
-  }
-
-  mend(map: OfficialMap): OfficialMap {
-    let { cameras } = map;
-    const sections = map.sections.map((official) => {
-      const section = this.mendSection(official);
-      // A camera point at an end that was cut off shares that end's fault.
-      for (const side of SIDES.filter((each) => endGapM(official.line, section.line, each) > 0)) {
-        const [faulty, position] = [endOf(official.line, side), endOf(section.line, side)];
-        cameras = cameras.map((each) =>
-          distanceBetween(each.position, faulty) <= ROAD_WIDTH_M ? { ...each, position } : each,
-        );
-      }
-      return section;
-    });
-    return { ...map, sections, cameras };
-  }
-
-  private mendSection(official: MapSection): MapSection {
-    const key = keyOf(official);
-    return this.corrections.reduce((section, each) => {
-      if (each.kind === 'name' || sectionKey(each.road, each.cameras) !== key) return section;
-      const mended =
-        each.kind === 'limits' ? mendLimits(section, each) : mendOverrun(section, each);
-      if (mended) this.applied.add(each);
-      return mended ?? section;
-    }, official);
-  }
-
-  private correctedName(name: string): string | undefined {
     const correction = this.corrections
       .filter((each) => each.kind === 'name')
       .find(({ official }) => fold(official) === fold(name));
     if (correction) this.applied.add(correction);
-    return correction?.corrected;
+    return correction?.corrected ?? name;
+  }
+
+  mend(official: DrawnSection): DrawnSection {
+    return this.corrections.reduce((drawn, each) => {
+      const better = each.kind !== 'name' && isAbout(each, drawn) ? mended(drawn, each) : undefined;
+      if (better) this.applied.add(each);
+      return better ?? drawn;
+    }, official);
   }
 }

@@ -1,24 +1,13 @@
 /** assets/zones.json, the list that the app bundles and downloads. */
 
-import { getPathLength, getPreciseDistance } from 'geolib';
+import { parseZoneDataset, vectorBetween, type ZoneDataset } from '@/engine';
 
-import { parseZoneDataset, toPoint, vectorBetween, type ZoneDataset } from '@/engine';
+import { endOf, lengthOf, SIDES } from './lines';
+import { reversed, type Section, type SectionSource } from './source';
 
-import { endOf, SIDES, type Polyline } from './lines';
-import type { Section, SectionSource } from './source';
-
-const MILLIMETRE = 0.001;
-
-const lengthOf = (line: Polyline): number =>
-  Math.round(getPathLength(line.map(toPoint), (a, b) => getPreciseDistance(a, b, MILLIMETRE)));
-
-const reversed = (section: Section): Section => ({
-  ...section,
+const wayBack = (section: Section): Section => ({
+  ...reversed(section),
   zoneIds: [section.zoneIds[1], section.zoneIds[0]],
-  from: section.to,
-  to: section.from,
-  status: [section.status[1], section.status[0]],
-  line: section.line.toReversed(),
 });
 
 /**
@@ -62,7 +51,7 @@ function zoneOf(section: Section, direction: string): unknown {
 
 export function buildDataset({ version, dataDate, sections }: SectionSource): ZoneDataset {
   const zones = sections
-    .flatMap((section) => [section, reversed(section)])
+    .flatMap((section) => [section, wayBack(section)])
     .map((section) => zoneOf(section, directionOf(section, sections)));
   return parseZoneDataset({ version, dataDate, zones });
 }

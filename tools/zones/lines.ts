@@ -1,32 +1,22 @@
+import { getPathLength, getPreciseDistance } from 'geolib';
 import simplify from 'simplify-js';
 
-import {
-  angleBetween,
-  bearingOf,
-  distanceBetween,
-  Line,
-  toPoint,
-  vectorBetween,
-  type LatLon,
-  type Point,
-} from '@/engine';
+import { distanceBetween, Line, toPoint, vectorBetween, type LatLon, type Point } from '@/engine';
 
 export type Polyline = LatLon[];
 export const SIDES = ['from', 'to'] as const;
 export type Side = (typeof SIDES)[number];
 
-/** A carriageway's width: two drawings this close show the same place. */
-export const SAME_PLACE_M = 15;
-/** Points this close are on one road: a motorway with both its carriageways is narrower. */
-export const ROAD_WIDTH_M = 50;
+/** Two drawings this close show the same camera, or the same road. */
+export const SAME_PLACE_M = 40;
+/** Two surveys of one camera differ by up to 83 m, and a line stops up to 117 m short of it. */
+export const SURVEY_ERROR_M = 150;
+
+const MILLIMETRE = 0.001;
 const SIMPLIFY_M = 1;
-/** On a ragged line the simplifier takes quadratic time, and a level of stack for each point. */
-const SIMPLIFY_BATCH_POINTS = 2000;
-/** No road turns this sharply at one point, unless it is a hairpin. */
-const REVERSAL_DEG = 120;
-/** A step back that strays less than this share of its length follows the road that it came by. */
-const RETRACE_SLOPE = 0.25;
-const RETRACE_POINTS = 50;
+/** The two legs of a hairpin are further apart than this. */
+const RETRACE_M = 15;
+const RETRACE_POINTS = 100;
 
 /** Six decimals are about 10 cm. */
 export const toLatLon = ({ lat, lon }: Point): LatLon => [
@@ -40,35 +30,24 @@ export function endOf(line: Polyline, side: Side): Point {
   return toPoint(end);
 }
 
-export const endGapM = (a: Polyline, b: Polyline, side: Side): number =>
-  distanceBetween(endOf(a, side), endOf(b, side));
+/** In whole metres on WGS84. */
+export const lengthOf = (line: Polyline): number =>
+  Math.round(getPathLength(line.map(toPoint), (a, b) => getPreciseDistance(a, b, MILLIMETRE)));
 
 /** The wider of the gaps between two lines' starts and between their ends. */
 export const endsGapM = (a: Polyline, b: Polyline): number =>
-  Math.max(...SIDES.map((side) => endGapM(a, b, side)));
+  Math.max(...SIDES.map((side) => distanceBetween(endOf(a, side), endOf(b, side))));
 
-export const overallBearingDeg = (line: Polyline): number =>
-  bearingOf(vectorBetween(endOf(line, 'from'), endOf(line, 'to')));
-
-export const runsAgainst = (a: Polyline, b: Polyline): boolean =>
-  angleBetween(overallBearingDeg(a), overallBearingDeg(b)) > 90;
-
-export const alignedWith = (line: Polyline, model: Polyline): Polyline =>
-  runsAgainst(line, model) ? line.toReversed() : line;
-
-/** The furthest that a point of either line lies from the other line. */
-export function separationM(a: Polyline, b: Polyline): number {
-  const furthestM = (points: Polyline, line: Line): number =>
-    points.reduce((most, point) => Math.max(most, line.locate(toPoint(point)).distanceM), 0);
-  return Math.max(furthestM(a, new Line(b)), furthestM(b, new Line(a)));
+export function nearest<T extends { position: Point }>(
+  items: readonly T[],
+  point: Point,
+  withinM: number,
+): T | undefined {
+  const gapM = ({ position }: T): number => distanceBetween(point, position);
+  return items.filter((each) => gapM(each) <= withinM).sort((a, b) => gapM(a) - gapM(b))[0];
 }
 
-export function simplified(line: Polyline): Polyline {
-  if (line.length > SIMPLIFY_BATCH_POINTS) {
-    const middle = line.length >> 1;
-    return [...simplified(line.slice(0, middle + 1)), ...simplified(line.slice(middle)).slice(1)];
-  }
-
+function simplified(line: Polyline): Polyline {
   const origin = endOf(line, 'from');
   const flat = line.map(toPoint).map((point) => {
     const { east, north } = vectorBetween(origin, point);
@@ -78,47 +57,30 @@ export function simplified(line: Polyline): Polyline {
   return flat.filter((each) => kept.has(each)).map(({ point }) => toLatLon(point));
 }
 
-/** Where a line doubles back on itself and goes on again, keeps one way through. Ends stay. */
-export function withoutBackwardSteps(line: Polyline): Polyline {
+/** Leaves out each point that lies on the stretch already drawn. */
+function withoutRetracing(line: Polyline): Polyline {
   const kept: Polyline = [];
-
-  function add(next: LatLon, isLast: boolean): void {
-    const [before, tip] = [kept.at(-2), kept.at(-1)];
-    const stepM = tip ? new Line([tip, next]).lengthM : Infinity;
-    if (stepM === 0) return;
-
-    if (before && tip && turnDeg(before, tip, next) > REVERSAL_DEG) {
-      if (!isLast && retraces(next, tip, kept.slice(-RETRACE_POINTS))) return;
-      if (retraces(before, tip, [tip, next]) || retraces(next, tip, [before, tip])) {
-        kept.pop();
-        add(next, isLast);
-        return;
-      }
-    }
-    kept.push(next);
+  for (const point of line) {
+    const drawn = new Line(kept.slice(-RETRACE_POINTS));
+    const { alongM, distanceM } = drawn.locate(toPoint(point));
+    if (distanceM > RETRACE_M || alongM > drawn.lengthM) kept.push(point);
   }
-
-  line.forEach((point, index) => add(point, index === line.length - 1));
-  return kept.length < line.length ? simplified(kept) : kept;
+  return kept;
 }
 
-const turnDeg = (a: LatLon, b: LatLon, c: LatLon): number =>
-  angleBetween(overallBearingDeg([a, b]), overallBearingDeg([b, c]));
+/** One way through a drawing that doubles back. A false start shows only from the other end. */
+export const tidied = (line: Polyline): Polyline =>
+  simplified(withoutRetracing(withoutRetracing(simplified(line)).reverse()).reverse());
 
-/** Whether a point on one side of a sharp tip lies on the stretch that forms its other side. */
-function retraces(point: LatLon, tip: LatLon, stretch: Polyline): boolean {
-  const slackM = distanceBetween(toPoint(point), toPoint(tip)) * RETRACE_SLOPE;
-  return new Line(stretch).locate(toPoint(point)).distanceM <= Math.max(SAME_PLACE_M, slackM);
-}
-
-/** The line, cut or continued so that one end is `point`. */
-export function withEndAt(line: Polyline, side: Side, point: Point): Polyline {
-  if (side === 'to') return withEndAt(line.toReversed(), 'from', point).reverse();
-
+/** The line, cut or continued so that it starts at `point`. */
+function startingAt(line: Polyline, point: Point): Polyline {
   const whole = new Line(line);
   const { alongM, offsetM } = whole.locate(point);
   // A sideways step is spread over three times its size, so that it leaves no kink.
-  const resumeM = Math.max(0, alongM) + 3 * Math.abs(offsetM) + SIMPLIFY_M;
+  const resumeM = alongM + 3 * Math.abs(offsetM) + SIMPLIFY_M;
   const rest = line.findIndex((each) => whole.locate(toPoint(each)).alongM > resumeM);
   return [toLatLon(point), ...line.slice(rest)];
 }
+
+export const between = (line: Polyline, from: Point, to: Point): Polyline =>
+  startingAt(startingAt(line, from).reverse(), to).reverse();

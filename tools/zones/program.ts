@@ -8,8 +8,8 @@ import {
   EXIT,
   importMap,
   type ExitStatus,
-  type MapOptions,
-  type Output,
+  type Options,
+  type Caller,
 } from './commands';
 import { InputError, messageOf } from '../../cli/inputError';
 import { printable } from '../../cli/terminal';
@@ -18,21 +18,6 @@ import { projectPath } from '../paths';
 const AGENCY_MAP_URL = 'https://www.google.com/maps/d/kml?mid=1bydr93x-u18Oz3lm7ngmWhVTgsP2Eys';
 const DEADLINE_S = 30;
 const MAX_DEADLINE_S = 3600;
-
-interface Flags {
-  project?: string;
-  url: string;
-  timeout: number;
-  cameras?: string;
-  verbose?: boolean;
-  allowRemovals?: boolean;
-}
-
-export interface Caller extends Output {
-  /** Relative paths start here. */
-  folder: string;
-  today: Date;
-}
 
 function parseSeconds(text: string): number {
   const seconds = Number(text);
@@ -44,15 +29,6 @@ function parseSeconds(text: string): number {
 export async function runZones(args: readonly string[], caller: Caller): Promise<ExitStatus> {
   let status: ExitStatus = EXIT.unusable;
   const toPath = (file: string): string => path.resolve(caller.folder, file);
-  const projectOf = ({ project }: Flags): string => project ?? projectPath();
-  const optionsOf = (file: string | undefined, flags: Flags): MapOptions => ({
-    project: projectOf(flags),
-    file,
-    url: flags.url,
-    deadlineS: flags.timeout,
-    surveyFile: flags.cameras,
-    isVerbose: flags.verbose ?? false,
-  });
 
   const program = new Command('zones').exitOverride().configureOutput({
     writeOut: (text) => caller.log(text.trimEnd()),
@@ -62,7 +38,12 @@ export async function runZones(args: readonly string[], caller: Caller): Promise
     program
       .command(name)
       .description(description)
-      .option('--project <folder>', 'work on the data/ and assets/ of another folder', toPath);
+      .option(
+        '--project <folder>',
+        'work on the data/ and assets/ of another folder',
+        toPath,
+        projectPath(),
+      );
   const mapCommand = (name: string, description: string): Command =>
     command(name, description)
       .argument('[file]', "the agency's KMZ or KML; downloaded if left out", toPath)
@@ -71,20 +52,20 @@ export async function runZones(args: readonly string[], caller: Caller): Promise
       .option('--timeout <seconds>', 'for the whole download', parseSeconds, DEADLINE_S)
       .option('--verbose', 'say which corrections were needed');
 
-  command('build', 'Rebuild the zone list from its source.').action(async (flags: Flags) => {
-    status = await build(projectOf(flags), caller);
+  command('build', 'Rebuild the zone list from its source.').action(async (options: Options) => {
+    status = await build(options, caller);
   });
   mapCommand(
     'check',
     "List how the agency's map differs. Exits 0 if it does not, 1 if it does, 2 if it cannot be used.",
-  ).action(async (file: string | undefined, flags: Flags) => {
-    status = await check(optionsOf(file, flags), caller);
+  ).action(async (file: string | undefined, options: Options) => {
+    status = await check({ ...options, file }, caller);
   });
   mapCommand('import', "Apply the agency's map to the zone list. Exits 2 if it is refused.")
-    .option('--allow-removals', 'let over a tenth of the zones vanish')
-    .action(async (file: string | undefined, flags: Flags) => {
-      const release = { allowRemovals: flags.allowRemovals ?? false, today: caller.today };
-      status = await importMap({ ...optionsOf(file, flags), ...release }, caller);
+    .option('--allow-removals', 'let over a tenth of the sections be withdrawn')
+    .option('--renew', 'give a new date to a list four weeks old, if the map confirms it')
+    .action(async (file: string | undefined, options: Options) => {
+      status = await importMap({ ...options, file }, caller);
     });
 
   try {

@@ -1,15 +1,14 @@
 import type { Limits } from '@/engine';
 
 import type { Correction } from './corrections';
-import type { Section } from './source';
-import type { Revision } from './update/merge';
+import type { Stretch } from './source';
 
 const KIND_WIDTH = 'lengthened'.length;
 
 export const row = (kind: string, text: string): string => `${kind.padEnd(KIND_WIDTH)}  ${text}`;
 
 /** As the agency names a section, then in Latin letters. */
-export const titleOf = ({ from, to, road }: Section): string =>
+export const titleOf = ({ from, to, road }: Stretch): string =>
   `${from.nameBg} - ${to.nameBg} (${from.nameEn} - ${to.nameEn}, ${road})`;
 
 export const metres = (lengthM: number): string => `${Math.round(lengthM)} m`;
@@ -19,9 +18,6 @@ export const describeLimits = ({ car, bus, truck }: Limits): string =>
 
 export const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-export const changeRows = ({ section, differences }: Revision): string[] =>
-  differences.map(({ kind, detail }) => row(kind, `${titleOf(section)}: ${detail}`));
 
 export function correctionRow(correction: Correction, isApplied: boolean): string {
   const subject = correction.kind === 'name' ? correction.official : correction.cameras.join(' - ');

@@ -2,6 +2,10 @@
 
 import * as z from 'zod';
 
+import type { Point } from '@/engine';
+
+import { endOf, SIDES } from './lines';
+
 const text = z.string().min(1);
 export const latLonSchema = z.tuple([z.number(), z.number()]).readonly();
 export const limitsSchema = z.strictObject({ car: z.int(), bus: z.int(), truck: z.int() });
@@ -42,6 +46,33 @@ export type Camera = z.infer<typeof cameraSchema>;
 /** A stretch of road between two cameras. It is enforced both ways, which makes two zones. */
 export type Section = z.infer<typeof sectionSchema>;
 export type SectionSource = z.infer<typeof sourceSchema>;
+export type Status = z.infer<typeof statusSchema>;
+
+/** What a listed section and the map's drawing of it have in common. */
+export interface Stretch extends Pick<Section, 'road' | 'line' | 'status'> {
+  from: Pick<Camera, 'nameBg' | 'nameEn'>;
+  to: Pick<Camera, 'nameBg' | 'nameEn'>;
+}
+
+export const reversed = <T extends Stretch>(stretch: T): T => ({
+  ...stretch,
+  from: stretch.to,
+  to: stretch.from,
+  status: stretch.status.toReversed(),
+  line: stretch.line.toReversed(),
+});
+
+export const isMeasured = ({ status }: Stretch): boolean =>
+  status.some((each) => each !== 'withdrawn');
+
+export interface ListedEnd {
+  section: Section;
+  camera: Camera;
+  position: Point;
+}
+
+export const endsOf = (section: Section): ListedEnd[] =>
+  SIDES.map((side) => ({ section, camera: section[side], position: endOf(section.line, side) }));
 
 const formatFields = (fields: object, indent: string): string =>
   Object.entries(fields)

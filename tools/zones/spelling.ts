@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import translitbg from 'translitbg';
 
 /** Letters that look the same in both alphabets, which the agency mixes even within a word. */
@@ -21,17 +22,24 @@ export const fold = (text: string): string =>
     .replace(/\p{Dash}/gu, '-')
     .replace(CYRILLIC_LOOK_ALIKE, (letter) => LATIN.charAt(CYRILLIC.indexOf(letter)));
 
-/** A place name's folded words, without punctuation. */
-export const nameKey = (name: string): string =>
-  fold(name)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+/** A word this long is still itself with one letter wrong. */
+const MIN_LETTERS_FOR_TYPO = 5;
 
-export const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
+/** Folded, and without abbreviations such as "яз." */
+const wordsOf = (name: string): string[] => fold(name).match(/[\p{L}\d]+(?![\p{L}\d.])/gu) ?? [];
 
-/** "Мотел Ихтиман" mentions "Ихтиман". */
-export const mentions = (text: string, name: string): boolean =>
-  ` ${nameKey(text)} `.includes(` ${nameKey(name)} `);
+const isSameWord = (a: string, b: string): boolean =>
+  distance(a, b) <= (Math.min(a.length, b.length) < MIN_LETTERS_FOR_TYPO ? 0 : 1);
+
+/** "Мотел Ихтиман" mentions "Ихтиман", and "Горни Богоров" mentions "Горни Богров". */
+export function mentions(text: string, name: string): boolean {
+  const [said, sought] = [wordsOf(text), wordsOf(name)];
+  return sought.length > 0 && sought.every((word) => said.some((each) => isSameWord(each, word)));
+}
+
+/** Whether two names may be spellings of one place. */
+export const isAlike = (a: string, b: string): boolean =>
+  fold(a) === fold(b) || mentions(a, b) || mentions(b, a);
 
 /** Mends Latin letters inside Bulgarian words, which would defeat search and speech. */
 export const toCyrillic = (name: string): string =>

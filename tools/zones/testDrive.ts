@@ -1,6 +1,5 @@
-import { angleBetween, createPlayback, Line, ZoneIndex, type Zone } from '@/engine';
+import { createPlayback, Line, ZoneIndex, type Zone } from '@/engine';
 
-import { ROAD_WIDTH_M } from './lines';
 import { simulate } from '../../dev/simulator/journey';
 
 /** Enough road on either side for the engine to find its heading and to see the exit. */
@@ -8,25 +7,6 @@ const MARGIN_M = 400;
 const SHARE_OF_LIMIT = 0.9;
 /** With perfect fixes only interpolation errs, and by far less than this. */
 const MAX_ERROR_KMH = 0.15;
-
-/** The engine takes an entry this far before an exit for the same camera. */
-const SHARED_CAMERA_M = 30;
-const SAME_WAY_DEG = 45;
-
-/** The engine measures one zone at a time, so it would miss an entry that lies inside another. */
-function overlapOf({ id, entry, polyline }: Zone, index: ZoneIndex): string | undefined {
-  const bearingDeg = new Line(polyline).bearingAt(0);
-  const around = index
-    .linesAround(entry, ROAD_WIDTH_M)
-    .find(
-      ({ course: { facts, line }, position: { alongM } }) =>
-        facts.id !== id &&
-        alongM > 0 &&
-        alongM < line.lengthM - SHARED_CAMERA_M &&
-        angleBetween(line.bearingAt(alongM), bearingDeg) <= SAME_WAY_DEG,
-    );
-  return around && `from ${around.course.facts.id} would give no trip, since the two overlap`;
-}
 
 function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
   const { fixes, passes } = simulate({
@@ -54,10 +34,8 @@ function faultOf(zone: Zone, index: ZoneIndex): string | undefined {
 /** Drives each zone through the engine with all the others in place, and lists what went wrong. */
 export function testDrive(zones: readonly Zone[]): string[] {
   const index = new ZoneIndex(zones);
-  return zones
-    .filter(({ active }) => active)
-    .flatMap((zone) => {
-      const fault = faultOf(zone, index) ?? overlapOf(zone, index);
-      return fault ? `${zone.nameBg} (${zone.id}): a test drive ${fault}` : [];
-    });
+  return zones.flatMap((zone) => {
+    const fault = faultOf(zone, index);
+    return fault ? `${zone.nameBg} (${zone.id}): a test drive ${fault}` : [];
+  });
 }

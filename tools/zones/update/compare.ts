@@ -1,61 +1,71 @@
-import { Line, VEHICLE_CLASSES } from '@/engine';
+import { distanceBetween, VEHICLE_CLASSES } from '@/engine';
 
-import { endGapM, SAME_PLACE_M, separationM, SIDES, withoutBackwardSteps } from '../lines';
-import type { MapSection } from '../map/officialMap';
-import { metres } from '../report';
-import { isSameName } from '../spelling';
+import { endOf, lengthOf, SIDES } from '../lines';
+import { describeLimits, metres } from '../report';
+import { isMeasured, reversed, type Section, type Status } from '../source';
 
 export interface Difference {
-  kind: 'added' | 'removed' | 'renamed' | 'moved' | 'lengthened' | 'shortened' | 'limits';
+  kind: 'added' | 'removed' | Status | 'renamed' | 'moved' | 'lengthened' | 'shortened' | 'limits';
   detail: string;
 }
-
-/** A line measured on a sphere comes out up to this much longer or shorter than on WGS84. */
-const MEASURING_ERROR = 0.003;
-
-function renamings(before: MapSection, after: MapSection): string[] {
-  return [
-    [before.road, after.road] as const,
-    ...SIDES.map((side) => [before.names[side], after.names[side]] as const),
-  ]
-    .filter(([was, is]) => !isSameName(was, is))
-    .map(([was, is]) => `${was} → ${is}`);
-}
-
-function moves(before: MapSection, after: MapSection): string[] {
-  const movedEnds = SIDES.flatMap((side) => {
-    const gapM = endGapM(before.line, after.line, side);
-    return gapM > SAME_PLACE_M ? `the camera at ${after.names[side]} by ${metres(gapM)}` : [];
-  });
-  if (movedEnds.length > 0) return movedEnds;
-
-  // The line is unchanged if it agrees either as drawn or as it would be imported.
-  if (separationM(before.line, after.line) <= SAME_PLACE_M) return [];
-  const gapM = separationM(before.line, withoutBackwardSteps(after.line));
-  return gapM > SAME_PLACE_M ? [`the line between the cameras by up to ${metres(gapM)}`] : [];
-}
-
-/** A length that the map leaves out, or first states just as the line measures, is no news. */
-function lengthChange(before: MapSection, { statedLengthM }: MapSection): Difference[] {
-  const wasM = before.statedLengthM ?? new Line(before.line).lengthM;
-  const slackM = before.statedLengthM === null ? wasM * MEASURING_ERROR : 0;
-  if (statedLengthM === null || Math.abs(statedLengthM - wasM) <= slackM) return [];
-  const kind = statedLengthM > wasM ? 'lengthened' : 'shortened';
-  return [{ kind, detail: `${metres(wasM)} → ${metres(statedLengthM)}` }];
-}
-
-const limitChanges = ({ limits: was }: MapSection, { limits: is }: MapSection): string[] =>
-  VEHICLE_CLASSES.filter((each) => was[each] !== is[each]).map(
-    (each) => `${each} ${was[each]} → ${is[each]} km/h`,
-  );
 
 const summed = (kind: Difference['kind'], details: string[]): Difference[] =>
   details.length > 0 ? [{ kind, detail: details.join(', ') }] : [];
 
-/** How two drawings of one section differ. Both must run the same way. */
-export const compare = (before: MapSection, after: MapSection): Difference[] => [
-  ...summed('renamed', renamings(before, after)),
-  ...summed('moved', moves(before, after)),
-  ...lengthChange(before, after),
-  ...summed('limits', limitChanges(before, after)),
-];
+function statusChanges(before: Section['status'], after: Section): Difference[] {
+  const changed = [after, reversed(after)].filter(({ status }, way) => status[0] !== before[way]);
+  if (changed.length === 2 && after.status[0] === after.status[1]) {
+    return [{ kind: after.status[0], detail: 'both ways' }];
+  }
+  return changed.map(({ from, to, status }) => ({
+    kind: status[0],
+    detail: `${from.nameEn} → ${to.nameEn}`,
+  }));
+}
+
+const renamings = (before: Section, after: Section): string[] =>
+  [[before.road, after.road], ...SIDES.map((side) => [before[side].nameBg, after[side].nameBg])]
+    .filter(([was, is]) => was !== is)
+    .map((names) => names.join(' → '));
+
+function moves(before: Section, after: Section): string[] {
+  if (before.line === after.line) return [];
+  const ends = SIDES.flatMap((side) => {
+    const gapM = distanceBetween(endOf(before.line, side), endOf(after.line, side));
+    return gapM > 0 ? `the camera at ${after[side].nameBg} by ${metres(gapM)}` : [];
+  });
+  return [
+    ...(ends.length > 0 ? ends : ['the road between the cameras']),
+    `its length ${metres(lengthOf(before.line))} → ${metres(lengthOf(after.line))}`,
+  ];
+}
+
+function lengthChange(before: Section, { statedLengthM }: Section): Difference[] {
+  if (statedLengthM === null || statedLengthM === before.statedLengthM) return [];
+  const wasM = before.statedLengthM ?? lengthOf(before.line);
+  const detail = `stated as ${metres(wasM)} → ${metres(statedLengthM)}`;
+  return [{ kind: statedLengthM > wasM ? 'lengthened' : 'shortened', detail }];
+}
+
+const limitChanges = ({ limits: was }: Section, { limits: is }: Section): string[] =>
+  VEHICLE_CLASSES.filter((each) => was[each] !== is[each]).map(
+    (each) => `${each} ${was[each]} → ${is[each]} km/h`,
+  );
+
+/** Puts into words what an import would do to one section. */
+export function compare(before: Section | undefined, after: Section): Difference[] {
+  const whole = (kind: 'added' | 'removed'): Difference[] =>
+    summed(kind, [metres(lengthOf(after.line)), describeLimits(after.limits)]);
+
+  if (!isMeasured(after)) return before && isMeasured(before) ? whole('removed') : [];
+  if (!before || !isMeasured(before)) {
+    return [...whole('added'), ...statusChanges(['certified', 'certified'], after)];
+  }
+  return [
+    ...statusChanges(before.status, after),
+    ...summed('renamed', renamings(before, after)),
+    ...summed('moved', moves(before, after)),
+    ...lengthChange(before, after),
+    ...summed('limits', limitChanges(before, after)),
+  ];
+}

@@ -1,58 +1,55 @@
-import { endsOf, swapped } from './ends';
-import type { OrientedSection } from './orient';
-import { alignedWith, endOf, endsGapM, runsAgainst, SIDES } from '../lines';
-import { keyOf, sectionKey, type MapSection } from '../map/officialMap';
-import { Nearby } from '../nearby';
-import type { Section } from '../source';
-import { isSameName } from '../spelling';
+import { endsGapM, SIDES, type Polyline } from '../lines';
+import type { Unreadable } from '../map/agencyMap';
+import type { DrawnSection } from '../map/cameras';
+import { reversed, type Section, type Stretch } from '../source';
+import { isAlike, mentions } from '../spelling';
 
-/** A section of the map, turned the same way as its entry in the list if it has one. */
+/** The drawings of one section, all turned the same way as its entry in the list. */
 export interface Match {
-  drawn: OrientedSection;
   listed: Section | undefined;
+  drawings: [DrawnSection, ...DrawnSection[]];
 }
 
-/** A section under other names is the same one while neither end has moved further than this. */
-const RENAMED_REACH_M = 500;
+/** A section is in its old place while neither end has moved further than this. */
+const SAME_SECTION_M = 500;
 
-const listedKey = ({ road, from, to }: Section): string =>
-  sectionKey(road, [from.nameBg, to.nameBg]);
+const isSamePlace = (a: Polyline, b: Polyline): boolean =>
+  [b, [...b.slice(-1), ...b.slice(0, 1)]].some((each) => endsGapM(a, each) <= SAME_SECTION_M);
 
-function align(drawn: OrientedSection, listed: Section): OrientedSection {
-  const keptNames = (names: MapSection['names']): number =>
-    SIDES.filter((side) => isSameName(names[side], listed[side].nameBg)).length;
-  const gain = keptNames(swapped(drawn.names)) - keptNames(drawn.names);
-  const isSwapped = gain === 0 ? runsAgainst(drawn.line, listed.line) : gain > 0;
-  return {
-    ...drawn,
-    names: isSwapped ? swapped(drawn.names) : drawn.names,
-    line: alignedWith(drawn.line, listed.line),
-    isGuessed: drawn.isGuessed && gain === 0,
-  };
+const hasSameNames = ({ from, to }: Stretch, other: Stretch): boolean =>
+  (isAlike(from.nameBg, other.from.nameBg) && isAlike(to.nameBg, other.to.nameBg)) ||
+  (isAlike(from.nameBg, other.to.nameBg) && isAlike(to.nameBg, other.from.nameBg));
+
+/** A section is known by any two of its place, its names and its road. */
+function findSame<T extends Stretch>(drawn: DrawnSection, others: readonly T[]): T | undefined {
+  const inPlace = others.filter(({ line }) => isSamePlace(line, drawn.line));
+  const isOnRoad = ({ road }: T): boolean => road === drawn.road;
+  const isNamesake = (other: T): boolean => hasSameNames(drawn, other);
+  return (
+    inPlace.find(isNamesake) ?? inPlace.find(isOnRoad) ?? others.filter(isOnRoad).find(isNamesake)
+  );
 }
 
-/** Finds each section in the list by its road and names, or failing that by where it lies. */
-export function match(sections: readonly OrientedSection[], list: readonly Section[]): Match[] {
-  const byKey = new Map(list.map((each) => [listedKey(each), each]));
-  const namesakes = sections.map((drawn) => byKey.get(keyOf(drawn)));
-  const taken = new Set(namesakes);
-  const ends = new Nearby(endsOf(list));
-
-  const findByPlace = ({ road, names, line }: MapSection): Section | undefined =>
-    ends
-      .around(endOf(line, 'from'), RENAMED_REACH_M)
-      .map(({ section }) => section)
-      .filter((section) => !taken.has(section))
-      // With both another road and other names, it is a different section on a parallel road.
-      .filter(
-        (each) =>
-          each.road === road || listedKey(each) === sectionKey(each.road, Object.values(names)),
-      )
-      .find((each) => endsGapM(alignedWith(line, each.line), each.line) <= RENAMED_REACH_M);
-
-  return sections.map((drawn, index) => {
-    const listed = namesakes[index] ?? findByPlace(drawn);
-    taken.add(listed);
-    return { drawn: listed ? align(drawn, listed) : drawn, listed };
-  });
+function alignedWith(drawn: DrawnSection, { line }: Stretch): DrawnSection {
+  const back = reversed(drawn);
+  return endsGapM(back.line, line) < endsGapM(drawn.line, line) ? back : drawn;
 }
+
+/** A section that is suspended one way is drawn twice. Its certified drawing comes first. */
+export function match(sections: readonly DrawnSection[], list: readonly Section[]): Match[] {
+  const rank = ({ status }: DrawnSection): number => Number(!status.includes('certified'));
+  const matches = new Map<Stretch, Match>();
+  for (const drawn of sections.toSorted((a, b) => rank(a) - rank(b))) {
+    const listed = findSame(drawn, list);
+    const model = listed ?? findSame(drawn, [...matches.keys()]) ?? drawn;
+    const [aligned, earlier] = [alignedWith(drawn, model), matches.get(model)];
+    if (earlier) earlier.drawings.push(aligned);
+    else matches.set(model, { listed, drawings: [aligned] });
+  }
+  return [...matches.values()];
+}
+
+/** Whether a placemark that cannot be read may be this section's. */
+export const mayShow = ({ title, points }: Unreadable, section: Stretch): boolean =>
+  SIDES.every((side) => mentions(title, section[side].nameBg)) ||
+  (points.length > 0 && isSamePlace(points, section.line));
