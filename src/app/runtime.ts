@@ -5,6 +5,7 @@ import { location } from '@/platform/location';
 import { permissions } from '@/platform/permissions';
 import { sharing } from '@/platform/sharing';
 import { speech } from '@/platform/speech';
+import { webApp } from '@/platform/webApp';
 import { zones } from '@/platform/zones';
 import { createRuntime } from '@/runtime/runtime';
 
@@ -17,5 +18,6 @@ export const runtime = createRuntime({
   permissions,
   sharing,
   speech,
+  webApp,
   zones,
 });

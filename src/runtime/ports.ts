@@ -9,6 +9,7 @@ import type { LiveDisplayPort } from './liveDisplay/port';
 import type { PermissionsPort } from './permissions/port';
 import type { DatabasePort } from './storage/port';
 import type { SpeechPort } from './voice/port';
+import type { WebAppPort } from './webApp/port';
 import type { ZonesPort } from './zones/port';
 
 export interface DevicePort {
@@ -29,5 +30,6 @@ export interface Ports {
   permissions: PermissionsPort;
   location: LocationPort;
   speech: SpeechPort;
+  webApp?: WebAppPort;
   liveDisplay: LiveDisplayPort;
 }

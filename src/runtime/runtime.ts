@@ -11,6 +11,7 @@ import { Recorder } from './recorder/recorder';
 import { Settings } from './settings/settings';
 import { Storage } from './storage/storage';
 import { Voice } from './voice/voice';
+import { WebApp } from './webApp/webApp';
 import { ZoneList } from './zones/zoneList';
 import { ZoneUpdates } from './zones/zoneUpdates';
 
@@ -29,6 +30,8 @@ export interface Runtime {
   installVoice: Ports['speech']['installVoice'];
   liveDisplay: LiveDisplay;
   drive: Drive;
+  /** Only in a browser. */
+  webApp?: WebApp;
   /** The settings and the text of any downloaded zone list are read. No zone is parsed yet. */
   canRender: Promise<void>;
   /** A downloaded zone list is in force, and a session that was cut short is running again. */
@@ -93,6 +96,8 @@ export function createRuntime(ports: Ports): Runtime {
     installVoice: ports.speech.installVoice,
     liveDisplay,
     drive,
+    webApp:
+      ports.webApp && new WebApp({ port: ports.webApp, device, drive, storage, voice, ready }),
     canRender,
     ready,
   };

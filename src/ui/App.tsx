@@ -17,6 +17,10 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
     void runtime.canRender.then(() => setHasSettings(true));
   }, [runtime]);
   const canDraw = hasSettings && (hasFonts || fontError !== null);
+  useEffect(() => {
+    // Only now, so that the download does not hold up the first screen.
+    if (canDraw) runtime.webApp?.keepOffline();
+  }, [canDraw, runtime]);
 
   // The splash screen stays until something is drawn.
   if (!canDraw) return null;

@@ -10,16 +10,19 @@ import {
   useVoiceNotice,
 } from './faultNotices';
 import { useOldListNotice } from './oldListNotice';
+import { useHiddenNotice, useOfflineNotice } from './webAppNotices';
 
 /** What a driver should know, though measuring works. The most pressing comes first. */
 export function Notices(): ReactElement {
   const notices = [
+    useHiddenNotice(),
     useSlowRateNotice(),
     useStorageNotice(),
     useSetAsideNotice(),
     useVoiceNotice(),
     useLiveDisplayNotice(),
     useOldListNotice(),
+    useOfflineNotice(),
   ];
   return <NoticeQueue notices={notices.filter((notice) => notice !== null)} />;
 }

@@ -17,6 +17,7 @@ import { RetentionGroup } from './RetentionGroup';
 import { SyncBanner } from './SyncBanner';
 import { ThemeGroup } from './ThemeGroup';
 import { VoiceGroup } from './VoiceGroup';
+import { WebAppGroup } from './WebAppGroup';
 import { ZoneDataGroup } from './ZoneDataGroup';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <AutoStopGroup />
         <PermissionsGroup />
         {Platform.OS !== 'web' && <LinksGroup />}
+        <WebAppGroup />
         <ZoneDataGroup />
         <RecorderGroup />
         <AboutGroup onOpenLicences={() => navigation.navigate('Licences')} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { commonMessages } from '@/i18n/messages/common';
+import { webAppMessages } from '@/i18n/messages/webApp';
 import { welcomeMessages } from '@/i18n/messages/welcome';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
@@ -12,6 +13,7 @@ import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { space } from '@/ui/theme';
 
@@ -28,6 +30,9 @@ interface Props {
 export function IntroStep({ onNext, onPractise }: Props): ReactElement {
   const common = useMessages(commonMessages);
   const words = useMessages(welcomeMessages);
+  const { purpose } = useMessages<{ purpose: string }>(
+    useRuntime().webApp ? webAppMessages : welcomeMessages,
+  );
   const language = useLanguage();
   const [, setLanguage] = useSetting('uiLang');
   const gutters = useGutters();
@@ -63,7 +68,7 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
           <Text variant="title" role="heading">
             {words.title}
           </Text>
-          <Text>{words.purpose}</Text>
+          <Text>{purpose}</Text>
           <Text variant="caption" isSoft>
             {common.disclaimer}
           </Text>

@@ -1,0 +1,3 @@
+import type { WebAppPort } from '@/runtime/webApp/port';
+
+export const webApp: WebAppPort | undefined = undefined;

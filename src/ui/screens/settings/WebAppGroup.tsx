@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { webAppMessages } from '@/i18n/messages/webApp';
+import { Button } from '@/ui/components/Button';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useWebAppState } from '@/ui/hooks/useWebAppState';
+
+import { Group } from './Group';
+import { Note } from './Note';
+
+const ICONS = { saving: 'downloading', saved: 'offline-pin', missing: 'cloud-off' } as const;
+
+export function WebAppGroup(): ReactElement | null {
+  const { webApp } = useRuntime();
+  const state = useWebAppState();
+  const words = useMessages(webAppMessages);
+  if (!webApp || !state) return null;
+
+  const { offlineCopy, isPersistent, installWay } = state;
+  return (
+    <Group title={words.title}>
+      {installWay === 'prompt' && (
+        <Button icon="install-mobile" label={words.install} onPress={() => webApp.install()} />
+      )}
+      {installWay && installWay !== 'prompt' && (
+        <Note icon="install-mobile" title={words.install} text={words.installBy[installWay]} />
+      )}
+      <Note icon={ICONS[offlineCopy]} text={words.offlineCopy[offlineCopy]} />
+      {!isPersistent && <Note icon="sd-card-alert" text={words.mayBeErased} />}
+      <Text isSoft>{words.onScreenOnly}</Text>
+    </Group>
+  );
+}
