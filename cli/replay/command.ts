@@ -7,6 +7,7 @@ import { LANGUAGES, type Language } from '@/i18n/language';
 
 import { causeOf } from '../inputError';
 import { DATE_ORDERS, type DateOrder } from './log/day';
+import { ConvertibleError } from './log/otherFormats';
 import { jsonLayout } from './output/json';
 import type { Layout } from './output/layout';
 import { Spool } from './output/spool';
@@ -27,8 +28,11 @@ interface Options {
   dateOrder?: DateOrder;
 }
 
-const refuse = (file: string, error: unknown, status?: number): void =>
-  complain(`${file}: ${causeOf(error)}`, status);
+function refuse(file: string, error: unknown, status?: number): void {
+  const remedy =
+    error instanceof ConvertibleError ? `. To convert it: ${error.commandFor(file)}` : '';
+  complain(`${file}: ${causeOf(error)}${remedy}`, status);
+}
 
 /** Prints nothing until the whole file has proved usable. */
 async function replayFile(
@@ -43,7 +47,10 @@ async function replayFile(
       zones,
       vehicleClass: options.vehicle,
       dateOrder: options.dateOrder,
-      onTick: (tick) => ticks?.add(layout.tick(tick)),
+      onTick: (tick) => {
+        const text = ticks && layout.tick(tick);
+        if (text) ticks.add(text);
+      },
     });
     for (const piece of layout.report(file, report, ticks?.contents())) {
       if (!process.stdout.write(piece)) await once(process.stdout, 'drain');

@@ -8,14 +8,17 @@ import {
   isInCoverage,
 } from '@/engine';
 
+import { rolloverWarnings, sparseWarning } from './doubts';
+import { Gaps } from './gaps';
 import type { DateOrder } from './log/day';
 import { readLog } from './log/readLog';
 import { Visits, type Visit } from './visits';
 
-/** What the driver saw and heard at one accepted fix. */
+/** What the driver saw and heard at one fix. */
 export interface Tick {
   at: Timestamp;
-  view: RunningDriveView;
+  /** Null if the fix was dropped, and yet something was said. */
+  view: RunningDriveView | null;
   alerts: Alert[];
 }
 
@@ -34,6 +37,8 @@ export interface FixTally {
   isAnyInCoverage: boolean;
   /** Whether some fix was accurate enough to place the car on a road. */
   isAnyGood: boolean;
+  /** Whether long gaps may be why passes are missing. */
+  isSparse: boolean;
 }
 
 export interface Report {
@@ -54,6 +59,7 @@ export async function replay(
 ): Promise<Report> {
   const play = createPlayback(zones, vehicleClass);
   const visits = new Visits();
+  const gaps = new Gaps();
   const alerts: Alert[] = [];
   const fixes: FixTally = {
     count: 0,
@@ -61,16 +67,18 @@ export async function replay(
     period: null,
     isAnyInCoverage: false,
     isAnyGood: false,
+    isSparse: false,
   };
 
   const warnings = await readLog(text, dateOrder, (fix) => {
     const { effects, view } = play(fix);
-    const earlierAlertCount = alerts.length;
-    for (const effect of effects) {
-      if (effect.type === 'alert') alerts.push(effect.alert);
-      if (effect.type === 'trip') visits.complete(effect.trip);
-    }
+    const spoken = effects.flatMap((effect) => (effect.type === 'alert' ? effect.alert : []));
+    for (const effect of effects) if (effect.type === 'trip') visits.complete(effect.trip);
+    for (const alert of spoken) visits.hear(alert);
+    alerts.push(...spoken);
+    if (view || spoken.length > 0) onTick?.({ at: fix.at, view, alerts: spoken });
 
+    gaps.add(fix);
     fixes.count += 1;
     fixes.isAnyInCoverage ||= isInCoverage(fix);
     if (!view) {
@@ -81,8 +89,11 @@ export async function replay(
     fixes.period = { from: fixes.period?.from ?? fix.at, to: fix.at };
     fixes.isAnyGood ||= view.position !== null;
     visits.follow(view, fix.at);
-    onTick?.({ at: fix.at, view, alerts: alerts.slice(earlierAlertCount) });
   });
 
-  return { visits: visits.end(), alerts, fixes, warnings };
+  const visited = visits.end();
+  fixes.isSparse = visited.some(({ trip }) => trip) ? gaps.areMostOfDrive : gaps.couldHideZone;
+  if (fixes.isSparse) warnings.push(sparseWarning(gaps));
+  warnings.push(...rolloverWarnings(visited, Date.now()));
+  return { visits: visited, alerts, fixes, warnings };
 }

@@ -150,14 +150,14 @@ test('reads standard input', async () => {
 });
 
 test('each unusable file gets one line, and the others are still processed', async () => {
-  write('cut.gpx', toGpx(fixes).slice(0, -100));
+  write('broken.gpx', toGpx(fixes).replace('</trkseg>', ''));
   truncateSync(write('huge.csv', toCsv(fixes)), 200_000_001);
   const outcome = await run([
     'replay',
     '--json',
     '--ticks',
     'absent.csv',
-    'cut.gpx',
+    'broken.gpx',
     'drive.csv',
     'huge.csv',
     'dist',
@@ -166,11 +166,32 @@ test('each unusable file gets one line, and the others are still processed', asy
   expect(reportsIn(outcome).map(({ file }) => file)).toEqual(['drive.csv']);
   expect(linesOf(outcome.stderr)).toEqual([
     'absent.csv: no such file or directory',
-    expect.stringMatching(/^cut.gpx: the XML is cut short/),
+    expect.stringMatching(/^broken.gpx: broken XML on line/),
     'huge.csv: larger than the limit of 200 MB',
     'dist: a folder, not a file',
   ]);
   expect(outcome.status).toBe(1);
+});
+
+test('names each format that GPSBabel can convert, with the command', async () => {
+  const { stderr } = await run([
+    'replay',
+    write(
+      'my drive.log',
+      '@Sonygps/ver3.0/wgs-84\n$GNRMC,073015.00,A,4230.000,N,02345.000,E,48.6,90.5,140926,,,A*49',
+    ),
+    write('a.kml', '<?xml version="1.0"?><kml><Document/></kml>'),
+    write('a.tcx', '<TrainingCenterDatabase/>'),
+    write('a.fit', Buffer.from([14, 32, 0xeb, 7, 0x94, 0xc2, 0, 0, ...Buffer.from('.FIT'), 0, 0])),
+    write('$HOME.csv', 'utc_d,utc_t,y_pos,x_pos'),
+  ]);
+  expect(linesOf(stderr)).toEqual([
+    'my drive.log: NMEA, not GPX or CSV. To convert it: gpsbabel -i nmea -f "my drive.log" -o gpx -F "my drive.log.gpx"',
+    expect.stringMatching(/^a.kml: KML.*gpsbabel -i kml /),
+    expect.stringMatching(/^a.tcx: TCX.*gpsbabel -i gtrnctr /),
+    expect.stringMatching(/^a.fit: FIT.*gpsbabel -i garmin_fit /),
+    expect.stringMatching(/names the columns.*gpsbabel -t -i unicsv -f "FILE" /),
+  ]);
 });
 
 test('a damaged row is a warning, with no control character of its own', async () => {

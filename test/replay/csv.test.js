@@ -31,6 +31,17 @@ test.each(
     'units in the names': under('Time (UTC),lat_deg,GPS Lon (°),Speed [m/s],heading,accuracy_m'),
     'Bulgarian names': under('Време,Ширина,Дължина,Скорост (м/с),Курс,Точност'),
     lookalikes: `speedAccuracy,timezone,heading,${HEADER}\n1,2,3,${FIRST}\n1,2,3,${SECOND}`,
+    "Torque's headings, dates and rows without a fix": [
+      'GPS Time, Device Time, Longitude, Latitude,GPS Speed (Meters/second), Bearing,GPS Accuracy(m),Speed (OBD)(km/h)',
+      '-,14-Sep-2026 10:30:01.120,0.0,0.0,-,-,-,88',
+      ...Array(30).fill('-,14-Sep-2026 10:30:02.120,-,-,-,-,-,88'),
+      'Mon Sep 14 10:30:15 GMT+03:00 2026,14-Sep-2026 10:30:15.120,23.75,42.5,25,90.5,4,88',
+      'Mon Sep 14 10:30:15 GMT+03:00 2026,14-Sep-2026 10:30:15.620,-,-,-,-,-,88',
+      'Mon Sep 14 10:30:16 EEST 2026,14-Sep-2026 10:30:16.120,23.7503,42.5,27.5,91,5,-',
+    ].join('\n'),
+    "ExifTool's headings and dates": under(
+      'GPSDateTime,GPSLatitude,GPSLongitude,GPSSpeed,GPSTrack,accuracy',
+    ).replaceAll('2026-09-14T', '2026:09:14 '),
     'date and time apart': `date,${CLEAN.replaceAll('T07', ',07')}`,
   }),
 )('reads a file with %s', async (_, text) => {
@@ -106,7 +117,8 @@ describe('a damaged row', () => {
 
 test.each([
   ['the file is empty', ' \n'],
-  ['no rows below the header', `${HEADER}\n`],
+  ['no rows with a position below the header', `${HEADER}\n`],
+  ['no rows with a position below the header', `${HEADER}\n-,-,-,-,-,-`],
   ['no lon column in the header on line 2', `My drive\n${under('time,lat,east')}`],
   ['a header that names the columns time, lat and lon', `${FIRST}\n${SECOND}`],
   ['two columns named "lat"', under('time,lat,lon,Lat,bearing,accuracy')],
@@ -114,7 +126,7 @@ test.each([
   ['line 2: the time "07:30:15Z" has no date', CLEAN.replaceAll('2026-09-14T', '')],
   ['only 2 of 32 points can be used', CLEAN + '\n,42,23,,,'.repeat(30)],
   ['JSON, not GPX or CSV', '{"locations":[]}'],
-  ['a ZIP archive or a workbook', 'PK\x03\x04\x14\0'],
+  ['a ZIP archive, a KMZ or a workbook', 'PK\x03\x04\x14\0'],
   ['binary', '\x1F\uFFFD\x08\0'],
   ['line 1 is over a million characters long', 'x'.repeat(1_000_001)],
 ])('refuses a file, saying: %s', async (cause, text) => {

@@ -37,6 +37,7 @@ test.each(
     'nothing special': toGpx(FIXES),
     'blank lines before the declaration': `\n\n${toGpx(FIXES)}`,
     'a prefix on every element': toGpx(FIXES).replace(/<(\/?)(?=\w)/g, '<$1g:'),
+    'two documents, as in two files joined': `${toGpx([FIXES[0]])}\uFEFF${toGpx([FIXES[1]])}`,
     'times with no zone, which GPX defines as UTC': toGpx(FIXES).replaceAll('Z<', '<'),
   }),
 )('reads a file with %s', async (_, text) => {
@@ -48,6 +49,27 @@ test('reads every track and segment in file order, and no waypoint or route', as
   const others = `<metadata>${TIME}</metadata>${point(TIME, 'wpt')}<rte>${point(TIME, 'rtept')}</rte>`;
   const { fixes } = await read(gpx(others + track(at(21), '', at(23)) + track(at(22))));
   expect(fixes.map((fix) => new Date(fix.at).getUTCSeconds())).toEqual([21, 23, 22]);
+});
+
+test.each(['', '\0\0\0\0'])(
+  'reads a file cut off anywhere after a point and padded with %j',
+  async (padding) => {
+    const whole = toGpx(FIXES);
+    const [first, second] = [whole.indexOf('</trkpt>') + 8, whole.lastIndexOf('</trkpt>') + 8];
+    for (let length = first; length < whole.trim().length; length++) {
+      expect(await read(whole.slice(0, length) + padding)).toEqual({
+        fixes: FIXES.slice(0, length < second ? 1 : 2),
+        warnings: [expect.stringMatching(/^the file is cut short on line [345];/)],
+      });
+    }
+  },
+);
+
+test('does not pass over text after the document in silence', async () => {
+  expect(await read(`${toGpx(FIXES)}time,lat,lon`)).toEqual({
+    fixes: FIXES,
+    warnings: ['ignored text after </gpx>, up to line 6'],
+  });
 });
 
 test('names the points that it skips', async () => {
@@ -62,8 +84,8 @@ test.each([
   ['only a planned route', gpx(`<rte>${point(TIME, 'rtept')}</rte>`)],
   ['only waypoints', gpx(point(TIME, 'wpt'))],
   ['no track points', gpx(track(''))],
-  ['its root element is "kml"', '<kml><Document/></kml>'],
-  ['the XML is cut short: it ends on line 4', toGpx(FIXES).slice(0, -40)],
+  ['its root element is "html"', '<html><body/></html>'],
+  ['cut short before its first track point', toGpx(FIXES).slice(0, 150)],
   ['broken XML on line 3', toGpx(FIXES).replace('</time>', '')],
   ['an earlier element was never closed', toGpx(FIXES).replace('</trkpt>', '')],
   ['an earlier element was never closed', `<gpx>${'<trk>'.repeat(1000)}`],

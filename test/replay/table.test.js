@@ -15,8 +15,11 @@ const startAt = Date.UTC(2026, 8, 14, 7);
 const drive = (plan) =>
   simulate({ zones: [zone], speedKmh: 108, startAt, fromM: -1500, ...plan }).fixes();
 
+const reportOf = (fixes, vehicleClass = 'car') =>
+  replay(Readable.from(toCsv(fixes)), { zones, vehicleClass });
+
 async function tableOf(fixes, language = 'en', vehicleClass = 'car') {
-  const report = await replay(Readable.from(toCsv(fixes)), { zones, vehicleClass });
+  const report = await reportOf(fixes, vehicleClass);
   return [...tableLayout(language, vehicleClass).report('drive.csv', report)].join('');
 }
 
@@ -70,4 +73,36 @@ test.each([
   ['no fix is accurate enough', drive().map((fix) => ({ ...fix, accuracyM: 500 }))],
 ])('with no zone to show, says: %s', async (verdict, fixes) => {
   expect(await tableOf(fixes)).toContain(verdict);
+});
+
+describe('a log with a fix every two minutes', () => {
+  const sparse = drive({ fromM: -8000, toM: 10_100 }).filter((_, second) => second % 120 === 0);
+
+  test('is called too sparse, and not free of zones', async () => {
+    const table = await tableOf(sparse);
+    expect(table).toContain('The log is too sparse');
+    expect(table).not.toContain('No zone was passed');
+  });
+
+  test('gets a warning too, since JSON has no verdict', async () => {
+    expect((await reportOf(sparse)).warnings).toEqual([
+      'too sparse to measure: on 18 of 18 km the points are over a minute apart',
+    ]);
+  });
+});
+
+test('the night between two drives does not make a log sparse', async () => {
+  const twoDays = [
+    ...drive({ toM: -300 }),
+    ...drive({ startAt: startAt + 86_400_000, fromM: 3000 }),
+  ];
+  expect((await reportOf(twoDays)).warnings).toEqual([]);
+  expect(await tableOf(twoDays)).toContain('No zone was passed.');
+});
+
+test('a log dated 1,024 weeks back is measured under its own date, and the likely one is named', async () => {
+  const { visits, warnings } = await reportOf(drive({ startAt: Date.UTC(2005, 0, 1, 7) }));
+  expect(visits).toMatchObject([{ trip: { avgKmh: expect.closeTo(108, 0) } }]);
+  expect(new Date(visits[0].trip.entryAt).getUTCFullYear()).toBe(2005);
+  expect(warnings).toEqual([expect.stringMatching(/dated 2005-01-01.*was on 2024-08-17/)]);
 });

@@ -4,9 +4,11 @@ import { RowJoiner } from './csvRows';
 import type { Entries } from './entries';
 import { Flaw } from './flaws';
 import { splitLines } from './lines';
+import { isUnknown } from './numbers';
+import { ConvertibleError } from './otherFormats';
 import { isClockOnly } from './time';
 import { EXTRAS, type Entry, type Scales, type Stage, type Warn } from './types';
-import { quote } from '../../inputError';
+import { InputError, quote } from '../../inputError';
 
 function entryOf(cells: readonly string[], columns: Header['columns']): Entry {
   const cell = (field: Field): string => {
@@ -23,6 +25,10 @@ function entryOf(cells: readonly string[], columns: Header['columns']): Entry {
     accuracy: cell('accuracy'),
   };
 }
+
+/** Torque, and others that log more sensors than GPS, go on writing rows while they have no fix. */
+const hasNoFix = ({ time, lat, lon }: Entry): boolean =>
+  time === '-' || (isUnknown(lat) && isUnknown(lon));
 
 function readRows(header: Header, entries: Entries, warn: Warn): RowJoiner {
   const { headings, delimiter } = header;
@@ -54,10 +60,15 @@ function readRows(header: Header, entries: Entries, warn: Warn): RowJoiner {
     // One short row was cut off. A run of them is a writer that leaves out empty last cells.
     const isCutOff = cells.length < width && cells.length !== previousWidth;
     previousWidth = cells.length;
-    if (isCutOff) skip('has fewer cells than the header');
-    else if (filledWidth <= width) entries.add(entryOf(cells, columns), line, scales);
-    else if (delimiter === ',') skip('has more cells than the header (decimal commas need quotes)');
-    else skip('has more cells than the header');
+    if (isCutOff) {
+      skip('has fewer cells than the header');
+    } else if (filledWidth > width) {
+      const hint = delimiter === ',' ? ' (decimal commas need quotes)' : '';
+      skip(`has more cells than the header${hint}`);
+    } else {
+      const entry = entryOf(cells, columns);
+      if (!hasNoFix(entry)) entries.add(entry, line, scales);
+    }
   });
 }
 
@@ -80,6 +91,9 @@ export function createCsvReader(entries: Entries, firstLine: number, warn: Warn)
       lines.end();
       if (!rows) throw search.failure();
       rows.flush();
+      if (entries.failure) throw new ConvertibleError('CSV', entries.failure);
+      if (!entries.hasFixes) throw new InputError('no rows with a position below the header');
+      entries.end();
       if (entries.hasAssumedUtc) warn('times with no zone were read as UTC');
     },
   };

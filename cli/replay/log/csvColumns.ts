@@ -22,7 +22,7 @@ const units = (...groups: [scale: number, spellings: string][]): Units =>
 const TIME_UNITS = units([1, 'utc gmt local iso unix epoch s sec seconds ms millis milliseconds']);
 const DEGREES = units([1, 'deg degree degrees dd wgs84 true градуси']);
 const SPEEDS = units(
-  [1, 'ms mps msec meterspersecond metrespersecond мс'],
+  [1, 'ms mps msec meterssecond meterspersecond metrespersecond мс'],
   [SPEED_UNITS['km/h'], 'kmh kph kmph kmhr кмч'],
   [SPEED_UNITS.mph, 'mph'],
   [SPEED_UNITS.knots, 'kn kt kts knots'],
@@ -40,7 +40,7 @@ const FIELDS: [field: Field, names: string, units: Units][] = [
   ['lat', 'lat latitude ширина географскаширина', DEGREES],
   ['lon', 'lon longitude lng long дължина географскадължина', DEGREES],
   ['speed', 'speed velocity groundspeed spd скорост', SPEEDS],
-  ['bearing', 'bearing course heading cog курс', DEGREES],
+  ['bearing', 'bearing course heading cog gpstrack курс', DEGREES],
   ['accuracy', 'accuracy horizontalaccuracy haccuracy hacc точност', LENGTHS],
 ];
 

@@ -1,5 +1,6 @@
 import { recogniseColumn, type Column, type Field } from './csvColumns';
 import { splitCells } from './csvRows';
+import { ConvertibleError } from './otherFormats';
 import { InputError, quote } from '../../inputError';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -73,7 +74,8 @@ export class HeaderSearch {
 
   failure(): InputError {
     const { closest, firstText = '' } = this;
-    return new InputError(
+    return new ConvertibleError(
+      'CSV',
       closest
         ? `no ${missingFrom(closest).join(' or ')} column in the header on line ${closest.line}: ${quote(closest.headings.join(closest.delimiter))}`
         : `neither GPX nor CSV with a header that names the columns time, lat and lon; it starts ${quote(firstText)}`,

@@ -2,8 +2,7 @@ import type { DateOrder } from './day';
 import { Flaw, Flaws, type FlawGroup } from './flaws';
 import { parseCoordinate, parseExtra } from './numbers';
 import { TimeReader } from './time';
-import type { Entry, Extra, FixListener, Scales } from './types';
-import { InputError } from '../../inputError';
+import type { Entry, Extra, FixListener, Scales, Warn } from './types';
 
 /** With less than this left of a log, "no zone was passed" would mean nothing. */
 const MIN_USABLE_SHARE = 0.1;
@@ -22,6 +21,7 @@ export class Entries {
 
   constructor(
     private readonly onFix: FixListener,
+    private readonly warn: Warn,
     dateOrder?: DateOrder,
   ) {
     this.times = new TimeReader(dateOrder);
@@ -68,22 +68,23 @@ export class Entries {
     this.skipped.add(flaw, line);
   }
 
-  /**
-   * A warning for each kind of flaw.
-   * @throws {InputError} if hardly any entry made a fix.
-   */
-  end(): string[] {
+  /** Why the log is of no use, if hardly any of its entries made a fix. */
+  get failure(): string | null {
     const skipped = this.skipped.commonestFirst;
     const [commonest] = skipped;
     const total = skipped.reduce((sum, { count }) => sum + count, this.fixCount);
-    if (total === 0) throw new InputError('no rows below the header');
-    if (commonest && this.fixCount < total * MIN_USABLE_SHARE) {
-      const usable = this.fixCount > 0 ? `only ${this.fixCount} of ${total} points` : 'no point';
-      throw new InputError(`${usable} can be used; ${commonest.first}`);
-    }
-    return [
-      ...skipped.map((group) => describe('skipped', 'point', group)),
-      ...this.ignored.commonestFirst.map((group) => describe('ignored', 'value', group)),
-    ];
+    if (!commonest || this.fixCount >= total * MIN_USABLE_SHARE) return null;
+    const usable = this.fixCount > 0 ? `only ${this.fixCount} of ${total} points` : 'no point';
+    return `${usable} can be used; ${commonest.first}`;
+  }
+
+  get hasFixes(): boolean {
+    return this.fixCount > 0;
+  }
+
+  /** Gives a warning for each kind of flaw. */
+  end(): void {
+    for (const group of this.skipped.commonestFirst) this.warn(describe('skipped', 'point', group));
+    for (const group of this.ignored.commonestFirst) this.warn(describe('ignored', 'value', group));
   }
 }

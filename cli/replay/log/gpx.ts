@@ -1,7 +1,8 @@
 import { SaxesParser } from 'saxes';
 
 import type { Entries } from './entries';
-import type { Entry, Stage } from './types';
+import { ConvertibleError, XML_FORMATS } from './otherFormats';
+import type { Entry, Stage, Warn } from './types';
 import { InputError, quote } from '../../inputError';
 
 /**
@@ -25,22 +26,29 @@ const MAX_DEPTH = 100;
 /** Apps use prefixes that they never declare, so namespaces are not resolved. */
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1).toLowerCase();
 
-/** Reads the points of every track and segment, in file order. */
+/** What a file system leaves of the last writes before the power failed. */
+const UNWRITTEN_END = /(?<!\0)\0+$/;
+
+/** Reads the points of every document, track and segment, in file order. */
 export class GpxReader implements Stage<string> {
   private readonly parser = new SaxesParser();
   private depth = 0;
+  private hasReadDocument = false;
+  private strayLine: number | undefined;
   private point: { entry: Entry; line: number; depth: number } | null = null;
   /** The value whose element is open. */
   private field: { name: keyof Entry; text: string } | undefined;
-  private readonly pointKinds = new Set<'trkpt' | 'rtept' | 'wpt'>();
+  private readonly pointKinds = new Set<'rtept' | 'wpt'>();
 
   constructor(
     private readonly entries: Entries,
     firstLine: number,
+    private readonly warn: Warn,
   ) {
     const { parser } = this;
     const addText = (text: string): void => {
       if (this.field) this.field.text += text;
+      else if (this.depth === 0 && text.trim()) this.strayLine ??= parser.line;
     };
     parser.line = firstLine;
     parser.on('opentag', ({ name, attributes }) => this.open(localName(name), attributes));
@@ -48,6 +56,8 @@ export class GpxReader implements Stage<string> {
     parser.on('cdata', addText);
     parser.on('closetag', () => this.close());
     parser.on('error', ({ message }) => {
+      // XML allows one declaration and one root, but logs that were joined have several.
+      if (this.depth === 0 && this.hasReadDocument) return;
       throw new InputError(
         `broken XML on line ${parser.line}: ${message.replace(/^[\d:]+ |\.$/g, '')}`,
       );
@@ -55,19 +65,19 @@ export class GpxReader implements Stage<string> {
   }
 
   write(text: string): void {
-    this.parser.write(text);
+    this.parser.write(text.replace(UNWRITTEN_END, ''));
   }
 
   end(): void {
-    if (this.depth > 0) {
-      throw new InputError(
-        `the XML is cut short: it ends on line ${this.parser.line}, before </gpx>`,
-      );
-    }
-    this.parser.close();
+    const { entries, parser, pointKinds: kinds } = this;
+    if (this.depth === 0) parser.close();
+    else this.warn(`the file is cut short on line ${parser.line}; the points before it were read`);
+    if (this.strayLine) this.warn(`ignored text after </gpx>, up to line ${this.strayLine}`);
 
-    const kinds = this.pointKinds;
-    if (kinds.has('trkpt')) return;
+    if (entries.failure) throw new InputError(entries.failure);
+    entries.end();
+    if (entries.hasFixes) return;
+    if (this.depth > 0) throw new InputError('the file is cut short before its first track point');
     const instead = kinds.has('rtept')
       ? ', only a planned route'
       : kinds.has('wpt')
@@ -79,8 +89,11 @@ export class GpxReader implements Stage<string> {
   private open(name: string, { lat = '', lon = '' }: Record<string, string>): void {
     this.depth += 1;
     const { depth, point } = this;
-    if (depth === 1 && name !== 'gpx')
+    if (depth === 1 && name !== 'gpx') {
+      const format = XML_FORMATS.get(name);
+      if (format) throw new ConvertibleError(format);
       throw new InputError(`not GPX: its root element is ${quote(name)}`);
+    }
     if (depth > MAX_DEPTH || (point && name === 'trkpt')) {
       throw new InputError(
         `broken XML on line ${this.parser.line}: an earlier element was never closed`,
@@ -101,7 +114,6 @@ export class GpxReader implements Stage<string> {
         accuracy: '',
       };
       this.point = { entry, line: this.parser.line, depth };
-      this.pointKinds.add(name);
     } else if (name === 'rtept' || name === 'wpt') {
       this.pointKinds.add(name);
     }
@@ -116,5 +128,6 @@ export class GpxReader implements Stage<string> {
     }
     this.field = undefined;
     this.depth -= 1;
+    this.hasReadDocument ||= this.depth === 0;
   }
 }

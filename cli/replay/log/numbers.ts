@@ -5,6 +5,9 @@ const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const UNKNOWN = /^(|-+|nan|null|none|n\/?a|unknown|undefined)$/i;
 const MAX_DEGREES = { latitude: 90, longitude: 180, bearing: 360 };
 
+/** Whether the log itself says that it has no value. */
+export const isUnknown = (text: string): boolean => UNKNOWN.test(text);
+
 /** Takes a decimal point or comma. Null if the text is anything but one finite number. */
 export function parseDecimal(text: string): number | null {
   const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
@@ -19,10 +22,10 @@ export function parseCoordinate(name: 'latitude' | 'longitude', text: string): n
   return Math.abs(degrees) <= max ? degrees : new Flaw(name, text, `is beyond ${max} degrees`);
 }
 
-/** Null where the log itself says that the value is unknown. */
+/** Null where the value is unknown. */
 export function parseExtra(name: Extra, text: string): number | null | Flaw {
   const value = parseDecimal(text);
-  if (value === null) return UNKNOWN.test(text) ? null : new Flaw(name, text, 'is not a number');
+  if (value === null) return isUnknown(text) ? null : new Flaw(name, text, 'is not a number');
   if (name === 'bearing' && value > MAX_DEGREES.bearing) {
     return new Flaw(name, text, `is beyond ${MAX_DEGREES.bearing} degrees`);
   }

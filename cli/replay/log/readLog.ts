@@ -4,6 +4,7 @@ import type { DateOrder } from './day';
 import { Entries } from './entries';
 import { GpxReader } from './gpx';
 import { LINE_END } from './lines';
+import { checkOpening, OPENING_LENGTH } from './otherFormats';
 import { SpeedUnitCheck } from './speedUnit';
 import type { FixListener, Stage, Warn } from './types';
 import { InputError } from '../../inputError';
@@ -11,28 +12,36 @@ import { InputError } from '../../inputError';
 /** XML allows nothing before its declaration, but a tab before a CSV header is an empty cell. */
 const LEADING_BLANK_LINES = /^\s*([\r\n]|(?=<)|$)/;
 
-/** How files that are mistaken for logs begin, and what to say of each. */
-const OTHER_FORMATS: [opening: RegExp, message: string][] = [
-  [/^PK\p{Cc}{2}/u, 'a ZIP archive or a workbook, not GPX or CSV: unpack it, or save it as CSV'],
-  [/^(\{|\[\s*[[{])/, 'JSON, not GPX or CSV'],
-  [
-    /^[^\n\r]{0,40}\0/,
-    'not GPX or CSV: it is binary, compressed, or UTF-16 with no byte-order mark',
-  ],
-];
-
 /** The format is told from the content, since logs are often saved under other names. */
-function readerFor(
-  opening: string,
-  firstLine: number,
-  entries: Entries,
-  warn: Warn,
-): Stage<string> {
-  const other = OTHER_FORMATS.find(([pattern]) => pattern.test(opening));
-  if (other) throw new InputError(other[1]);
-  return opening.startsWith('<')
-    ? new GpxReader(entries, firstLine)
-    : createCsvReader(entries, firstLine, warn);
+function createReader(entries: Entries, warn: Warn): Stage<string> {
+  let reader: Stage<string> | undefined;
+  let held = '';
+  let firstLine = 1;
+
+  function begin(): void {
+    checkOpening(held);
+    const opening = held.replace(LEADING_BLANK_LINES, '');
+    firstLine += held.slice(0, held.length - opening.length).split(LINE_END).length - 1;
+    held = '';
+    if (!opening) return;
+    reader = opening.startsWith('<')
+      ? new GpxReader(entries, firstLine, warn)
+      : createCsvReader(entries, firstLine, warn);
+    reader.write(opening);
+  }
+
+  return {
+    write(piece) {
+      if (reader) reader.write(piece);
+      else held += piece;
+      if (held.length >= OPENING_LENGTH) begin();
+    },
+    end() {
+      if (!reader) begin();
+      if (!reader) throw new InputError('the file is empty');
+      reader.end();
+    },
+  };
 }
 
 /**
@@ -49,29 +58,18 @@ export async function readLog(
   const warn: Warn = (message) => warnings.push(message);
   const audit = new Audit(warn);
   const speeds = new SpeedUnitCheck(onFix, warn);
-  const entries = new Entries((fix) => {
-    audit.write(fix);
-    speeds.write(fix);
-  }, dateOrder);
+  const entries = new Entries(
+    (fix) => {
+      audit.write(fix);
+      speeds.write(fix);
+    },
+    warn,
+    dateOrder,
+  );
 
-  let reader: Stage<string> | undefined;
-  let firstLine = 1;
-  for await (const piece of text) {
-    if (reader) {
-      reader.write(piece);
-      continue;
-    }
-    const opening = piece.replace(LEADING_BLANK_LINES, '');
-    firstLine += piece.slice(0, piece.length - opening.length).split(LINE_END).length - 1;
-    if (opening) {
-      reader = readerFor(opening, firstLine, entries, warn);
-      reader.write(opening);
-    }
-  }
-  if (!reader) throw new InputError('the file is empty');
-
+  const reader = createReader(entries, warn);
+  for await (const piece of text) reader.write(piece);
   reader.end();
-  warnings.push(...entries.end());
   speeds.end();
   audit.end();
   return warnings;

@@ -12,9 +12,24 @@ const UNIX_UNITS_MS = [1e3, 1, 1e-3, 1e-6];
 const MAX_TIME_LENGTH = 100;
 
 const CLOCK = String.raw`(\d\d?):([0-5]\d)(?::((?:[0-5]\d|60)(?:[.,]\d+)?))?(?: ?([AP])M| ч\.)?`;
-const ZONE = String.raw`(Z|UTC|GMT)?(?:([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?)?`;
+const ZONE = String.raw`([A-Z]{1,4})?(?:([+-])(1[0-4]|0?\d)(?::?([0-5]\d))?)?`;
 const DATE_AND_TIME = new RegExp(String.raw`^([^:]+?)[T _]${CLOCK} ?${ZONE}(?: ?[[(].*)?$`, 'i');
-const COMPACT = /^(\d{8})[T _]?(\d\d)(\d\d)(\d\d)(?!\d)/;
+
+/** Hours ahead of UTC. Other abbreviations name several zones, or none that a driver here is in. */
+const NAMED_ZONES = new Map(
+  Object.entries({ Z: 0, UTC: 0, GMT: 0, WET: 0, WEST: 1, CET: 1, CEST: 2, EET: 2, EEST: 3 }),
+);
+
+/** Puts other spellings in the usual order: the date, the clock, the zone. */
+const respell = (text: string): string =>
+  text
+    .replace(/\s+/g, ' ')
+    // 20260914T073015
+    .replace(/^(\d{8})[T _]?(\d\d)(\d\d)(\d\d)(?!\d)/, '$1T$2:$3:$4')
+    // Exif: 2026:09:14 07:30:15
+    .replace(/^(\d{4}):(\d\d):(\d\d)/, '$1-$2-$3')
+    // Java, and so Torque: Mon Sep 14 10:30:15 EEST 2026
+    .replace(/^([A-Z]{3} [A-Z]{3} \d\d?) (\d\d:.+) (\d{4})$/i, '$1 $3 $2');
 
 const isPlausible = (at: Timestamp): boolean => at >= EARLIEST && at < LATEST;
 
@@ -56,19 +71,20 @@ export class TimeReader {
 
   private readWritten(text: string): Timestamp | null {
     if (text.length > MAX_TIME_LENGTH) return null;
-    const parts = DATE_AND_TIME.exec(text.replace(/\s+/g, ' ').replace(COMPACT, '$1T$2:$3:$4'));
+    const parts = DATE_AND_TIME.exec(respell(text));
     if (!parts) return null;
 
-    const [, date = '', hour, minute, second = '0', half, utc, sign, zoneH = 0, zoneMin = 0] =
+    const [, date = '', hour, minute, second = '0', half, zone, sign, zoneH = 0, zoneMin = 0] =
       parts;
     const midnight = this.days.read(date);
     const hours = hourOfDay(Number(hour), half);
-    if (midnight === null || hours === null) return null;
+    const namedH = NAMED_ZONES.get(zone?.toUpperCase() ?? 'UTC');
+    if (midnight === null || hours === null || namedH === undefined) return null;
 
-    this.hasAssumedUtc ||= !utc && !sign;
+    this.hasAssumedUtc ||= !zone && !sign;
     const clockMs =
       hours * HOUR_MS + Number(minute) * MINUTE_MS + Number(second.replace(',', '.')) * SECOND_MS;
-    const offsetMs = Number(zoneH) * HOUR_MS + Number(zoneMin) * MINUTE_MS;
+    const offsetMs = (sign ? Number(zoneH) : namedH) * HOUR_MS + Number(zoneMin) * MINUTE_MS;
     return midnight + clockMs + (sign === '-' ? offsetMs : -offsetMs);
   }
 }

@@ -1,8 +1,7 @@
-import type { Timestamp, Trip } from '@/engine';
+import type { RunningDriveView, Timestamp, Trip } from '@/engine';
 import type { Language } from '@/i18n/language';
 import { alertText } from '@/i18n/messages/voice';
 
-import type { Tick } from '../replay';
 import type { Layout } from './layout';
 
 const iso = (at: Timestamp): string => new Date(at).toISOString();
@@ -19,7 +18,7 @@ const tripJson = (trip: Trip): object => ({
   result: trip.result,
 });
 
-function tickJson({ at, view }: Tick): object {
+function tickJson(at: Timestamp, view: RunningDriveView): object {
   const figures = view.state === 'inZone' ? view.figures : null;
   return {
     at: iso(at),
@@ -35,7 +34,7 @@ function tickJson({ at, view }: Tick): object {
 
 /** One line for each file, for programs. */
 export const jsonLayout = (language: Language): Layout => ({
-  tick: (tick) => JSON.stringify(tickJson(tick)),
+  tick: ({ at, view }) => view && JSON.stringify(tickJson(at, view)),
   tickSeparator: ',',
   *report(file, { visits, alerts }, ticks) {
     const line = JSON.stringify({
@@ -44,6 +43,8 @@ export const jsonLayout = (language: Language): Layout => ({
       alerts: alerts.map((alert) => ({
         at: iso(alert.at),
         kind: alert.kind,
+        ...(alert.kind === 'watch' && { holdKmh: alert.holdKmh }),
+        ...(alert.kind === 'notMeasured' && { cause: alert.cause }),
         text: alertText(alert, language),
       })),
     });

@@ -5,7 +5,7 @@ export const replayMessages = defineMessages({
     locale: 'en-GB',
     period: (from: string, to: string) => `${from} – ${to}, Bulgarian time`,
     fixes: (count: string) => `Fixes: ${count}`,
-    dropped: (count: string) => `(${count} dropped as unreliable)`,
+    dropped: (count: string) => `(${count} dropped as repeated or unreliable)`,
     limits: (vehicle: string) => `Limits: ${vehicle}`,
     headings: {
       entry: 'Entry',
@@ -36,6 +36,8 @@ export const replayMessages = defineMessages({
       count === 1
         ? `1 zone measured: ${overCount ? 'over' : 'within'} the limit.`
         : `${count} zones measured: ${overCount ? `${overCount} over` : 'all within'} the limit.`,
+    tooSparse: 'The log is too sparse: timing a camera takes at least one fix a minute.',
+    blind: (time: string) => `There were no usable fixes for a while before ${time}.`,
     noneMeasured: 'No zone was measured from camera to camera.',
     nonePassed: 'No zone was passed.',
     outsideCoverage: 'No zone was passed: the whole drive is outside Bulgaria.',
@@ -45,7 +47,7 @@ export const replayMessages = defineMessages({
     locale: 'bg-BG',
     period: (from, to) => `${from} – ${to}, българско време`,
     fixes: (count) => `GPS точки: ${count}`,
-    dropped: (count) => `(отхвърлени като ненадеждни: ${count})`,
+    dropped: (count) => `(отхвърлени като повторени или ненадеждни: ${count})`,
     limits: (vehicle) => `Ограничения: ${vehicle}`,
     headings: {
       entry: 'Вход',
@@ -76,6 +78,8 @@ export const replayMessages = defineMessages({
       count === 1
         ? `1 измерена отсечка: ${overCount ? 'над ограничението' : 'в нормата'}.`
         : `${count} измерени отсечки: ${overCount ? `${overCount} над ограничението` : 'всички в нормата'}.`,
+    tooSparse: 'Записът е твърде разреден: за измерване е нужна поне една GPS точка в минута.',
+    blind: (time) => `Известно време преди ${time} няма използваеми GPS точки.`,
     noneMeasured: 'Няма отсечка, измерена от камера до камера.',
     nonePassed: 'Няма премината отсечка.',
     outsideCoverage: 'Няма премината отсечка: целият запис е извън България.',

@@ -39,13 +39,25 @@ export function tableLayout(language: Language, vehicleClass: VehicleClass): Lay
       visit.trip ? [] : `${zoneLabel(visit, language)}: ${words.shortfalls[visit.shortfall]}`,
     );
 
-  function verdict({ visits, fixes }: Report): string {
+  function blindSpots({ alerts, fixes }: Report): string[] {
+    if (fixes.isSparse) return [words.tooSparse];
+    return alerts.flatMap((alert, index) =>
+      alert.kind === 'notMeasured' &&
+      alert.cause === 'blind' &&
+      alerts[index + 1]?.kind !== 'resumed'
+        ? words.blind(clock.time(alert.at))
+        : [],
+    );
+  }
+
+  function verdict({ visits, alerts, fixes }: Report): string {
     const trips = visits.flatMap(({ trip }) => trip ?? []);
     const overCount = trips.filter(({ result }) => result === 'over').length;
     if (trips.length > 0) return words.verdict(trips.length, overCount);
-    if (visits.length > 0) return words.noneMeasured;
     if (!fixes.isAnyInCoverage) return words.outsideCoverage;
-    return fixes.isAnyGood ? words.nonePassed : words.noneReliable;
+    const isAnyMissed = visits.length > 0 || alerts.some(({ kind }) => kind === 'notMeasured');
+    if (!fixes.isAnyGood) return words.noneReliable;
+    return isAnyMissed || fixes.isSparse ? words.noneMeasured : words.nonePassed;
   }
 
   return {
@@ -62,7 +74,7 @@ export function tableLayout(language: Language, vehicleClass: VehicleClass): Lay
       if (visits.length > 0 && fixes.period) {
         yield paragraph(visitTable(visits, clock.date(fixes.period.from), clock, language));
       }
-      yield paragraph(shortfalls(report));
+      yield paragraph([...shortfalls(report), ...blindSpots(report)]);
       yield paragraph([verdict(report)]);
     },
   };

@@ -27,6 +27,7 @@ export function tickTable(language: Language): { head: string[]; line: (tick: Ti
   );
 
   function shown(view: Tick['view']): string[] {
+    if (!view) return [labels.stale, '', '', ''];
     if (view.state !== 'inZone') return [labels[view.state], '', '', ''];
     const { status, avgKmh, advice, remainingM } = view.figures;
     const maxToEnd = advice.kind === 'keepToLimit' ? NO_FIGURE : String(advice.speedKmh);

@@ -1,0 +1,35 @@
+import { distanceBetween, isInCoverage, secondsBetween, toKmh, type Fix } from '@/engine';
+
+/** A camera is timed across a gap of up to this long. */
+const LONGEST_GAP_S = 60;
+/** Slower, a step is a parked receiver's drift or the pause between two drives. Faster, a jump. */
+const DRIVING_KMH = { from: 15, to: 250 };
+/** About the length of the shortest zone. */
+const ZONE_M = 2000;
+
+/** Sums up how much of a drive in Bulgaria lies in gaps too long to time a camera across. */
+export class Gaps {
+  drivenM = 0;
+  unseenM = 0;
+  private previous: Fix | undefined;
+
+  get couldHideZone(): boolean {
+    return this.unseenM >= ZONE_M;
+  }
+
+  get areMostOfDrive(): boolean {
+    return this.couldHideZone && this.unseenM > this.drivenM / 2;
+  }
+
+  add(fix: Fix): void {
+    if (!isInCoverage(fix)) return;
+    const { previous = fix } = this;
+    this.previous = fix;
+
+    const [stepM, stepS] = [distanceBetween(previous, fix), secondsBetween(previous.at, fix.at)];
+    const speedKmh = toKmh(stepM / stepS);
+    if (!(speedKmh >= DRIVING_KMH.from && speedKmh <= DRIVING_KMH.to)) return;
+    this.drivenM += stepM;
+    if (stepS > LONGEST_GAP_S) this.unseenM += stepM;
+  }
+}
