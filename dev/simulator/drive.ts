@@ -6,13 +6,14 @@ import { isMotorway, type VehicleClass, type Zone } from '@/engine';
 
 import { DRIVERS } from './drivers';
 import { roadThrough, simulate, type Journey } from './journey';
+import { QUIRKS } from './quirks';
 import { createRandom } from './random';
 import { createNoise, type Reading } from './receiver';
 import type { Route, Scene, Twist, Way } from './scene';
 import { TROUBLES } from './troubles';
 import { chainFrom, WAYS } from './ways';
 
-const KINDS = { ...WAYS, ...DRIVERS, ...TROUBLES };
+const KINDS = { ...WAYS, ...DRIVERS, ...QUIRKS, ...TROUBLES };
 
 export type Kind = keyof typeof KINDS;
 export const KIND_NAMES = Object.keys(KINDS) as Kind[];
@@ -60,7 +61,7 @@ export function driveZone(recipe: Recipe, allZones: readonly Zone[]): SimulatedD
 
   // Trouble can hide a speeder's average as well as inflate that of a driver just under the limit.
   const [calm, cruising, speeding] = [around(0.65, 0.92), around(0.98, 0.98, 0), around(1.1, 1.22)];
-  const isTroubled = names.some((name) => name in TROUBLES);
+  const isTroubled = names.some((name) => name in TROUBLES || name in QUIRKS);
   const usual = twist.speedKmh ?? (isTroubled ? random.oneOf(calm, cruising, speeding) : calm);
   const laneM = random.between(0, isMotorway(zone.road) ? 20 : 4);
   const journey = simulate({

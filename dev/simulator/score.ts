@@ -12,6 +12,7 @@ import { driveZone, type Kind, type Recipe } from './drive';
 import { DRIVERS } from './drivers';
 import { evidenceOf } from './evidence';
 import type { Medium } from './listen';
+import { QUIRKS } from './quirks';
 import { TROUBLES } from './troubles';
 import { WAYS } from './ways';
 
@@ -48,6 +49,7 @@ export const SUITES = {
   plain: atATime(WAYS, 1),
   hard: atATime(TROUBLES, 1),
   pairs: atATime(TROUBLES, 2),
+  quirks: atATime(QUIRKS, 1),
   drivers: atATime(DRIVERS, 1),
 };
 

@@ -1,6 +1,6 @@
 /** Is the advice true, enough to end under the limit, and no more than that? */
 
-import { MINUTE_MS, SECOND_MS, secondsBetween, toKmh } from '@/engine';
+import { MINUTE_MS, SECOND_MS, secondsBetween, toKmh, type Timestamp } from '@/engine';
 
 import { toleranceKmh } from './figures';
 import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
@@ -8,7 +8,7 @@ import type { SimulatedDrive } from '../drive';
 import { NOISE_M, type PassEvidence } from '../evidence';
 
 /** At most so many of these phrases in so long. A timestamp's jitter is allowed for. */
-const BUDGETS = [
+const WARNING_BUDGETS = [
   {
     name: 'too many warnings',
     counts: isOneOf('watch', 'recovered'),
@@ -16,10 +16,15 @@ const BUDGETS = [
     inMs: 10 * MINUTE_MS,
   },
   { name: 'warnings too close', counts: isOneOf('watch'), most: 1, inMs: 10 * SECOND_MS },
+];
+const BUDGETS = [
+  ...WARNING_BUDGETS,
   { name: '"over" too often', counts: isOneOf('over'), most: 1, inMs: MINUTE_MS },
   { name: '"over" on the exit phrase', counts: isOneOf('over', 'exit'), most: 1, inMs: 4500 },
 ];
 const JITTER_MS = 1500;
+/** A warning this near the exit could not be acted on. */
+const REACTION_MS = 7 * SECOND_MS;
 /** With fewer good fixes there may be no time to warn. */
 const FIXES_TO_WARN = 15;
 
@@ -61,6 +66,15 @@ function* checkBudget(phrases: readonly Phrase[]): Generator<Fault> {
   }
 }
 
+/** While the voice must keep quiet, a display goes on to the speed that still suffices. */
+const isFreeToWarn = (at: Timestamp, phrases: readonly Phrase[], pass: PassEvidence): boolean =>
+  pass.exitAt - at > REACTION_MS + JITTER_MS &&
+  WARNING_BUDGETS.every(
+    ({ counts, most, inMs }) =>
+      phrases.filter((each) => counts(each) && each.at <= at && at - each.at < inMs + JITTER_MS)
+        .length < most,
+  );
+
 function* checkNumbers(
   pass: PassEvidence,
   phrases: readonly Phrase[],
@@ -78,7 +92,8 @@ function* checkNumbers(
   const unspoken = pass.inside.find(({ at }) => {
     const view = views.get(at);
     if (view?.state !== 'inZone' || view.figures.advice.kind !== 'hold') return false;
-    return view.figures.advice.speedKmh !== warnings.findLast((each) => each.at <= at)?.holdKmh;
+    const spokenKmh = warnings.findLast((each) => each.at <= at)?.holdKmh;
+    return view.figures.advice.speedKmh !== spokenKmh && isFreeToWarn(at, phrases, pass);
   });
   if (unspoken) yield ['shown speed was not spoken', `at ${unspoken.alongM.toFixed(0)} m`];
 }

@@ -11,6 +11,7 @@ const SLACK_KMH = { final: 0.2, running: 1.5, top: 4 };
 const SETTLING_M = 1000;
 /** Without a reported speed, a top speed can only be a mean over about this long. */
 const TOP_SPAN_S = 20;
+const DAY_S = 86_400;
 
 const against = (got: number, truth: number, within: number): string =>
   `${got.toFixed(1)} for ${truth.toFixed(1)} ± ${within.toFixed(1)}`;
@@ -59,8 +60,12 @@ export function* checkTrip(trip: Trip, pass: PassEvidence, hearing: Hearing): Ge
   if (trip.maxKmh < lowKmh || trip.maxKmh > highKmh) {
     yield ['wrong top speed', against(trip.maxKmh, (lowKmh + highKmh) / 2, (highKmh - lowKmh) / 2)];
   }
+  // A trip may be dated by the fixes' clock, unless that is over a day from the phone's.
   const lateS = secondsBetween(pass.entryAt, trip.entryAt);
-  if (hearing.medium === 'phone' && Math.abs(lateS) > pass.entry.doubtS + 2) {
+  const clocksS = hearing.witnesses
+    .map(({ at, fix }) => secondsBetween(at, fix.at))
+    .filter((aheadS) => hearing.medium === 'log' || Math.abs(aheadS) < DAY_S);
+  if ([0, ...clocksS].every((aheadS) => Math.abs(lateS - aheadS) > pass.entry.doubtS + 2)) {
     yield ['wrong date', `${lateS.toFixed(0)} s off`];
   }
 }
