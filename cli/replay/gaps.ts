@@ -11,6 +11,8 @@ const ZONE_M = 2000;
 export class Gaps {
   drivenM = 0;
   unseenM = 0;
+  /** Whether the last fix ended a pause, in which the logger was off and the car stayed put. */
+  hasPaused = false;
   private previous: Fix | undefined;
 
   get couldHideZone(): boolean {
@@ -28,6 +30,7 @@ export class Gaps {
 
     const [stepM, stepS] = [distanceBetween(previous, fix), secondsBetween(previous.at, fix.at)];
     const speedKmh = toKmh(stepM / stepS);
+    this.hasPaused = stepS > LONGEST_GAP_S && speedKmh < DRIVING_KMH.from;
     if (!(speedKmh >= DRIVING_KMH.from && speedKmh <= DRIVING_KMH.to)) return;
     this.drivenM += stepM;
     if (stepS > LONGEST_GAP_S) this.unseenM += stepM;

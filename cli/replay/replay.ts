@@ -39,6 +39,8 @@ export interface FixTally {
   isAnyGood: boolean;
   /** Whether long gaps may be why passes are missing. */
   isSparse: boolean;
+  /** When the app would have said that it had no usable fixes, unless a pass went on later. */
+  blindAts: Timestamp[];
 }
 
 export interface Report {
@@ -48,6 +50,8 @@ export interface Report {
   /** What was skipped or assumed in reading the log. */
   warnings: string[];
 }
+
+const isBlind = (alert: Alert): boolean => alert.kind === 'notMeasured' && alert.cause === 'blind';
 
 /**
  * Feeds every fix of a log, in file order, to a new session.
@@ -61,6 +65,7 @@ export async function replay(
   const visits = new Visits();
   const gaps = new Gaps();
   const alerts: Alert[] = [];
+  const afterPause = new Set<Alert>();
   const fixes: FixTally = {
     count: 0,
     droppedCount: 0,
@@ -68,6 +73,7 @@ export async function replay(
     isAnyInCoverage: false,
     isAnyGood: false,
     isSparse: false,
+    blindAts: [],
   };
 
   const warnings = await readLog(text, dateOrder, (fix) => {
@@ -79,6 +85,7 @@ export async function replay(
     if (view || spoken.length > 0) onTick?.({ at: fix.at, view, alerts: spoken });
 
     gaps.add(fix);
+    if (gaps.hasPaused) for (const alert of spoken) afterPause.add(alert);
     fixes.count += 1;
     fixes.isAnyInCoverage ||= isInCoverage(fix);
     if (!view) {
@@ -91,6 +98,12 @@ export async function replay(
     visits.follow(view, fix.at);
   });
 
+  fixes.blindAts = alerts
+    .filter(
+      (alert, index) =>
+        isBlind(alert) && !afterPause.has(alert) && alerts[index + 1]?.kind !== 'resumed',
+    )
+    .map(({ at }) => at);
   const visited = visits.end();
   fixes.isSparse = visited.some(({ trip }) => trip) ? gaps.areMostOfDrive : gaps.couldHideZone;
   if (fixes.isSparse) warnings.push(sparseWarning(gaps));

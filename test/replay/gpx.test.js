@@ -68,7 +68,7 @@ test.each(['', '\0\0\0\0'])(
 test('does not pass over text after the document in silence', async () => {
   expect(await read(`${toGpx(FIXES)}time,lat,lon`)).toEqual({
     fixes: FIXES,
-    warnings: ['ignored text after </gpx>, up to line 6'],
+    warnings: ['ignored text outside <gpx>, up to line 6'],
   });
 });
 

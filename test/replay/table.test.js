@@ -106,3 +106,32 @@ test('a log dated 1,024 weeks back is measured under its own date, and the likel
   expect(new Date(visits[0].trip.entryAt).getUTCFullYear()).toBe(2005);
   expect(warnings).toEqual([expect.stringMatching(/dated 2005-01-01.*was on 2024-08-17/)]);
 });
+
+describe('a pass that is broken off and taken up again', () => {
+  const viaPetrolStation = {
+    speedKmh: 54,
+    offsetM: (alongM) => Math.max(0, 250 - Math.abs(alongM - 1000) / 2),
+    stop: { atM: 1000, forS: 300 },
+  };
+  const rowsIn = (table) => table.match(/^\d\d:\d\d:\d\d .*/gm);
+
+  test('is one row', async () => {
+    const table = await tableOf(drive(viaPetrolStation));
+    expect(rowsIn(table)).toEqual([expect.stringMatching(/^10:01:(39|40) .*Under/)]);
+    expect(table).not.toContain('left the zone');
+  });
+
+  test('is one row also if the log then ends', async () => {
+    const table = await tableOf(drive({ ...viaPetrolStation, toM: 2100 }));
+    expect(rowsIn(table)).toEqual([expect.stringMatching(/^10:01:4\d .*Not finished/)]);
+    expect(table).toContain('the log ends before the exit camera');
+  });
+});
+
+test('says when the fixes became too poor, although no zone was seen', async () => {
+  const table = await tableOf(
+    drive().map((fix, second) => (second < 20 ? fix : { ...fix, accuracyM: 300 })),
+  );
+  expect(table).toMatch(/no usable fixes for a while before 10:0[01]/);
+  expect(table).toContain('No zone was measured from camera to camera.');
+});

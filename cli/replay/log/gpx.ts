@@ -31,9 +31,9 @@ const UNWRITTEN_END = /(?<!\0)\0+$/;
 
 /** Reads the points of every document, track and segment, in file order. */
 export class GpxReader implements Stage<string> {
-  private readonly parser = new SaxesParser();
+  /** A fragment may have several roots, as logs that were joined do. */
+  private readonly parser = new SaxesParser({ fragment: true, xmlns: false });
   private depth = 0;
-  private hasReadDocument = false;
   private strayLine: number | undefined;
   private point: { entry: Entry; line: number; depth: number } | null = null;
   /** The value whose element is open. */
@@ -56,8 +56,8 @@ export class GpxReader implements Stage<string> {
     parser.on('cdata', addText);
     parser.on('closetag', () => this.close());
     parser.on('error', ({ message }) => {
-      // XML allows one declaration and one root, but logs that were joined have several.
-      if (this.depth === 0 && this.hasReadDocument) return;
+      // A fragment may have no declaration, but each document brings its own.
+      if (this.depth === 0) return;
       throw new InputError(
         `broken XML on line ${parser.line}: ${message.replace(/^[\d:]+ |\.$/g, '')}`,
       );
@@ -72,7 +72,7 @@ export class GpxReader implements Stage<string> {
     const { entries, parser, pointKinds: kinds } = this;
     if (this.depth === 0) parser.close();
     else this.warn(`the file is cut short on line ${parser.line}; the points before it were read`);
-    if (this.strayLine) this.warn(`ignored text after </gpx>, up to line ${this.strayLine}`);
+    if (this.strayLine) this.warn(`ignored text outside <gpx>, up to line ${this.strayLine}`);
 
     if (entries.failure) throw new InputError(entries.failure);
     entries.end();
@@ -128,6 +128,5 @@ export class GpxReader implements Stage<string> {
     }
     this.field = undefined;
     this.depth -= 1;
-    this.hasReadDocument ||= this.depth === 0;
   }
 }

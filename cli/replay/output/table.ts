@@ -39,23 +39,15 @@ export function tableLayout(language: Language, vehicleClass: VehicleClass): Lay
       visit.trip ? [] : `${zoneLabel(visit, language)}: ${words.shortfalls[visit.shortfall]}`,
     );
 
-  function blindSpots({ alerts, fixes }: Report): string[] {
-    if (fixes.isSparse) return [words.tooSparse];
-    return alerts.flatMap((alert, index) =>
-      alert.kind === 'notMeasured' &&
-      alert.cause === 'blind' &&
-      alerts[index + 1]?.kind !== 'resumed'
-        ? words.blind(clock.time(alert.at))
-        : [],
-    );
-  }
+  const blindSpots = ({ fixes }: Report): string[] =>
+    fixes.isSparse ? [words.tooSparse] : fixes.blindAts.map((at) => words.blind(clock.time(at)));
 
-  function verdict({ visits, alerts, fixes }: Report): string {
+  function verdict({ visits, fixes }: Report): string {
     const trips = visits.flatMap(({ trip }) => trip ?? []);
     const overCount = trips.filter(({ result }) => result === 'over').length;
     if (trips.length > 0) return words.verdict(trips.length, overCount);
     if (!fixes.isAnyInCoverage) return words.outsideCoverage;
-    const isAnyMissed = visits.length > 0 || alerts.some(({ kind }) => kind === 'notMeasured');
+    const isAnyMissed = visits.length > 0 || fixes.blindAts.length > 0;
     if (!fixes.isAnyGood) return words.noneReliable;
     return isAnyMissed || fixes.isSparse ? words.noneMeasured : words.nonePassed;
   }
