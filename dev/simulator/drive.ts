@@ -9,7 +9,7 @@ import { roadThrough, simulate, type Journey } from './journey';
 import { QUIRKS } from './quirks';
 import { createRandom } from './random';
 import { createNoise, type Reading } from './receiver';
-import type { Route, Scene, Twist, Way } from './scene';
+import type { Route, Scene, Way } from './scene';
 import { TROUBLES } from './troubles';
 import { chainFrom, WAYS } from './ways';
 

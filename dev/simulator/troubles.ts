@@ -3,7 +3,7 @@
  * this order, so that the last ones, which change times, also change the lies before them.
  */
 
-import { HOUR_MS, SECOND_MS, toKmh, toMps, translate, vectorAt, type Point } from '@/engine';
+import { HOUR_MS, SECOND_MS, toKmh, translate, vectorAt, type Point } from '@/engine';
 
 import { roadThrough } from './journey';
 import { displace, type Reading } from './receiver';
