@@ -10,6 +10,7 @@ import {
   useVoiceNotice,
 } from './faultNotices';
 import { useOldListNotice } from './oldListNotice';
+import { useBadgeOffer, useBatteryOffer, useSaverNotice } from './phoneNotices';
 import { useHiddenNotice, useOfflineNotice } from './webAppNotices';
 
 /** What a driver should know, though measuring works. The most pressing comes first. */
@@ -20,9 +21,12 @@ export function Notices(): ReactElement {
     useStorageNotice(),
     useSetAsideNotice(),
     useVoiceNotice(),
+    useSaverNotice(),
     useLiveDisplayNotice(),
     useOldListNotice(),
     useOfflineNotice(),
+    useBadgeOffer(),
+    useBatteryOffer(),
   ];
   return <NoticeQueue notices={notices.filter((notice) => notice !== null)} />;
 }
