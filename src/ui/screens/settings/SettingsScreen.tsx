@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 
 import { AboutGroup } from './AboutGroup';
 import { AutoStopGroup } from './AutoStopGroup';
+import { BadgeGroup } from './BadgeGroup';
 import { LanguageGroup } from './LanguageGroup';
 import { LinksGroup } from './LinksGroup';
 import { PermissionsGroup } from './PermissionsGroup';
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </Section>
         <LanguageGroup />
         <VoiceGroup />
+        <BadgeGroup />
         <ThemeGroup />
         <RetentionGroup />
         <AutoStopGroup />
