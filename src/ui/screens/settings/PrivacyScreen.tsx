@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { privacyMessages } from '@/i18n/messages/privacy';
+import { Page, Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+
+import { Group } from './Group';
+
+export function PrivacyScreen(): ReactElement {
+  const { summary, sections } = useMessages(privacyMessages);
+  return (
+    <Page>
+      <Section>
+        <Text variant="label">{summary}</Text>
+      </Section>
+      {sections.map(({ title, paragraphs }) => (
+        <Group key={title} title={title}>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph} selectable>
+              {paragraph}
+            </Text>
+          ))}
+        </Group>
+      ))}
+    </Page>
+  );
+}
