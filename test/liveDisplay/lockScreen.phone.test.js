@@ -13,7 +13,7 @@ test('it appears at Start, follows a pass on a locked phone, and goes at Stop', 
   await phone.drive(driveTo(zone.lengthM + 200, 160));
   const texts = phone.lockScreen.updates.map(({ text }) => text).join('\n');
   expect(texts).toMatch(
-    /^Zone ahead.*^↓ Slow to 1\d\d km\/h · Watch · Average 16[01] km\/h.*^Keep to the limit · Over · Average 16[01] km\/h.*(Zone ended|Last zone: 16[01])/ms,
+    /^↓ Slow to 1\d\d km\/h · Watch · Average 16[01] km\/h.*^Keep to the limit · Over · Average 16[01] km\/h.*(Zone ended|Last zone: 16[01])/ms,
   );
 
   await phone.runtime.drive.stop();

@@ -1,8 +1,12 @@
 import {
+  APPROACH,
+  ENTRY,
+  EXIT,
   INTERRUPTED,
   isAndroid,
   journey,
   MID_ZONE,
+  STARTED,
   startedPhone,
   stateOf,
   storedAverages,
@@ -38,7 +42,7 @@ test('"while using" is enough for a whole drive on a locked phone', async () => 
   await phone.drive(journey({ fromM: -4000 }).fixes());
 
   expect(await storedAverages(phone)).toEqual([120]);
-  expect(phone.heard).toHaveLength(3);
+  expect(phone.heard).toEqual([STARTED, APPROACH, ENTRY, EXIT]);
   expect(phone.logged).toEqual([]);
 });
 

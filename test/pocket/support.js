@@ -12,6 +12,7 @@ export const isAndroid = Platform.OS === 'android';
 const short = zoneById('a3-balgarchevo-pokrovnik');
 export const chain = ['a4-lyubimets-momkovo', 'a4-momkovo-svilengrad'].map(zoneById);
 
+export const STARTED = 'Tracking is on, for a car or motorcycle.';
 export const APPROACH = 'Average-speed zone ahead.';
 export const ENTRY = 'Zone started. Limit 140, for 2 kilometres.';
 export const EXIT = 'Zone ended. Average 120.';

@@ -1,4 +1,13 @@
-import { APPROACH, driveInto, ENTRY, EXIT, isAndroid, journey, startedPhone } from './support';
+import {
+  APPROACH,
+  driveInto,
+  ENTRY,
+  EXIT,
+  isAndroid,
+  journey,
+  STARTED,
+  startedPhone,
+} from './support';
 import { createPhone } from '../support/phone';
 
 const without =
@@ -12,7 +21,7 @@ test('acceptance 12: with the voice in Bulgarian, entering a zone speaks its lim
   await phone.toBackground();
   await phone.drive(journey().fixes());
 
-  expect(phone.heard[1]).toBe('Отсечка за средна скорост, ограничение 140.');
+  expect(phone.heard[1]).toBe('Начало на отсечка. Ограничение 140, за 2 километра.');
   expect(phone.speech.phrases[1]).toMatchObject(
     isAndroid ? { voice: 'bg-bg-x-ifk-local' } : { language: 'bg-BG' },
   );
@@ -34,7 +43,11 @@ test.each([
   ['mute', ({ settings }) => settings.update({ voiceOn: false })],
 ])('%s cuts a phrase short, and nothing follows', async (_, silence) => {
   const phone = await startedPhone();
-  const rest = await driveInto(ENTRY, phone, journey({ speedKmh: 170 }).fixes());
+  const rest = await driveInto(
+    ENTRY,
+    phone,
+    journey({ speedKmh: (alongM) => (alongM < 300 ? 120 : 180) }).fixes(),
+  );
   await silence(phone.runtime);
   await phone.settle();
   expect(phone.isMusicDucked).toBe(false);
@@ -67,16 +80,18 @@ describe('a late batch', () => {
 
   test('that ends just past the exit speaks the result and no warning', async () => {
     expect(await heardAfterBatch({ speedKmh: 170, toM: 2500 })).toEqual([
-      'Zone ended. Average 170 kilometres per hour, over the limit.',
+      'Zone ended. Average 170, over the limit.',
     ]);
   });
 
-  test('that ends inside the zone speaks its limit and no old warning', async () => {
-    expect(await heardAfterBatch({ speedKmh: 150, toM: 1500 })).toEqual([ENTRY]);
+  test('that ends inside the zone speaks its limit and the speed to hold now', async () => {
+    expect(await heardAfterBatch({ speedKmh: 150, toM: 1500 })).toEqual([
+      expect.stringMatching(/^Slow to 1[12][05]. Zone started. Limit 140/),
+    ]);
   });
 
-  test('that ends long after the zone says nothing', async () => {
-    expect(await heardAfterBatch({ speedKmh: 170, toM: 5000 })).toEqual([]);
+  test('that ends long after the zone still ends with the result', async () => {
+    expect((await heardAfterBatch({ speedKmh: 170, toM: 5000 })).at(-1)).toMatch(/Average 170/);
   });
 });
 
@@ -119,9 +134,10 @@ test('with no Bulgarian voice on the device it speaks English, until one is inst
 
   expect(voice.state.getState().missing).toEqual([]);
   expect(phone.heard).toEqual([
+    STARTED,
     APPROACH,
     ENTRY,
-    expect.stringMatching(/^Край на отсечката.* 120 /),
+    expect.stringMatching(/^Край на отсечката.* 120/),
   ]);
 });
 
