@@ -12,12 +12,14 @@ import { themes } from './src/look/colors';
 import { drawableOf, LOOKS } from './src/platform/liveDisplay/looks';
 
 /** The iOS bundle identifier and the Android package. A store needs one of your own. */
-const appId = process.env.APP_ID ?? 'org.example.averagespeed';
+const appId = process.env.APP_ID || 'org.example.averagespeed';
 /**
  * The App Store demands a text for the motion code that expo-location links, used or not. Google
  * Play allows background location only to an app that cannot work without it.
  */
 const isForAppStore = process.env.APP_STORE === '1';
+/** Android tells a newer APK by this number, in which 1.2.3 is 1002003. EAS keeps its own count. */
+const versionCode = version.split('.', 3).reduce((code, part) => code * 1000 + parseInt(part), 0);
 
 const icon = (name: string): string => `./assets/icons/${name}.png`;
 const permissions = (...names: string[]): string[] =>
@@ -62,6 +64,7 @@ const config: ExpoConfig = {
 
   android: {
     package: appId,
+    versionCode,
     adaptiveIcon: {
       foregroundImage: icon('adaptive'),
       monochromeImage: icon('monochrome'),
