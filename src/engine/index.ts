@@ -20,4 +20,4 @@ export { SUMMARY_MS } from './session/pacing';
 export { createPlayback, type PlaybackStep } from './session/playback';
 export { parseCheckpoint, type Checkpoint } from './session/checkpoint';
 export { Session } from './session/session';
-export { selectView, type SessionSnapshot } from './session/machine';
+export { selectView } from './session/machine';

@@ -86,15 +86,18 @@ function renew(
   terms: Terms,
 ): NonNullable<Guidance['warning']> {
   const { elapsedS } = pass.mark;
-  if (standing) {
-    const sinceS = elapsedS - standing.atS;
-    // A driver who may be braking already is not given the time to react all over again.
-    const reactionS = standing.isSpoken && sinceS < OBEYING_S ? 0 : REACTION_S;
-    if (standing.isSpoken && sinceS < APART_S) return standing;
-    if (standing.holdKmh && suffices(standing.holdKmh, pass, terms, reactionS)) return standing;
-  }
-  const holdKmh = speedToHold(pass, terms);
-  return holdKmh === standing?.holdKmh ? standing : { holdKmh, atS: elapsedS, isSpoken: false };
+  const fresh = { holdKmh: speedToHold(pass, terms), atS: elapsedS, isSpoken: false };
+  if (!standing) return fresh;
+
+  const heardS = standing.isSpoken ? elapsedS - standing.atS : Infinity;
+  if (heardS < APART_S || fresh.holdKmh === standing.holdKmh) return standing;
+  if (standing.holdKmh === null) return fresh;
+  // A driver who may be braking already needs no more time to react, and no word to ease off.
+  const holds =
+    heardS < OBEYING_S
+      ? fresh.holdKmh === null || suffices(standing.holdKmh, pass, terms, 0)
+      : suffices(standing.holdKmh, pass, terms, REACTION_S);
+  return holds ? standing : fresh;
 }
 
 const toExitS = ({ mark }: Pass, { lengthM }: Terms): number =>
@@ -117,7 +120,7 @@ export function adviceOf(
   maxToEndKmh: number | null,
   limitKmh: number,
 ): Advice {
-  if (status !== 'safe' && warning?.holdKmh) return { kind: 'hold', speedKmh: warning.holdKmh };
+  if (status === 'watch' && warning?.holdKmh) return { kind: 'hold', speedKmh: warning.holdKmh };
   return status === 'safe' && maxToEndKmh !== null && maxToEndKmh >= limitKmh
     ? { kind: 'upTo', speedKmh: Math.floor(maxToEndKmh) }
     : { kind: 'keepToLimit' };

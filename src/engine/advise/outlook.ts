@@ -10,6 +10,8 @@ import { leastLawfulTimeS } from '../zones/limits';
 export const REACTION_S = 7;
 /** Little more than lifting off, which is safe in any traffic. */
 const BRAKING_MPS2 = 1;
+/** What a car at speed can gain in a second. */
+const QUICKEST_GAIN_MPS = 1.5;
 /** A multiple of this can be read off a speedometer, and seldom changes. */
 const STEP_KMH = 5;
 /** Any slower is a danger to the traffic behind. */
@@ -41,7 +43,7 @@ export function mostToHoldKmh(
   if (dueS <= 0) return Infinity;
 
   // One fix alone does not make a car fast.
-  const speedMps = Math.min(speeds.recentMps[0], mark.speedMps);
+  const speedMps = Math.min(speeds.recentMps[0] + QUICKEST_GAIN_MPS, mark.speedMps);
   const roadM = lengthM - mark.distanceM + spareM;
   const excessM = speedMps * dueS - roadM;
   if (excessM <= 0) return toKmh(roadM / dueS);

@@ -8,7 +8,7 @@ import type { CleanFix } from './fix';
 import { ageOf, canReach, extendRun, readingOf, startRun, type Reading, type Run } from './run';
 import { distanceBetween, seenFacing, vectorBetween } from '../geometry/plane';
 import { clamp } from '../math';
-import { CRAWL_MPS, GRIP_MPS2, MAX_SPEED_MPS } from '../physics';
+import { CRAWL_MPS, GRIP_MPS2, JITTER_S, MAX_SPEED_MPS } from '../physics';
 import { SECOND_MS, secondsBetween, type Timestamp } from '../units';
 import { isInCoverage } from '../zones/coverage';
 
@@ -41,8 +41,8 @@ const CACHED_AFTER_S = 10;
 
 /** How long a rival must last to be believed. */
 const PATIENCE_S = {
-  /** Two more fixes. */
-  gap: 1.5,
+  /** At least two more fixes, however they jitter. */
+  gap: 2.5,
   /** Reflections displace a receiver for a few seconds on end. */
   jump: 10,
   /** Drivers report being jammed for up to two minutes, and the longest tunnel takes less. */
@@ -58,7 +58,7 @@ export function believe(
   askedIntervalS: number,
 ): Believed {
   const { run, reading, rival, clockMs } = belief;
-  if (isFrozen(run, fix) || isFrozen(rival, fix)) return { belief, moves: [] };
+  if (isOldNews(run, fix) || isOldNews(rival, fix)) return { belief, moves: [] };
 
   if (run && follows(run, fix, askedIntervalS)) {
     return adopt(extendRun(run, fix), reading, clockMs);
@@ -79,17 +79,17 @@ export function believe(
     : { belief: { run, reading, rival: challenger, clockMs }, moves: [] };
 }
 
-/** The very same position again, from a car too fast to have stopped on the spot. */
-const isFrozen = (run: Run | null, { lat, lon, at }: CleanFix): boolean =>
-  run?.last.lat === lat &&
-  run.last.lon === lon &&
-  (at === run.last.at || run.odometer.speedMps > GRIP_MPS2) &&
-  secondsBetween(run.last.at, at) < PATIENCE_S.most;
-
-function follows(run: Run, fix: CleanFix, askedIntervalS: number): boolean {
-  const usualS = Math.max(run.stepS, askedIntervalS);
-  return secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * usualS && canReach(run, fix, usualS);
+/** A fix that jitter has put out of order, or the very same position from a car that cannot have stopped. */
+function isOldNews(run: Run | null, { lat, lon, at }: CleanFix): boolean {
+  if (!run) return false;
+  const stepS = secondsBetween(run.last.at, at);
+  if (lat !== run.last.lat || lon !== run.last.lon) return stepS <= 0 && stepS >= -2 * JITTER_S;
+  return Math.abs(stepS) < (run.odometer.speedMps > GRIP_MPS2 ? PATIENCE_S.most : 1);
 }
+
+const follows = (run: Run, fix: CleanFix, askedIntervalS: number): boolean =>
+  secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * Math.max(run.stepS, askedIntervalS) &&
+  canReach(run, fix, Math.max(run.stepS - JITTER_S, askedIntervalS));
 
 /** The stranger a rival's first fix, the longer the rival must last. */
 function patienceFor({ first, courseDeg }: Run, run: Run | null): number {

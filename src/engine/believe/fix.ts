@@ -1,3 +1,4 @@
+import { MAX_SPEED_MPS } from '../physics';
 import type { Fix } from '../types';
 
 /** A fix that names a place and a time, with every "unknown" as null. */
@@ -10,8 +11,8 @@ const POOR_ACCURACY_M = 50;
 /** Phones claim 3 m while they scatter further, so no fix is taken to be better than this. */
 const BEST_ACCURACY_M = 8;
 
-const known = (value: number | null): number | null =>
-  value !== null && value >= 0 && value < Infinity ? value : null;
+const known = (value: number | null, most = Number.MAX_VALUE): number | null =>
+  value !== null && value >= 0 && value <= most ? value : null;
 
 export function clean({ lat, lon, at, speedMps, headingDeg, accuracyM }: Fix): CleanFix | null {
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(at))) return null;
@@ -19,7 +20,7 @@ export function clean({ lat, lon, at, speedMps, headingDeg, accuracyM }: Fix): C
     lat,
     lon,
     at: Math.round(at),
-    speedMps: known(speedMps),
+    speedMps: known(speedMps, MAX_SPEED_MPS),
     // Android reports an unknown heading as 0. Due north is found again from positions.
     headingDeg: headingDeg === 0 ? null : known(headingDeg),
     accuracyM: Math.max(known(accuracyM) ?? 0, BEST_ACCURACY_M),

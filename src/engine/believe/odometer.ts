@@ -20,34 +20,52 @@ export interface Odometer {
   steps: number;
 }
 
-/** In ordinary driving the speed changes by about 0.7 m/s in a second. */
-const SPEED_CHANGE_M2PS3 = 0.5;
+/** In ordinary driving the speed changes by about this much in a second. */
+const SURGE_MPS2 = 0.7;
+const SPEED_CHANGE_M2PS3 = SURGE_MPS2 ** 2;
 /** A speed measured by Doppler shift is good to 0.25 m/s. */
 const DOPPLER_M2PS2 = 0.25 ** 2;
 /** A speed that lags, or comes from the wheels, adds up to a distance that is off by this share. */
 const ODOMETRY_ERROR = 0.02;
 /** The part of a position's error that drifts too slowly to show from one fix to the next. */
 const DRIFT_M2 = 2 ** 2;
-/** Until it shows otherwise, a receiver has the full jitter at motorway speed. */
-const UNKNOWN_SCATTER_M2 = 15 ** 2;
-/** Errors drift over about 18 s. */
-const SCATTER_STEPS = 18;
+/** Until it shows otherwise, a receiver has the full jitter at 90 km/h. */
+const UNKNOWN_SCATTER_M2 = 10 ** 2;
+/** Measured: errors drift over about this long. */
+const DRIFT_S = 18;
+const MOST_DRIFT_M = 2 * SIDEWAYS_ERROR_M;
 /** A step shows the receiver's scatter only if the car's own motion is known this well. */
 const PREDICTABLE_M2 = 10 ** 2;
-const UNKNOWN_SPEED_M2PS2 = (MAX_SPEED_MPS / 2) ** 2;
 
-/** What was learnt about the receiver carries over from an `earlier` odometer. */
-export function startOdometer(reportedMps: number | null, earlier?: Odometer): Odometer {
-  const { scatterM2 = UNKNOWN_SCATTER_M2, steps = 0 } = earlier ?? {};
+export const NEW_ODOMETER: Odometer = {
+  errorM: 0,
+  speedMps: 0,
+  measuredMps: null,
+  dd: 0,
+  dv: 0,
+  vv: 0,
+  scatterM2: UNKNOWN_SCATTER_M2,
+  steps: 0,
+};
+
+/** Begins anew after a break of `breakS`. What was learnt about the receiver carries over. */
+export function restartOdometer(
+  earlier: Odometer,
+  breakS: number,
+  reportedMps: number | null,
+): Odometer {
+  const doubtMps =
+    reportedMps && earlier.measuredMps
+      ? 0
+      : SURGE_MPS2 * Math.abs(breakS) + (reportedMps === 0 ? earlier.speedMps : 0);
   return {
+    ...earlier,
     errorM: 0,
-    speedMps: Math.min(reportedMps ?? earlier?.speedMps ?? 0, MAX_SPEED_MPS),
+    speedMps: reportedMps ?? earlier.speedMps,
     measuredMps: null,
-    dd: scatterM2 + DRIFT_M2,
+    dd: earlier.scatterM2 + DRIFT_M2,
     dv: 0,
-    vv: UNKNOWN_SPEED_M2PS2,
-    scatterM2,
-    steps,
+    vv: clamp(doubtMps, CRAWL_MPS, MAX_SPEED_MPS) ** 2,
   };
 }
 
@@ -67,6 +85,12 @@ export function advanceOdometer(
   stepM: number,
   reportedMps: number | null,
 ): Odometer {
+  // While the car stands, whatever moves is the receiver's drift.
+  const driftM = before.errorM + stepM;
+  if (before.measuredMps === 0 && reportedMps === 0 && Math.abs(driftM) < MOST_DRIFT_M) {
+    return { ...before, errorM: driftM * Math.exp(-stepS / (3 * DRIFT_S)) };
+  }
+
   let { speedMps, scatterM2, steps } = before;
   let dd = forecastM2(before, stepS);
   let dv = before.dv + stepS * (before.vv + (stepS * SPEED_CHANGE_M2PS3) / 2);
@@ -74,7 +98,7 @@ export function advanceOdometer(
 
   const excessM = stepM - speedMps * stepS;
   if (vv * stepS ** 2 < PREDICTABLE_M2) {
-    steps = Math.min(steps + 1, SCATTER_STEPS);
+    steps = Math.min(steps + 1, DRIFT_S);
     // A step has the errors of two fixes in it.
     scatterM2 = lerp(scatterM2, excessM ** 2 / 2, 1 / steps);
   }
@@ -90,8 +114,13 @@ export function advanceOdometer(
   dd *= kept;
 
   // What the measured speed says.
-  const measuredMps = borneOut(reportedMps, speedMps, 3 * Math.sqrt(vv) + GRIP_MPS2 * stepS);
-  if (measuredMps) {
+  const isBorneOut =
+    reportedMps !== null &&
+    Math.abs(reportedMps - speedMps) <= 3 * Math.sqrt(vv) + GRIP_MPS2 * stepS &&
+    // Android also reports 0 for "unknown".
+    (reportedMps > 0 || Boolean(before.measuredMps) || stepM < 2 * CRAWL_MPS * stepS);
+  const measuredMps = isBorneOut ? reportedMps : null;
+  if (measuredMps !== null) {
     const totalM2ps2 = vv + DOPPLER_M2PS2;
     errorM -= ((measuredMps - speedMps) * dv) / totalM2ps2;
     speedMps = lerp(speedMps, measuredMps, vv / totalM2ps2);
@@ -101,14 +130,7 @@ export function advanceOdometer(
   }
 
   speedMps = clamp(speedMps, 0, MAX_SPEED_MPS);
-  const mostM = SIDEWAYS_ERROR_M + JITTER_S * speedMps;
+  const mostM = MOST_DRIFT_M + JITTER_S * speedMps;
   errorM = clamp(errorM, -mostM, mostM);
   return { errorM, speedMps, measuredMps, dd, dv, vv, scatterM2, steps };
-}
-
-function borneOut(reportedMps: number | null, speedMps: number, withinMps: number): number | null {
-  if (reportedMps === null || reportedMps > MAX_SPEED_MPS) return null;
-  // Android also reports 0 for "unknown".
-  const slackMps = reportedMps === 0 ? CRAWL_MPS : withinMps;
-  return Math.abs(reportedMps - speedMps) <= slackMps ? reportedMps : null;
 }

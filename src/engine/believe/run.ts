@@ -1,5 +1,12 @@
 import type { CleanFix } from './fix';
-import { advanceOdometer, doubtOf, forecastM2, startOdometer, type Odometer } from './odometer';
+import {
+  advanceOdometer,
+  doubtOf,
+  forecastM2,
+  NEW_ODOMETER,
+  restartOdometer,
+  type Odometer,
+} from './odometer';
 import {
   angleBetween,
   bearingOf,
@@ -40,6 +47,8 @@ export interface Reading extends Point {
 
 /** A reported heading is fresher than the course, but a bend turns it by no more than this. */
 const MAX_TURN_DEG = 45;
+/** Short of an emergency stop. */
+const HARD_BRAKING_MPS2 = GRIP_MPS2 / 2;
 
 export const startRun = (fix: CleanFix, earlier: Run | null): Run => ({
   first: fix,
@@ -47,7 +56,9 @@ export const startRun = (fix: CleanFix, earlier: Run | null): Run => ({
   stepS: earlier?.stepS ?? 0,
   courseDeg: null,
   pivot: { lat: fix.lat, lon: fix.lon },
-  odometer: startOdometer(fix.speedMps, earlier?.odometer),
+  odometer: earlier
+    ? restartOdometer(earlier.odometer, secondsBetween(earlier.last.at, fix.at), fix.speedMps)
+    : restartOdometer(NEW_ODOMETER, Infinity, fix.speedMps),
 });
 
 export const ageOf = ({ first, last }: Run): number => secondsBetween(first.at, last.at);
@@ -61,13 +72,12 @@ export function canReach(run: Run, fix: CleanFix, manoeuvreS = Infinity): boolea
   const stepM = lengthOf(step);
   const noiseM = last.accuracyM + fix.accuracyM;
   if (stepS <= 0 || stepM > MAX_SPEED_MPS * (stepS + JITTER_S) + noiseM) return false;
-  if (courseDeg === null) return true;
 
   // However long it has been, a car at speed has gone at least its braking distance.
-  const brakingS = clamp(stepS - 2 * JITTER_S, 0, speedMps / GRIP_MPS2);
-  if (stepM < brakingS * (speedMps - (GRIP_MPS2 * brakingS) / 2) - noiseM) return false;
+  const brakingS = clamp(stepS - 2 * JITTER_S, 0, speedMps / HARD_BRAKING_MPS2);
+  if (stepM < brakingS * (speedMps - (HARD_BRAKING_MPS2 * brakingS) / 2) - noiseM) return false;
 
-  const { aheadM, rightM } = seenFacing(step, courseDeg);
+  const { aheadM, rightM } = seenFacing(step, courseDeg ?? bearingOf(step));
   const manoeuvreM = GRIP_MPS2 * clamp(stepS, 1, manoeuvreS) ** 2;
   const scatterM = 4 * Math.sqrt(forecastM2(odometer, stepS) + odometer.scatterM2);
   return (

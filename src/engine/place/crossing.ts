@@ -46,11 +46,7 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
   );
   if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + to.accuracyM) return null;
 
-  // The speed is taken to change evenly between the two ends.
-  const fromMps = Math.max(from.speedMps, CRAWL_MPS);
-  const toMps = Math.max(to.speedMps, CRAWL_MPS);
-  const cameraMps = Math.sqrt(lerp(fromMps ** 2, toMps ** 2, share));
-  const timeShare = (share * (fromMps + toMps)) / (fromMps + cameraMps);
+  const timeShare = timeShareOf(share, move);
   return {
     at: Math.round(lerp(from.at, to.at, timeShare)),
     alongM,
@@ -58,6 +54,15 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
     speedMps: lerp(from.speedMps, to.speedMps, timeShare),
     isSpeedMeasured: false,
   };
+}
+
+/** How far into its time a move covers a share of its way, if its speed changes evenly. */
+function timeShareOf(share: number, { from, to }: Move): number {
+  if (!from.isSpeedMeasured || !to.isSpeedMeasured) return share;
+  const fromMps = Math.max(from.speedMps, CRAWL_MPS);
+  const toMps = Math.max(to.speedMps, CRAWL_MPS);
+  const thereMps = Math.sqrt(lerp(fromMps ** 2, toMps ** 2, share));
+  return (share * (fromMps + toMps)) / (fromMps + thereMps);
 }
 
 /** A winding road is seldom twice as long as the straight way. */

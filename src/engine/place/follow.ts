@@ -24,7 +24,7 @@ import {
 import type { Move } from '../believe/belief';
 import type { Reading } from '../believe/run';
 import type { LinePosition } from '../geometry/line';
-import { CRAWL_MPS, MAX_SPEED_MPS, SIDEWAYS_ERROR_M } from '../physics';
+import { CRAWL_MPS, MAX_SPEED_MPS } from '../physics';
 import { HOUR_MS, SECOND_MS, secondsBetween } from '../units';
 import { CAMERA_RADIUS_M, findSuccessor, pastEntryM } from '../zones/cameras';
 import type { Course, ZoneIndex } from '../zones/zoneIndex';
@@ -41,8 +41,6 @@ const AWAY_S = 30;
 const REMEMBERED_MS = 12 * HOUR_MS;
 /** Within this long, no hairpin hides much more road than the straight way shows. */
 const GLANCE_S = 3;
-/** A receiver at rest reports up to this speed. A queue creeps faster. */
-const STANDING_MPS = 0.5;
 
 export function follow({ entry, visit }: Place, move: Move, zones: ZoneIndex): Placed {
   const course = visit && zones.withKey(visit.zoneKey);
@@ -138,11 +136,8 @@ function advance(here: OnLine, position: LinePosition, car: Reading): Placed {
   if (entry && isTimed(here)) {
     // Where the road strays from the line, the distance can be off by as much.
     const doubtM = car.doubtM + Math.max(0, position.distanceM - BAND_M.motorway);
-    // A car that stands this near may not have passed the camera, and its wait would flatter it.
-    const isAtCamera = position.alongM < SIDEWAYS_ERROR_M && speedMps < STANDING_MPS;
-    if (isAtCamera) entry = { ...entry, at };
     const spot = { at, alongM, doubtM, speedMps, isSpeedMeasured };
-    events.push({ kind: isAtCamera ? 'entered' : 'advanced', course, spot });
+    events.push({ kind: 'advanced', course, spot });
   }
   const { zoneKey } = visit;
   return { place: { entry, visit: { zoneKey, at, alongM, awaySince: null, evidence } }, events };
@@ -156,7 +151,10 @@ function confirmation(here: OnLine): RoadEvent {
 
 function passEnd(here: OnLine, move: Move, zones: ZoneIndex): Placed {
   const { entry, visit, course } = here;
-  const isOnRoad = !visit.evidence || keptToRoad(visit.evidence, course);
+  const { evidence } = visit;
+  // A sparse log may reach the exit camera with too few fixes, but not with too little road.
+  const isOnRoad =
+    !evidence || (evidence.dueM <= course.line.lengthM && keptToRoad(evidence, course));
   const spot = isOnRoad && findCrossing(course.line, 'exit', move);
   const soonestAt = (entry?.at ?? 0) + (course.line.lengthM / MAX_SPEED_MPS) * SECOND_MS;
   if (!spot || (isTimed(here) && spot.at < soonestAt)) {

@@ -1,5 +1,5 @@
 import type { Spot } from './crossing';
-import type { Evidence } from './evidence';
+import { keptToRoad, type Evidence } from './evidence';
 import type { Timestamp } from '../units';
 import type { Course } from '../zones/zoneIndex';
 
@@ -47,10 +47,12 @@ export const isTimed = ({ entry, visit }: Place): boolean =>
 
 export const isConfirmed = ({ visit }: Place): boolean => visit?.evidence === null;
 
-/** Ends the visit with no result. A confirmed entry is remembered, in case the car comes back. */
+/** Ends the visit with no result. The entry is remembered, unless it was made on a side road. */
 export function endVisit(place: Place, course: Course, kind: 'left' | 'exitUnseen'): Placed {
+  const { entry, visit } = place;
+  const wasBeside = isTimed(place) && visit?.evidence && !keptToRoad(visit.evidence, course);
   return {
-    place: { entry: place.entry?.isConfirmed ? place.entry : null, visit: null },
+    place: { entry: wasBeside && !entry?.isConfirmed ? null : entry, visit: null },
     events: isConfirmed(place) ? [{ kind: isTimed(place) ? kind : 'parted', course }] : [],
   };
 }

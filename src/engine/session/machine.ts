@@ -1,38 +1,27 @@
-import { assign, setup, type SnapshotFrom } from 'xstate';
+import { fromTransition, setup, type SnapshotFrom } from 'xstate';
 
 import type { DriveView, SessionState } from '../types';
 
-const to = (state: SessionState) => ({ target: `.${state}`, actions: 'show' }) as const;
-/** Staying in a state only changes what it shows. */
-const stay = (state: SessionState) => ({ on: { [state]: { actions: 'show' } } }) as const;
-
-/** The five states, for screens to subscribe to. The reducer decides which one holds. */
+/** The five states. The reducer decides which one holds, and the machine hears only of changes. */
 export const sessionMachine = setup({
-  types: {
-    context: {} as { view: DriveView },
-    events: {} as { type: SessionState; view: DriveView },
-  },
-  actions: { show: assign(({ event }) => ({ view: event.view })) },
+  types: { events: {} as { type: SessionState } },
 }).createMachine({
   id: 'session',
-  context: { view: { state: 'off', wasAutoStopped: false } },
   initial: 'off',
-  states: {
-    off: stay('off'),
-    idle: stay('idle'),
-    approaching: stay('approaching'),
-    inZone: stay('inZone'),
-    notMeasured: stay('notMeasured'),
-  },
+  states: { off: {}, idle: {}, approaching: {}, inZone: {}, notMeasured: {} },
   on: {
-    off: to('off'),
-    idle: to('idle'),
-    approaching: to('approaching'),
-    inZone: to('inZone'),
-    notMeasured: to('notMeasured'),
+    off: '.off',
+    idle: '.idle',
+    approaching: '.approaching',
+    inZone: '.inZone',
+    notMeasured: '.notMeasured',
   },
 });
 
-export type SessionSnapshot = SnapshotFrom<typeof sessionMachine>;
+/** The view changes with every fix, and a step of the machine would cost more than half the fix. */
+export const viewLogic = fromTransition(
+  (_shown: DriveView, { view }: { type: 'show'; view: DriveView }) => view,
+  { state: 'off', wasAutoStopped: false },
+);
 
-export const selectView = ({ context }: SessionSnapshot): DriveView => context.view;
+export const selectView = ({ context }: SnapshotFrom<typeof viewLogic>): DriveView => context;

@@ -2,7 +2,7 @@ import { createActor, type Actor } from 'xstate';
 
 import { CHECKPOINT_VERSION, type Checkpoint } from './checkpoint';
 import type { SessionContext } from './context';
-import { selectView, sessionMachine } from './machine';
+import { selectView, sessionMachine, viewLogic } from './machine';
 import { viewOf } from './view';
 import { isTimed } from '../place/place';
 import { reduce, type Reduced } from '../reducer';
@@ -12,12 +12,13 @@ import type { ZoneIndex } from '../zones/zoneIndex';
 
 /** The engine's front door: events go in, effects come out. */
 export class Session {
-  /** For `useSelector`, with `selectView`. */
-  readonly actor: Actor<typeof sessionMachine> = createActor(sessionMachine).start();
+  /** For `useSelector`: the state alone, and with `selectView` everything that is shown. */
+  readonly states: Actor<typeof sessionMachine> = createActor(sessionMachine).start();
+  readonly views: Actor<typeof viewLogic> = createActor(viewLogic).start();
   private context: SessionContext | null = null;
 
   get view(): DriveView {
-    return selectView(this.actor.getSnapshot());
+    return selectView(this.views.getSnapshot());
   }
 
   get isRunning(): boolean {
@@ -42,7 +43,8 @@ export class Session {
     const view: DriveView = context
       ? viewOf(context, zones)
       : { state: 'off', wasAutoStopped: event.type !== 'stop' };
-    this.actor.send({ type: view.state, view });
+    if (view.state !== this.view.state) this.states.send({ type: view.state });
+    this.views.send({ type: 'show', view });
     return effects;
   }
 

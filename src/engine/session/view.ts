@@ -27,10 +27,10 @@ export function viewOf(context: SessionContext, zones: ZoneIndex): RunningDriveV
   const course = visit && isConfirmed(place) && zones.withKey(visit.zoneKey);
   if (!course) {
     return {
-      ...common,
       state: isAtZone(context) ? 'approaching' : 'idle',
       isInCoverage: !car || isInCoverage(car),
       ahead: zoneAhead(context, zones),
+      ...common,
     };
   }
 
@@ -39,13 +39,13 @@ export function viewOf(context: SessionContext, zones: ZoneIndex): RunningDriveV
   const { limitKmh } = terms;
   if (!pass || !isTimed(place)) {
     const remainingM = zone.lengthM * (1 - visit.alongM / line.lengthM);
-    return { ...common, state: 'notMeasured', zone, limitKmh, remainingM };
+    return { state: 'notMeasured', zone, limitKmh, remainingM, ...common };
   }
 
   const { avgKmh, maxToEndKmh, remainingM } = figuresOf(pass, terms);
   const advice = adviceOf(guidance, maxToEndKmh, limitKmh);
   const figures = { status: guidance.status, avgKmh, maxToEndKmh, remainingM, advice };
-  return { ...common, state: 'inZone', zone, limitKmh, figures };
+  return { state: 'inZone', zone, limitKmh, figures, ...common };
 }
 
 /** A zone whose line the car is on counts as ahead until it is sure to be the car's own road. */

@@ -55,7 +55,7 @@ export class WebApp {
       this.warnOffScreen();
       this.keepOffline();
     });
-    drive.session.actor.subscribe(() => {
+    drive.session.states.subscribe(() => {
       if (this.state.getState().wasHidden && !drive.isRunning) {
         this.state.setState({ wasHidden: false });
       }
