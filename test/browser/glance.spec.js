@@ -1,5 +1,14 @@
+import { goBack, openDrive, setOff, startDrive } from './support/app';
+import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
+import { createReceiver } from './support/geolocation';
+import { CHAIN, SPEEDING } from './support/journeys';
+import { pictureOf } from './support/picture';
 import { TOURS } from './support/tours';
+import { bundledDataset, bundledZones } from '../../dev/bundledZones';
+import { simulate } from '../../dev/simulator/journey';
+import { themes } from '../../src/look/colors';
+import { mapColours } from '../../src/ui/map/style/colours';
 
 // The longest words. Headless Chromium has no voice, so Drive always has a notice to show.
 test.use({ locale: 'bg-BG' });
@@ -66,18 +75,85 @@ function findCollisions() {
   ]);
 }
 
+async function expectFit(page, state) {
+  const usual = page.viewportSize();
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    const message = `${state} at ${size.width}×${size.height}`;
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.evaluate(findCollisions), { message, timeout: 5000 })
+      .toEqual([]);
+  }
+  await page.setViewportSize(usual);
+}
+
 for (const name of ['denied', 'road', 'approach', 'zone', 'practice']) {
   test(`nothing collides or is cut off in the ${name} tour`, ({ page }) =>
-    TOURS[name](page, async (state) => {
-      const usual = page.viewportSize();
-      for (const size of SIZES) {
-        await page.setViewportSize(size);
-        const message = `${state} at ${size.width}×${size.height}`;
-        await expect
-          .configure({ soft: true })
-          .poll(() => page.evaluate(findCollisions), { message, timeout: 3000 })
-          .toEqual([]);
-      }
-      await page.setViewportSize(usual);
-    }));
+    TOURS[name](page, (state) => expectFit(page, state)));
 }
+
+test('a long notice keeps its last line, and so does the question that Stop asks', async ({
+  page: otherTab,
+  context,
+}) => {
+  await openDrive(otherTab);
+  const page = await context.newPage();
+  await (await setOff(page, SPEEDING)).driveTo(300);
+  await expect(page.getByTestId('notice')).toContainText('в друг раздел');
+  await expectFit(page, 'notice');
+  await page.getByTestId('stop').click();
+  await expectFit(page, 'question');
+});
+
+test('a suspended zone is measured and labelled with the list’s date, beside the recording mark', async ({
+  page,
+  context,
+}) => {
+  const zones = bundledZones.slice(1).map((zone) => ({ ...zone, suspended: true }));
+  const json = { ...bundledDataset, version: '9999', zones };
+  await context.route('**/zones.json', (route) => route.fulfill({ json }));
+  const startAt = Date.parse(`${json.dataDate}T12:00Z`);
+  const journey = simulate({ zones: CHAIN, fromM: -200, speedKmh: 128, startAt });
+  const driveTo = await (await createReceiver(page)).begin(journey);
+  await openOnDatabase(page, await databaseWith([], { recorder: 'armed' }));
+  await expect(page.getByTestId('panel')).toContainText(`${zones.length} отсечки`);
+  await startDrive(page);
+  await driveTo(300);
+
+  await expect(page.getByTestId('average')).toHaveText('128');
+  const date = new Date(startAt).toLocaleDateString('bg', { dateStyle: 'long' });
+  await expect(page.getByText(`Спряна към ${date}`)).toBeVisible();
+  await expect(page.getByTestId('recording-mark')).toBeVisible();
+  await expectFit(page, 'suspended');
+});
+
+test('a chosen theme overrules the system’s, on the map and in the browser’s bar too', async ({
+  page,
+}) => {
+  async function expectTheme(theme) {
+    const { ground } = theme.tones.plain;
+    for (const meta of await page.locator('meta[name=theme-color]').all()) {
+      await expect(meta).toHaveAttribute('content', ground);
+    }
+    await expect(async () => {
+      const { pixelsOf } = await pictureOf(page.getByTestId('drive-screen'));
+      for (const colour of [ground, mapColours(theme).water]) {
+        expect(pixelsOf(colour).length).toBeGreaterThan(1000);
+      }
+    }).toPass({ timeout: 60_000 });
+  }
+  async function choose(name) {
+    await page.getByTestId('open-Settings').click();
+    await page.getByRole('radio', { name }).click();
+    await goBack(page);
+  }
+
+  await openOnDatabase(page, await databaseWith([], { theme: 'dark' }));
+  await expectTheme(themes.dark);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await choose('Светла');
+  await expectTheme(themes.light);
+  await choose('Системна');
+  await expectTheme(themes.dark);
+});

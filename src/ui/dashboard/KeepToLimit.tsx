@@ -9,9 +9,9 @@ import { space } from '../theme';
 import { useLayout, useScale } from './layout';
 import { Readout } from './Readout';
 
-const SIGN_SIZE = { full: 120, low: 96 } as const;
+const SIGN_SIZE = { full: 124, low: 96 } as const;
 /** Holds the longest word. */
-const WORDS_WIDTH = 160;
+const WORDS_WIDTH = 152;
 
 /** Stands in for the huge figure where there is no speed to name, and no safe average to show. */
 export const KeepToLimit = memo(function KeepToLimit({
@@ -25,10 +25,10 @@ export const KeepToLimit = memo(function KeepToLimit({
   return (
     <View
       testID="keep-to-limit"
-      style={[styles.row, { flexGrow: isLow ? 0 : 1, gap: space.s * scale }]}
+      style={[styles.row, { flexGrow: isLow ? 0 : 1, gap: space.m * scale }]}
     >
       <LimitSign limitKmh={limitKmh} size={size * scale} />
-      <Readout rank="longTitle" style={{ width: WORDS_WIDTH * scale }}>
+      <Readout rank="command" style={{ width: WORDS_WIDTH * scale }}>
         {useMessages(commonMessages).keepToLimit}
       </Readout>
     </View>

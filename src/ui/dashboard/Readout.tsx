@@ -13,6 +13,7 @@ const RANKS = {
   minor: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 32, letterSpacing: 0 },
   title: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 26, letterSpacing: 0 },
   longTitle: { fontFamily: fonts.heavy, fontSize: 18, lineHeight: 22, letterSpacing: 0 },
+  command: { fontFamily: fonts.heavy, fontSize: 16, lineHeight: 20, letterSpacing: 0 },
   label: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 18, letterSpacing: 0 },
   body: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19, letterSpacing: 0 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 16, letterSpacing: 0 },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Field } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
+import { useLayout } from '@/ui/dashboard/layout';
 import { MuteButton } from '@/ui/dashboard/MuteButton';
 import { useRecordingMark } from '@/ui/hooks/useRecordingMark';
 import { useSetting } from '@/ui/hooks/useSetting';
@@ -13,13 +14,21 @@ import { size, space, useTheme } from '@/ui/theme';
 export function Corner(): ReactElement {
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
   const mark = useRecordingMark();
+  const hasRoom = useLayout().map !== 'none';
   const { marks } = useTheme();
   return (
     <>
       {mark !== null && (
-        <Field testID="recording-mark" tone="plain" style={styles.mark}>
+        <Field
+          testID="recording-mark"
+          accessible
+          role="img"
+          aria-label={mark}
+          tone="plain"
+          style={styles.mark}
+        >
           <Icon name="fiber-manual-record" size={space.l} color={marks.over} />
-          <Text variant="tag">{mark}</Text>
+          {hasRoom && <Text variant="tag">{mark}</Text>}
         </Field>
       )}
       <MuteButton isMuted={!voiceOn} onToggle={() => setVoiceOn(!voiceOn)} />
