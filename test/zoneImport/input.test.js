@@ -22,7 +22,7 @@ function expectRefusal(result, message) {
 
 describe('a map that cannot be used gets one line and status 2', () => {
   test.each([
-    [/not a KML or a KMZ/, ''],
+    [/it is empty/, ''],
     [/not a KML or a KMZ/, '<!doctype html><html><body>Sign in<br></body></html>'],
     [/not UTF-8/, Buffer.from(`\ufeff${kml}`, 'utf16le')],
     [/damaged or cut short: line \d+/, kml.slice(0, kml.lastIndexOf('<Placemark>'))],

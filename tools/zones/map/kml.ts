@@ -78,6 +78,6 @@ function parseKml(xml: string): Placemark[] {
 export function readPlacemarks(bytes: Uint8Array): Placemark[] {
   const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
   const xml = decodeText(isZip ? unzipKml(bytes) : bytes).trim();
-  if (!xml.includes('<kml')) throw new InputError('not a KML or a KMZ');
+  if (!xml.includes('<kml')) throw new InputError(xml ? 'not a KML or a KMZ' : 'it is empty');
   return parseKml(xml);
 }

@@ -19,6 +19,8 @@ const CATEGORIES: Record<VehicleClass, string[]> = {
 const DASHES = [/ \p{Dash}+ /u, /[–—]/u, /\p{Dash}+ ?(?=\p{Lu})/u, /\p{Dash}+/u];
 /** The most detailed line has under a thousand. */
 const MAX_POINTS = 100_000;
+/** Over five times the longest section. */
+const MAX_LINE_M = 200_000;
 
 /** "Вакарел - Ихтиман" names two cameras. */
 export function readNames(title: string): [string, string] {
@@ -86,7 +88,7 @@ export function readLine([text, ...more]: readonly string[]): Polyline {
   if (points.length > MAX_POINTS) throw new InputError(`its line has over ${MAX_POINTS} points`);
   const stray = points.findIndex((point) => !isInCoverage(toPoint(point)));
   if (stray >= 0) throw new InputError(`point ${stray + 1} of its line is no place in Bulgaria`);
-  const line = tidied(points);
-  if (new Line(line).lengthM < SURVEY_ERROR_M) throw new InputError('its line is too short');
-  return line;
+  const { lengthM } = new Line(points);
+  if (lengthM >= SURVEY_ERROR_M && lengthM <= MAX_LINE_M) return tidied(points);
+  throw new InputError(`a line of ${Math.round(lengthM)} m cannot be a section`);
 }
