@@ -115,6 +115,7 @@ export function createExpo(platform, assetFolder) {
         getVoices: answering([{ identifier: 'Daniel', language: 'en-GB' }]),
         speak: jest.fn((id) => modules.ExpoSpeech.emit('Exponent.speakingDone', { id })),
       },
+      ExpoUI: {},
       ExpoWidgets: createWidgets(),
     }),
     ...(platform === 'android' && {
