@@ -42,6 +42,8 @@ test.each(
     "ExifTool's headings and dates": under(
       'GPSDateTime,GPSLatitude,GPSLongitude,GPSSpeed,GPSTrack,accuracy',
     ).replaceAll('2026-09-14T', '2026:09:14 '),
+    'a speed in an unknown unit before one in a known': `Speed (OBD),${HEADER.replace('speed', 'GPS Speed (m/s)')}\n1,${FIRST}\n1,${SECOND}`,
+    'only the device’s time': CLEAN.replace('time', 'Device Time'),
     'date and time apart': `date,${CLEAN.replaceAll('T07', ',07')}`,
   }),
 )('reads a file with %s', async (_, text) => {

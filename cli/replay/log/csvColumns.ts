@@ -33,7 +33,7 @@ const LENGTHS = units([1, 'm meters metres м'], [0.3048, 'ft feet']);
 const FIELDS: [field: Field, names: string, units: Units][] = [
   [
     'time',
-    'time timestamp datetime dateandtime unixtime unixtimestamp epoch epochtime utc recordedat ts време час датаичас',
+    'time timestamp datetime dateandtime unixtime unixtimestamp epoch epochtime utc recordedat ts devicetime време час датаичас',
     TIME_UNITS,
   ],
   ['date', 'date дата', TIME_UNITS],
@@ -44,6 +44,7 @@ const FIELDS: [field: Field, names: string, units: Units][] = [
   ['accuracy', 'accuracy horizontalaccuracy haccuracy hacc точност', LENGTHS],
 ];
 
+const LAST_RANK = 1000;
 const SOURCE = /^(gps|gnss|location|position|coords|fix|utc|local)/;
 
 const squash = (text: string): string => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
@@ -58,8 +59,11 @@ export function recogniseColumn(heading: string): Column | undefined {
         if (!text.startsWith(name) || (suffix && !known.has(suffix))) continue;
 
         const unit = suffix || bracketed;
+        const scale = unit ? known.get(unit) : 1;
         const isPlain = label === name && !unit;
-        return { field, rank: 2 * index + (isPlain ? 0 : 1), scale: unit ? known.get(unit) : 1 };
+        const rank =
+          scale === undefined && field !== 'time' ? LAST_RANK : 2 * index + (isPlain ? 0 : 1);
+        return { field, rank, scale };
       }
     }
   }
