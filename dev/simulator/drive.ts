@@ -64,12 +64,15 @@ export function driveZone(recipe: Recipe, allZones: readonly Zone[]): SimulatedD
   const isTroubled = names.some((name) => name in TROUBLES || name in QUIRKS);
   const usual = twist.speedKmh ?? (isTroubled ? random.oneOf(calm, cruising, speeding) : calm);
   const laneM = random.between(0, isMotorway(zone.road) ? 20 : 4);
+  const { zones = [zone], route = 'through', isObedient = false } = twist;
+  const startsM = ends('fromM', -1400);
   const journey = simulate({
-    zones: [zone],
+    zones,
     offsetM: twist.eachSecond ? undefined : () => laneM,
     ...twist,
-    fromM: Math.min(...ends('fromM', -1400)) - random.between(0, 100),
-    toM: twist.zones ? undefined : Math.max(...ends('toM', lineM + 1200)),
+    fromM:
+      (route === 'joins' ? Math.max(...startsM) : Math.min(...startsM)) - random.between(0, 100),
+    toM: Math.max(...ends('toM', lineM + 1200)) + roadThrough(zones).lengthM - lineM,
     speedKmh: (alongM, timeS) =>
       twists.reduce(
         (speedKmh, { pace }) => pace?.(speedKmh, alongM, timeS) ?? speedKmh,
@@ -82,6 +85,5 @@ export function driveZone(recipe: Recipe, allZones: readonly Zone[]): SimulatedD
     (received, { receive }) => receive?.(received, journey) ?? received,
     journey.fixes().map((fix) => ({ ...addNoise(fix), takenAt: fix.at })),
   );
-  const { route = 'through', isObedient = false } = twist;
   return { ...recipe, journey, fixes, route, isObedient, lawfulKmh };
 }

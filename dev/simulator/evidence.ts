@@ -110,7 +110,7 @@ export function weigh(fixes: readonly Reading[], journey: Journey): Witness[] {
   return witnesses;
 }
 
-function sight(cameraM: number, witnesses: readonly Witness[], journey: Journey): Sighting {
+export function sight(cameraM: number, witnesses: readonly Witness[], journey: Journey): Sighting {
   const cameraAt = journey.timeAt(cameraM);
   const missS = (at: Timestamp): number => Math.abs(secondsBetween(cameraAt, at));
 

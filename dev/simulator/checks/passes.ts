@@ -3,7 +3,7 @@
 import { distanceBetween, SECOND_MS, type RunningDriveView, type Zone } from '@/engine';
 
 import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
-import { ON_LINE_M, type PassEvidence } from '../evidence';
+import { ON_LINE_M, sight, type PassEvidence } from '../evidence';
 import { roadThrough } from '../journey';
 
 /** The longest that the voice must bear without good fixes in a zone is 90 s. */
@@ -117,7 +117,8 @@ export function* checkRoute(hearing: Hearing, zones: readonly Zone[]): Generator
     if (stray) yield ['zone announced on a side street', describePhrase(stray)];
   }
   if (route === 'leaves') {
-    if (!entered.has(zone.id)) yield ['entry missed'];
+    const isSeen = sight(0, hearing.witnesses, journey).timing === 'required';
+    if (isSeen && !entered.has(zone.id)) yield ['entry missed'];
     yield* checkLastWord(phrasesIn(zone.id, hearing));
   }
 
