@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { description, name, version } from '../package.json';
+import { defineJourney } from './journey/command';
 import { defineReplay } from './replay/command';
 import { defineServe } from './serve';
 import { complain, ExitStatus } from './terminal';
@@ -21,4 +22,5 @@ const program = new Command(name)
 
 defineServe(program);
 defineReplay(program.command('replay'));
+defineJourney(program.command('journey'));
 void program.parseAsync();

@@ -59,10 +59,8 @@ for (const [locale, query, found] of [
   });
 }
 
-test('a road is found by the cities that it joins, which it names in driving order', async ({
-  page,
-}) => {
-  await openZones(page, 'Sofia-Burgas');
+test('a road names the cities that it joins, in driving order', async ({ page }) => {
+  await openZones(page, 'Trakia');
   await expect(page.getByRole('heading', { name: 'Trakia' })).toHaveText([
     /Sofia – Plovdiv – Burgas/,
     /Burgas – Plovdiv – Sofia/,
@@ -98,8 +96,7 @@ test('a zone opens on the map, and as a practice drive', async ({ page }) => {
   await expect(page.getByRole('searchbox')).toBeHidden();
   await expect(name).toBeVisible();
 
-  await goBack(page);
-  await page.getByRole('button', { name: 'Practise: Kazanlak – Yagoda' }).click();
-  await expect(page.getByRole('searchbox')).toBeHidden();
+  await page.getByRole('button', { name: 'Practice drive' }).click();
+  await expect(page.getByTestId('map-focus')).toBeHidden();
   await expect(name).toBeVisible();
 });

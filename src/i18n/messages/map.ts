@@ -8,6 +8,9 @@ export const mapMessages = defineMessages({
     recentre: 'Recentre the map',
     credit: '© OpenStreetMap © OpenMapTiles',
     atLeast: (time: string) => `Take at least ${time}`,
+    statedLength: (statedM: number, roadM: number) =>
+      `The agency states ${statedM}\u00A0m. The app uses the road’s own length, ${roadM}\u00A0m.`,
+    stillMeasured: 'It may be back in force by now, so the app still measures it.',
     zoneGoneDetail: 'It cannot be drawn on the map. Your trips are kept.',
   },
   bg: {
@@ -17,6 +20,9 @@ export const mapMessages = defineMessages({
     recentre: 'Центрирай картата',
     credit: '© OpenStreetMap © OpenMapTiles',
     atLeast: (time) => `Поне ${time}`,
+    statedLength: (statedM, roadM) =>
+      `Обявената дължина е ${statedM}\u00A0м. Приложението смята с дължината по пътя, ${roadM}\u00A0м.`,
+    stillMeasured: 'Контролът може вече да е възобновен, затова приложението я измерва.',
     zoneGoneDetail: 'Не може да се покаже на картата. Преминаванията ви са запазени.',
   },
 });

@@ -12,10 +12,11 @@ export const zoneMessages = defineMessages({
     atLeast: (duration: string) => `at least ${duration}`,
     sharedCamera: 'Shared camera',
     sharesCamera: 'The next zone starts at its exit camera',
-    practise: 'Practise',
+    suspended: (date: string) => `Suspended as of ${date}`,
+    near: (place: string) => `Zones near ${place}`,
+    noneNear: (place: string) => `No zone near ${place}`,
     noMatch: 'No zone found',
-    noMatchDetail:
-      'Zones are named after the places at their cameras. Try a road instead, such as A1 or Trakia.',
+    noMatchDetail: 'Try a town, a road such as A1 or E79, or two places such as Sofia Burgas.',
     showAll: 'Show all zones',
   },
   bg: {
@@ -29,10 +30,11 @@ export const zoneMessages = defineMessages({
     atLeast: (duration) => `поне ${duration}`,
     sharedCamera: 'Обща камера',
     sharesCamera: 'Следващата отсечка започва от крайната ѝ камера',
-    practise: 'Пробвай',
+    suspended: (date) => `Спрян контрол към ${date}`,
+    near: (place) => `Отсечки около ${place}`,
+    noneNear: (place) => `Няма отсечки около ${place}`,
     noMatch: 'Няма резултати',
-    noMatchDetail:
-      'Отсечките носят имената на местата при камерите си. Опитайте с път, например А1 или Тракия.',
+    noMatchDetail: 'Опитайте с град, с път като А1 или Е79 или с две места, например София Бургас.',
     showAll: 'Покажи всички отсечки',
   },
 });

@@ -5,7 +5,7 @@ import { toPoint, type Point } from '@/engine';
 
 import { JUNCTIONS } from './atlas/junctions';
 import { STREET_KMH, STRIPS, USUAL_KMH } from './atlas/roads';
-import { once } from './once';
+import { once } from '../once';
 import { placeById } from './places';
 
 /** A road from one town or junction to the next. */

@@ -21,6 +21,12 @@ export interface Placement {
 
 export const isWhole = ({ passesEntry, passesExit }: Passage): boolean => passesEntry && passesExit;
 
+/** Which of a zone's cameras a way misses, if any. */
+export function partOf(passage: Passage): 'joins' | 'leaves' | 'both' | undefined {
+  if (passage.passesEntry) return passage.passesExit ? undefined : 'leaves';
+  return passage.passesExit ? 'joins' : 'both';
+}
+
 /** A leg is drawn straight, and a mountain road strays this far from that line. */
 const MAX_ASIDE_M = 10_000;
 /** The atlas's positions are good to about this much. */

@@ -1,11 +1,12 @@
 import { distance as editsBetween } from 'fastest-levenshtein';
 
 import type { Point } from '@/engine';
+import type { Format } from '@/i18n/format';
 
 import { beginAll, wordsOf } from '../words';
 import { COUNTRY_NAMES, CROSSINGS, type Country } from './atlas/crossings';
 import { CAPITALS, TOWNS } from './atlas/towns';
-import { once } from './once';
+import { once } from '../once';
 
 interface Named {
   nameEn: string;
@@ -20,6 +21,8 @@ export interface Place extends Named, Point {
   abroad?: Named & { country: Country };
   aliases: readonly string[];
 }
+
+const NEAREST_COUNT = 3;
 
 const towns = [...CAPITALS, ...TOWNS].map(([nameEn, nameBg, lat, lon, ...aliases]): Place => ({
   id: nameEn,
@@ -49,6 +52,10 @@ export const PLACES: readonly Place[] = [...towns, ...crossings];
 
 export const placeById = (id: string | undefined): Place | undefined =>
   PLACES.find((place) => place.id === id);
+
+/** A crossing goes by both its sides: "Ruse–Giurgiu". */
+export const nameOf = (place: Place, format: Format): string =>
+  [place, place.abroad ?? []].flat().map(format.name).join('–');
 
 const allNames = once(() =>
   PLACES.flatMap((place) =>
@@ -83,19 +90,17 @@ export function findPlace(query: string): Place | undefined {
   const whole = typed.join(' ');
   return placesWhere(
     ({ text }) => text === whole,
-    ({ words }) => words.at(-1) === typed.at(-1) && beginAll(typed, words),
+    ({ words }) =>
+      typed.length <= words.length && words.at(-1) === typed.at(-1) && beginAll(typed, words),
   )[0];
 }
 
-/** The names that a misspelt one is closest to, one for each place. */
-export function nearestNames(query: string, count: number): string[] {
+/** The places whose names a misspelt or unfinished one is closest to. */
+export function nearestPlaces(query: string): Place[] {
   const whole = wordsOf(query).join(' ');
-  const ranked = allNames()
-    .map((name) => ({
-      ...name,
-      edits: name.text.startsWith(whole) ? 0 : editsBetween(whole, name.text),
-    }))
-    .sort((a, b) => a.edits - b.edits);
-  const best = ranked.filter((name) => ranked.find(({ place }) => place === name.place) === name);
-  return [...new Set(best.map(({ name }) => name))].slice(0, count);
+  const bySpelling = allNames()
+    .map(({ place, text }) => ({ place, edits: editsBetween(whole, text) }))
+    .sort((a, b) => a.edits - b.edits)
+    .map(({ place }) => place);
+  return [...new Set([...suggestPlaces(query), ...bySpelling])].slice(0, NEAREST_COUNT);
 }

@@ -14,6 +14,8 @@ export interface Stops {
   to: Place;
 }
 
+export type Stop = keyof Stops;
+
 export interface Route {
   km: number;
   /** Each main road once, in the order that it is first met. */
@@ -27,6 +29,12 @@ const USUAL_DETOUR = 1.1;
 const MAIN_ROAD_KM = 10;
 
 export const placesOf = ({ from, via, to }: Stops): Place[] => (via ? [from, via, to] : [from, to]);
+
+/** Whether the stops chosen so far make a journey. One back to its start needs a place between. */
+export const isJourney = (stops: Partial<Stops>): stops is Stops =>
+  stops.from !== undefined &&
+  stops.to !== undefined &&
+  [stops.to, stops.via ?? stops.to].some((place) => place !== stops.from);
 
 const kmOf = (legs: readonly Leg[]): number => legs.reduce((sum, { km }) => sum + km, 0);
 

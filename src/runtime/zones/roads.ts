@@ -1,9 +1,33 @@
 import { distanceBetween, type Zone } from '@/engine';
 
+import { placeById, type Place } from '../journey/places';
+
 /** One direction of one road. */
 export interface Carriageway extends Pick<Zone, 'road' | 'direction'> {
   /** In the order that a driver meets them. */
   zones: Zone[];
+}
+
+/** The places that drivers know a road by, from west to east or from north to south. */
+const KNOWN_BY = new Map([
+  ['A1', ['Sofia', 'Plovdiv', 'Burgas']],
+  ['A2', ['Sofia', 'Shumen', 'Varna']],
+  ['A3', ['Sofia', 'Blagoevgrad', 'Kulata border']],
+  ['A4', ['Chirpan', 'Kapitan Andreevo border']],
+  ['A6', ['Kalotina border', 'Sofia']],
+  ['I-1', ['Vidin', 'Sofia', 'Kulata border']],
+  ['I-2', ['Ruse', 'Razgrad', 'Varna']],
+  ['I-3', ['Botevgrad', 'Pleven', 'Ruse']],
+  ['I-4', ['Yablanitsa', 'Veliko Tarnovo', 'Shumen']],
+  ['I-5', ['Ruse', 'Stara Zagora', 'Makaza border']],
+  ['I-6', ['Gyueshevo border', 'Sofia', 'Burgas']],
+  ['I-8', ['Kalotina border', 'Sofia', 'Kapitan Andreevo border']],
+  ['II-55', ['Veliko Tarnovo', 'Svilengrad']],
+]);
+
+export function placesAlong({ road, direction }: Carriageway): Place[] {
+  const places = KNOWN_BY.get(road)?.flatMap((id) => placeById(id) ?? []) ?? [];
+  return direction === 'W' || direction === 'N' ? places.reverse() : places;
 }
 
 /** Motorways, then first-class roads and so on, each by its number. */

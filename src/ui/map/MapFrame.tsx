@@ -12,36 +12,53 @@ import { useRuntime } from '../hooks/useRuntime';
 import { space } from '../theme';
 import type { Size } from './viewpoint';
 
-/** Fills its parent, and keeps any failure of the map inside it. */
+/**
+ * Fills its parent, and keeps any failure of the map inside it. The credit stands under the map,
+ * where it can cover nothing.
+ */
 export function MapFrame({ children }: { children: (size: Size) => ReactNode }): ReactElement {
   const { device } = useRuntime();
+  const words = useMessages(mapMessages);
   const [size, setSize] = useState<Size | null>(null);
   const unavailable = (
     <View role="status" style={styles.unavailable}>
       <Icon name="layers-clear" />
-      <Text variant="label">{useMessages(mapMessages).unavailable}</Text>
+      <Text variant="label">{words.unavailable}</Text>
     </View>
   );
 
   return (
-    <Field
-      testID="map"
-      tone="quiet"
-      style={[StyleSheet.absoluteFill, styles.frame]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // In a browser, a screen that another covers has no size.
-        if (layout.width > 0 && layout.height > 0) setSize(layout);
-      }}
-    >
-      <ErrorBoundary fallback={unavailable} onError={(error) => device.log(error)}>
-        {size && children(size)}
-      </ErrorBoundary>
+    <Field tone="plain" style={StyleSheet.absoluteFill}>
+      <Field
+        testID="map"
+        tone="quiet"
+        style={styles.frame}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // In a browser, a screen that another covers has no size.
+          if (layout.width > 0 && layout.height > 0) setSize(layout);
+        }}
+      >
+        <ErrorBoundary fallback={unavailable} onError={(error) => device.log(error)}>
+          {size && children(size)}
+        </ErrorBoundary>
+      </Field>
+
+      <Text
+        variant="caption"
+        isSoft
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.credit}
+      >
+        {words.credit}
+      </Text>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { flex: 1, overflow: 'hidden' },
+  credit: { textAlign: 'center', fontSize: 10, lineHeight: 16 },
   unavailable: {
     flex: 1,
     flexDirection: 'row',

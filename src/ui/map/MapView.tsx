@@ -7,7 +7,6 @@ import { mapMessages } from '@/i18n/messages/map';
 
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
-import { Text } from '../components/Text';
 import { useLanguage, useMessages } from '../hooks/useMessages';
 import { size as sizes, space, useTheme } from '../theme';
 import type { CanvasProps } from './renderer/types';
@@ -21,7 +20,7 @@ interface Props extends Pick<CanvasProps, 'overlays' | 'viewpoint' | 'label' | '
   onRecentre: () => void;
 }
 
-/** The map with its credit and its one control. Children are drawn over it. */
+/** The map with its one control. Children are drawn over it. */
 export function MapView({
   size,
   onRecentre,
@@ -56,11 +55,6 @@ export function MapView({
               <Button isIconOnly icon="my-location" label={words.recentre} onPress={onRecentre} />
             </Field>
           )}
-          <Field tone="plain" style={styles.credit}>
-            <Text variant="caption" isSoft maxFontSizeMultiplier={1.3} style={styles.creditText}>
-              {words.credit}
-            </Text>
-          </Field>
         </SafeAreaView>
       </SafeAreaProvider>
     </>
@@ -70,12 +64,5 @@ export function MapView({
 const styles = StyleSheet.create({
   seeThrough: { pointerEvents: 'box-none' },
   corner: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end' },
-  credit: {
-    margin: space.xs,
-    paddingHorizontal: space.s,
-    borderRadius: space.s,
-    pointerEvents: 'none',
-  },
-  creditText: { fontSize: 10, lineHeight: 16 },
   recentre: { marginLeft: space.m, marginBottom: space.xs, borderRadius: sizes.pillRadius },
 });

@@ -3,7 +3,15 @@
 import type { LayerSpecification } from '@maplibre/maplibre-react-native';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
-import { bearingOf, Line, vectorBetween, type Position, type Status, type Zone } from '@/engine';
+import {
+  bearingOf,
+  Line,
+  vectorBetween,
+  type Point,
+  type Position,
+  type Status,
+  type Zone,
+} from '@/engine';
 import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import type { Theme } from '@/look/colors';
@@ -11,7 +19,7 @@ import type { Theme } from '@/look/colors';
 import { lineFeature, pointFeature } from './features';
 import { markColours, type MarkTone } from './style/colours';
 import { drawable } from './style/glyphs';
-import { badgeLayers, badgeNameLayer, zoneLineLayers } from './style/marks';
+import { badgeLayers, badgeNameLayer, stopNameLayer, zoneLineLayers } from './style/marks';
 
 export type ZoneTone = Status | 'neutral';
 
@@ -63,9 +71,16 @@ const withoutRepeats = (features: Feature[]): Feature[] => [
 const arrowFeature = ({ headingDeg, ...point }: Position): Feature =>
   pointFeature(point, headingDeg === null ? {} : { headingDeg });
 
-export function zonesOverlay(zones: readonly Zone[], theme: Theme, language: Language): Overlay {
+export function zonesOverlay(
+  zones: readonly Zone[],
+  theme: Theme,
+  language: Language,
+  { isBold = false } = {},
+): Overlay {
   const id = 'zones';
-  const { ink, softInk: colour, ground: rim } = theme.tones.plain;
+  const { ink, softInk, ground: rim } = theme.tones.plain;
+  const colour = isBold ? ink : softInk;
+  const widths = isBold ? { 4: 4, 8: 5, 12: 6 } : { 4: 2.5, 8: 3.5, 12: 6 };
   const [disc, icon] = badgeLayers(id, {
     colour,
     rim,
@@ -78,7 +93,7 @@ export function zonesOverlay(zones: readonly Zone[], theme: Theme, language: Lan
     data: collect(
       withoutRepeats(zones.flatMap((zone) => zoneFeatures(zone, cameraNames(zone, language)))),
     ),
-    underLabels: [...zoneLineLayers(id, { colour, rim, widths: { 4: 2.5, 8: 3.5, 12: 6 } }), disc],
+    underLabels: [...zoneLineLayers(id, { colour, rim, widths }), disc],
     overLabels: [badgeNameLayer(id, { colour: ink, rim }), icon],
   };
 }
@@ -92,6 +107,19 @@ export function markedZoneOverlay(zone: Zone | undefined, tone: ZoneTone, theme:
     data: collect(zone ? zoneFeatures(zone) : []),
     underLabels: zoneLineLayers(id, { colour, rim, widths: { 4: 4, 8: 6, 12: 10 } }),
     overLabels: badgeLayers(id, { colour, rim, icon: 'camera', radius: 13 }),
+  };
+}
+
+/** The places that a journey joins, each with its name. */
+export function stopsOverlay(stops: readonly (Point & { name: string })[], theme: Theme): Overlay {
+  const id = 'stops';
+  const { ink, ground } = theme.tones.plain;
+  const [ring] = badgeLayers(id, { colour: ground, rim: ink, icon: 'arrow', radius: 4 });
+  return {
+    id,
+    data: collect(stops.map((stop) => pointFeature(stop, { name: drawable(stop.name) }))),
+    underLabels: [],
+    overLabels: [ring, stopNameLayer(id, { colour: ink, rim: ground })],
   };
 }
 

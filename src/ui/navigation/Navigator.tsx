@@ -15,6 +15,8 @@ import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { DriveScreen } from '../screens/drive/DriveScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { JourneyMapScreen, JourneyScreen } from '../screens/journey/JourneyScreen';
+import { PlaceScreen } from '../screens/journey/PlaceScreen';
 import { MapFocusScreen, TripMapScreen } from '../screens/mapFocus/MapFocusScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
@@ -76,6 +78,9 @@ export function Navigator(): ReactElement {
           <>
             <Stack.Screen name="Drive" component={DriveScreen} options={FULL_SCREEN} />
             <Stack.Screen name="Zones" component={ZonesScreen} />
+            <Stack.Screen name="Journey" component={JourneyScreen} />
+            <Stack.Screen name="JourneyPlace" component={PlaceScreen} />
+            <Stack.Screen name="JourneyMap" component={JourneyMapScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,11 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Stop } from '@/runtime/journey/plan';
+
+/** The ids of a journey's places, and which of its routes is chosen, from 0. */
+export type JourneyParams = Partial<Record<Stop | 'way', string>>;
+
 export type Routes = {
   Welcome: undefined;
   Drive: undefined;
   /** Begins before the given zone, or before a chain of zones that shows the most. */
   Practice: { zoneId?: string } | undefined;
   Zones: undefined;
+  Journey: JourneyParams | undefined;
+  JourneyPlace: JourneyParams & { stop: Stop };
+  JourneyMap: JourneyParams | undefined;
   MapFocus: { zoneId: string };
   History: undefined;
   TripDetail: { tripId: string };

@@ -7,6 +7,7 @@ import { expect } from './fixtures';
 import { createReceiver, denyLocation } from './geolocation';
 import { history } from './historyTour';
 import { CHAIN, PLACES, SPEEDING, TURNING_OFF } from './journeys';
+import { journey } from './journeyTour';
 import { simulate } from '../../../dev/simulator/journey';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine';
 
@@ -146,6 +147,7 @@ export const TOURS = {
   practice,
   history,
   zoneList,
+  journey,
   mapFocus,
   settings,
 };

@@ -1,4 +1,8 @@
-import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre-react-native';
+import type {
+  FilterSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
 
 import type { MarkColours } from './colours';
 import { byZoom, ROUND_LINE } from './expressions';
@@ -86,24 +90,37 @@ export function badgeLayers(
   ];
 }
 
-/** Each point's `name`, beside its badge on the side opposite its `anchor`. */
-export const badgeNameLayer = (
+const nameLayer = (
   source: string,
   { colour, rim }: MarkColours,
-): LayerSpecification => ({
+  placing: SymbolLayerSpecification['layout'],
+): SymbolLayerSpecification => ({
   id: `${source}-name`,
   type: 'symbol',
   source,
   filter: ['has', 'name'],
-  minzoom: BADGE_MIN_ZOOM,
   layout: {
     'text-field': ['get', 'name'],
     'text-font': ['bold'],
     'text-size': 12,
     'text-max-width': 7,
     'text-padding': 1,
-    'text-anchor': ['get', 'anchor'],
-    'text-radial-offset': 2.1,
+    ...placing,
   },
   paint: { 'text-color': colour, 'text-halo-color': rim, 'text-halo-width': 1.5 },
 });
+
+/** Each point's `name`, beside its badge on the side opposite its `anchor`. */
+export const badgeNameLayer = (source: string, colours: MarkColours): LayerSpecification => ({
+  ...nameLayer(source, colours, { 'text-anchor': ['get', 'anchor'], 'text-radial-offset': 2.1 }),
+  minzoom: BADGE_MIN_ZOOM,
+});
+
+/** Its padding pushes out the map's own name for the same town. */
+export const stopNameLayer = (source: string, colours: MarkColours): LayerSpecification =>
+  nameLayer(source, colours, {
+    'text-anchor': 'bottom',
+    'text-radial-offset': 0.8,
+    'text-padding': 20,
+    'text-allow-overlap': true,
+  });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/engine';
 import { commonMessages } from '@/i18n/messages/common';
@@ -29,6 +30,7 @@ function MapFocus({ zoneId, trip }: { zoneId: string; trip?: Trip }): ReactEleme
   const { zoneGone } = useMessages(commonMessages);
   const { zoneGoneDetail } = useMessages(mapMessages);
   const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const zone = useZones().zones.find(({ id }) => id === zoneId);
 
   if (!zone) {
@@ -42,7 +44,7 @@ function MapFocus({ zoneId, trip }: { zoneId: string; trip?: Trip }): ReactEleme
   const isWide = width > height;
   return (
     <View testID="map-focus" style={[styles.fill, isWide && styles.sideBySide]}>
-      <View style={styles.fill}>
+      <View style={[styles.fill, isWide && { marginBottom: bottom }]}>
         <ZoneMap key={zoneId} zone={zone} tone={trip ? RESULT_STATUS[trip.result] : 'neutral'} />
       </View>
       <View style={isWide ? styles.sidePanel : styles.bottomPanel}>

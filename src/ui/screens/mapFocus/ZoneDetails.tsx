@@ -8,6 +8,7 @@ import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { mapMessages } from '@/i18n/messages/map';
 import { leastTimeOf } from '@/runtime/history/analysis';
+import { differingStatedLengthM } from '@/runtime/zones/statedLength';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
@@ -18,9 +19,11 @@ import { useSetting } from '@/ui/hooks/useSetting';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
 
+import { SuspendedRemark } from '../zones/Remark';
+
 interface Props {
   zone: Zone;
-  /** Its vehicle and limit are shown, whatever is in force today. */
+  /** Its vehicle, length and limit are shown, whatever is in force today. */
   trip: Trip | undefined;
 }
 
@@ -34,8 +37,9 @@ export function ZoneDetails({ zone, trip }: Props): ReactElement {
 
   const vehicleClass = trip?.vehicleClass ?? chosenClass;
   const limitKmh = trip?.limitKmh ?? zone.limits[chosenClass];
-  const leastS = leastTimeOf({ lengthM: zone.lengthM, limitKmh });
-  const facts = [zone.road, format.direction(zone.direction), format.distance(zone.lengthM)];
+  const { road, direction, lengthM } = trip ?? zone;
+  const leastS = leastTimeOf({ lengthM, limitKmh });
+  const facts = [road, format.direction(direction), format.distance(lengthM)];
   const gutters = { paddingLeft: insets.left + space.l, paddingRight: space.l };
 
   return (
@@ -52,7 +56,7 @@ export function ZoneDetails({ zone, trip }: Props): ReactElement {
       <View style={[styles.body, gutters]}>
         <View>
           <Text variant="heading" role="heading">
-            {format.name(zone)}
+            {format.name(trip?.zoneNameSnapshot ?? zone)}
           </Text>
           <Text variant="caption" isSoft>
             {facts.join(' · ')}
@@ -67,6 +71,7 @@ export function ZoneDetails({ zone, trip }: Props): ReactElement {
             <Text variant="label">{words.atLeast(format.duration(leastS))}</Text>
           </View>
         </View>
+        {!trip && <ListNotes zone={zone} />}
         <Button
           kind="primary"
           icon="play-arrow"
@@ -75,6 +80,29 @@ export function ZoneDetails({ zone, trip }: Props): ReactElement {
         />
       </View>
     </ScrollView>
+  );
+}
+
+/** What today's list says of the zone, which need not have held for an earlier trip. */
+function ListNotes({ zone }: { zone: Zone }): ReactElement {
+  const words = useMessages(mapMessages);
+  const statedM = differingStatedLengthM(zone);
+  return (
+    <>
+      {zone.suspended && (
+        <View>
+          <SuspendedRemark />
+          <Text variant="caption" isSoft>
+            {words.stillMeasured}
+          </Text>
+        </View>
+      )}
+      {statedM !== undefined && (
+        <Text variant="caption" isSoft>
+          {words.statedLength(Math.round(statedM), Math.round(zone.lengthM))}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -2,23 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formats } from '@/i18n/format';
-import { roadPlaces } from '@/i18n/messages/roads';
-import type { Carriageway } from '@/runtime/zones/roads';
+import { placesAlong, type Carriageway } from '@/runtime/zones/roads';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
-export function RoadHeader({ road, direction, zones: [first] }: Carriageway): ReactElement {
+export function RoadHeader(carriageway: Carriageway): ReactElement {
+  const { road, direction, zones } = carriageway;
   const format = useMessages(formats);
   const name = format.name({
-    nameBg: first?.roadNameBg ?? road,
-    nameEn: first?.roadNameEn ?? road,
+    nameBg: zones[0]?.roadNameBg ?? road,
+    nameEn: zones[0]?.roadNameEn ?? road,
   });
 
-  const places = useMessages(roadPlaces).get(road);
-  const isReversed = direction === 'W' || direction === 'N';
+  const places = placesAlong(carriageway);
   return (
     <Field tone="quiet" style={useGutters()}>
       <View accessible role="heading" style={styles.row}>
@@ -26,9 +25,9 @@ export function RoadHeader({ road, direction, zones: [first] }: Carriageway): Re
         <Text variant="tag" isSoft>
           {format.direction(direction)}
         </Text>
-        {places && (
+        {places.length > 0 && (
           <Text variant="caption" isSoft style={styles.places}>
-            {(isReversed ? [...places].reverse() : places).join(' – ')}
+            {places.map(format.name).join(' – ')}
           </Text>
         )}
       </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { zoneMessages } from '@/i18n/messages/zones';
 import { Field } from '@/ui/components/Field';
@@ -8,12 +8,18 @@ import { Touchable } from '@/ui/components/Touchable';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { size, space, textStyles, useTheme } from '@/ui/theme';
 
-interface Props {
+interface Props extends Pick<
+  TextInputProps,
+  'aria-label' | 'placeholder' | 'autoFocus' | 'onSubmitEditing'
+> {
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ query, onChange }: Props): ReactElement {
+/** Three of the longest names, and the words between them. */
+const MAX_QUERY_LENGTH = 120;
+
+export function SearchField({ query, onChange, ...input }: Props): ReactElement {
   const words = useMessages(zoneMessages);
   const { ground, ink, softInk } = useTheme().tones.quiet;
   const [hasFocus, setHasFocus] = useState(false);
@@ -37,6 +43,8 @@ export function SearchField({ query, onChange }: Props): ReactElement {
         disableFullscreenUI
         maxFontSizeMultiplier={2}
         style={[styles.input, { color: ink }]}
+        maxLength={MAX_QUERY_LENGTH}
+        {...input}
       />
       {query !== '' && (
         <Touchable aria-label={words.clear} onPress={() => onChange('')} style={styles.clear}>

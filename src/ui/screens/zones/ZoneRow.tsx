@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Zone } from '@/engine';
 import { formats } from '@/i18n/format';
@@ -8,7 +8,6 @@ import { commonMessages } from '@/i18n/messages/common';
 import { zoneMessages } from '@/i18n/messages/zones';
 import { leastTimeOf } from '@/runtime/history/analysis';
 import { usePalette } from '@/ui/components/Field';
-import { Icon } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
@@ -16,9 +15,10 @@ import { useGutters } from '@/ui/hooks/useGutters';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import type { ScreenProps } from '@/ui/navigation/routes';
-import { size, space, useTheme } from '@/ui/theme';
+import { size, space } from '@/ui/theme';
 
 import { Divider } from './Divider';
+import { Remark, SuspendedRemark, useSuspendedText } from './Remark';
 
 interface Props {
   zone: Zone;
@@ -26,20 +26,26 @@ interface Props {
   hasSuccessor: boolean;
   /** This one begins at the exit camera of the row above. */
   joinsAbove: boolean;
+  /** For a list with no heading for each road. */
+  namesRoad?: boolean;
+  /** How a journey takes only a part of the zone. */
+  inPart?: string;
 }
 
-/** The width, at the usual text size, in which a long place name fits beside the button. */
-const MIN_ROW_WIDTH = 300;
-
-export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }: Props) {
+export const ZoneRow = memo(function ZoneRow({
+  zone,
+  hasSuccessor,
+  joinsAbove,
+  namesRoad,
+  inPart,
+}: Props) {
   const navigation = useNavigation<ScreenProps<'Zones'>['navigation']>();
   const [vehicleClass] = useSetting('vehicleClass');
   const words = useMessages(zoneMessages);
   const common = useMessages(commonMessages);
   const format = useMessages(formats);
   const { ink } = usePalette();
-  const { practice } = useTheme().marks;
-  const { width, fontScale } = useWindowDimensions();
+  const suspended = useSuspendedText();
 
   const limitKmh = zone.limits[vehicleClass];
   const name = format.name(zone);
@@ -49,63 +55,48 @@ export const ZoneRow = memo(function ZoneRow({ zone, hasSuccessor, joinsAbove }:
   const limit = `${common.limit} ${format.speed(limitKmh)}`;
   const label = [
     name,
+    namesRoad && zone.road,
     length,
     limit,
     leastTime,
+    inPart,
+    zone.suspended && suspended,
     hasSuccessor && words.sharesCamera,
     common.showOnMap,
   ];
 
   return (
     <View style={useGutters()}>
-      <View style={width / fontScale >= MIN_ROW_WIDTH && styles.row}>
-        <Touchable
-          aria-label={label.filter(Boolean).join('. ')}
-          onPress={() => navigation.navigate('MapFocus', { zoneId: zone.id })}
-          style={styles.zone}
-        >
-          <View style={styles.rail}>
-            <View style={[styles.above, joinsAbove && { backgroundColor: ink }]} />
-            <LimitSign limitKmh={limitKmh} size={size.minControl} />
-            <View style={[styles.below, hasSuccessor && { backgroundColor: ink }]} />
+      <Touchable
+        aria-label={label.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('MapFocus', { zoneId: zone.id })}
+        style={styles.zone}
+      >
+        <View style={styles.rail}>
+          <View style={[styles.above, joinsAbove && { backgroundColor: ink }]} />
+          <LimitSign limitKmh={limitKmh} size={size.minControl} />
+          <View style={[styles.below, hasSuccessor && { backgroundColor: ink }]} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="label">{name}</Text>
+          <View style={styles.facts}>
+            <Text variant="tag">{namesRoad ? `${zone.road} · ${length}` : length}</Text>
+            <Text variant="caption">{leastTime}</Text>
           </View>
-          <View style={styles.words}>
-            <Text variant="label">{name}</Text>
-            <View style={styles.facts}>
-              <Text variant="tag">{length}</Text>
-              <Text variant="caption">{leastTime}</Text>
-            </View>
-          </View>
-        </Touchable>
-        <Touchable
-          aria-label={`${words.practise}: ${name}`}
-          onPress={() => navigation.navigate('Practice', { zoneId: zone.id })}
-          style={styles.practise}
-        >
-          <Icon name="play-arrow" color={practice} />
-          <Text variant="tag" style={{ color: practice }}>
-            {words.practise}
-          </Text>
-        </Touchable>
-      </View>
+          {inPart !== undefined && <Remark icon="call-split" text={inPart} />}
+          {zone.suspended && <SuspendedRemark />}
+        </View>
+      </Touchable>
       <Divider isSharedCamera={hasSuccessor} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  zone: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: space.m },
+  zone: { flexDirection: 'row', gap: space.m },
   rail: { alignItems: 'center' },
   above: { width: space.xs, height: space.m },
   below: { width: space.xs, minHeight: space.m, flexGrow: 1 },
   words: { flex: 1, gap: space.xs, paddingVertical: space.m },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  practise: {
-    minWidth: size.control,
-    minHeight: size.control,
-    alignItems: 'center',
-    paddingLeft: space.s,
-    paddingVertical: space.m,
-  },
 });

@@ -2,16 +2,22 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform, SectionList, StyleSheet, View, type SectionListRenderItem } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { zoneMessages } from '@/i18n/messages/zones';
+import { nameOf } from '@/runtime/journey/places';
+import { isJourney } from '@/runtime/journey/plan';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { useZones } from '@/ui/hooks/useZones';
+import type { ScreenProps } from '@/ui/navigation/routes';
 import { space } from '@/ui/theme';
 
+import { paramsOf } from '../journey/useJourney';
+import { JourneyLink } from './JourneyLink';
 import { RoadHeader } from './RoadHeader';
 import { RoadPills } from './RoadPills';
 import { SearchField } from './SearchField';
@@ -26,26 +32,33 @@ const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, inde
   />
 );
 
-export function ZonesScreen(): ReactElement {
+export function ZonesScreen({ navigation }: ScreenProps<'Zones'>): ReactElement {
   const [query, setQuery] = useState('');
   const list = useRef<SectionList<ListedZone, RoadSection>>(null);
-  const { roads, sections } = useZoneSections(query);
+  const { roads, sections, stops, near } = useZoneSections(query);
   const [vehicleClass] = useSetting('vehicleClass');
   const words = useMessages(zoneMessages);
   const { vehicles } = useMessages(commonMessages);
+  const format = useMessages(formats);
   const gutters = useGutters();
   const total = useZones().zones.length;
   const found = sections.reduce((sum, { data }) => sum + data.length, 0);
+  const count = found === total ? words.count(total) : words.found(found, total);
 
   const search = (text: string): void => {
     setQuery(text);
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   };
+  const openJourney = (): void => navigation.navigate('Journey', paramsOf(stops));
 
   return (
     <>
       <View style={[styles.search, gutters]}>
-        <SearchField query={query} onChange={search} />
+        <SearchField
+          query={query}
+          onChange={search}
+          onSubmitEditing={isJourney(stops) ? openJourney : undefined}
+        />
       </View>
       <SectionList
         ref={list}
@@ -61,6 +74,9 @@ export function ZonesScreen(): ReactElement {
         contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.xl }}
         ListHeaderComponent={
           <>
+            {(query === '' || Object.keys(stops).length > 0) && (
+              <JourneyLink stops={stops} onPress={openJourney} />
+            )}
             {/* A typed search needs their room, to show a result above the keyboard. */}
             {(query === '' || roads.includes(query)) && (
               <RoadPills roads={roads} query={query} onChange={search} />
@@ -68,7 +84,7 @@ export function ZonesScreen(): ReactElement {
             {found > 0 && (
               <View style={[styles.summary, gutters]}>
                 <Text variant="label" aria-live="polite">
-                  {found === total ? words.count(total) : words.found(found, total)}
+                  {near ? words.near(nameOf(near, format)) : count}
                 </Text>
                 <Text variant="caption" isSoft>
                   {words.limitsFor(vehicles[vehicleClass])}
@@ -78,12 +94,14 @@ export function ZonesScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="search-off"
-            title={words.noMatch}
-            detail={words.noMatchDetail}
-            action={{ label: words.showAll, onPress: () => search('') }}
-          />
+          isJourney(stops) ? null : (
+            <EmptyState
+              icon="search-off"
+              title={near ? words.noneNear(nameOf(near, format)) : words.noMatch}
+              detail={words.noMatchDetail}
+              action={{ label: words.showAll, onPress: () => search('') }}
+            />
+          )
         }
       />
     </>

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { findSuccessor, type Zone } from '@/engine';
+import { findSuccessor, type Zone, type ZoneIndex } from '@/engine';
 import { groupByRoad, type Carriageway } from '@/runtime/zones/roads';
-import { createMatcher, keywordsOf } from '@/runtime/zones/search';
+import { createSearch, type Findings } from '@/runtime/zones/search';
+import { usePlacement } from '@/ui/hooks/usePlacement';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useZones } from '@/ui/hooks/useZones';
 
@@ -18,30 +19,39 @@ export interface RoadSection {
   data: ListedZone[];
 }
 
+interface ZoneSections extends Omit<Findings, 'zones'> {
+  roads: string[];
+  sections: RoadSection[];
+}
+
+export function successorIdOf(zone: Zone, index: ZoneIndex): string | undefined {
+  const course = index.get(zone.id);
+  return course && findSuccessor(index, course)?.facts.id;
+}
+
 /** The zones that match the query, by road and direction. */
-export function useZoneSections(query: string): { roads: string[]; sections: RoadSection[] } {
+export function useZoneSections(query: string): ZoneSections {
   const { zones } = useZones();
   const { index } = useRuntime().zones;
 
+  const placement = usePlacement();
+  const search = useMemo(() => createSearch(zones, placement), [zones, placement]);
   const all = useMemo(
     () =>
       groupByRoad(zones).map((carriageway) => ({
         key: `${carriageway.road} ${carriageway.direction}`,
         carriageway,
-        data: carriageway.zones.map((zone) => {
-          const course = index.get(zone.id);
-          const successorId = course && findSuccessor(index, course)?.facts.id;
-          return { zone, successorId, keywords: keywordsOf(zone) };
-        }),
+        data: carriageway.zones.map((zone) => ({ zone, successorId: successorIdOf(zone, index) })),
       })),
     [zones, index],
   );
 
-  const matches = createMatcher(query);
+  const { zones: found, ...places } = search(query);
   return {
+    ...places,
     roads: [...new Set(all.map(({ carriageway }) => carriageway.road))],
     sections: all
-      .map((each) => ({ ...each, data: each.data.filter(({ keywords }) => matches(keywords)) }))
+      .map((each) => ({ ...each, data: each.data.filter(({ zone }) => found.has(zone)) }))
       .filter(({ data }) => data.length > 0),
   };
 }
