@@ -50,7 +50,7 @@ export function createFakeDevice(overrides: Partial<Ports> = {}): FakeDevice {
       },
       database: nodeDatabase(),
       zones: { readBundled: () => bundled, source: null, isOnline: () => Promise.resolve(true) },
-      sharing: { shareCsv: done, discardCopies: done },
+      sharing: { shareCsv: done, print: done, discardCopies: done },
       permissions: {
         check: () => Promise.resolve({ problem: null, hasAlways: true, hasNotifications: true }),
         request: done,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
 import { finishWelcome, goBack, openDrive, startDrive, stopDrive } from './support/app';
-import { databaseWith, openOnDatabase } from './support/database';
+import { databaseWith, openOnDatabase, storedText } from './support/database';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
 import { zoneById } from '../../dev/bundledZones';
@@ -89,9 +89,10 @@ test('acceptance 7: a pass is in History after a reload, with its figures and gr
   );
   await rowsOf(page).click();
   await expect(page.getByTestId('verdict')).toContainText(average);
+  await expect(page.getByTestId('working')).toHaveText(/^Entry10:00:04\.\d.*Length2,333\sm$/);
   await expect(page.getByTestId('facts')).toContainText('Top speed160 km/hLowest speed100 km/h');
   await expect(page.getByTestId('facts')).toContainText(
-    'Length2.3 kmRoadA3DirectionSouthboundVehicleCar or motorcycle',
+    'RoadA3DirectionSouthboundVehicleCar or motorcycle',
   );
 
   await expect(async () => {
@@ -134,10 +135,45 @@ test('acceptance 9: choosing one month in Settings purges a trip of four months 
   await expect(page.getByText('14 May 2026')).toBeVisible();
   await goBack(page);
   await page.getByTestId('open-Settings').click();
-  await page.getByRole('radio', { name: '1 month' }).click();
+  const oneMonth = page.getByRole('radio', { name: '1 month' });
+  await oneMonth.click();
+  await expect(page.getByRole('dialog')).toContainText('1 trip will be deleted.');
+  await button(page, 'Cancel').click();
+  await expect(oneMonth).not.toBeChecked();
+  await oneMonth.click();
+  await button(page, 'Shorten and delete').click();
   await goBack(page);
   await page.getByTestId('open-History').click();
   await expect(page.getByTestId('history').getByRole('heading')).toHaveText(['Today']);
+});
+
+test('History filters and jumps, and a wrong date hides all but a kept trip until it is put right', async ({
+  page,
+}) => {
+  await openHistoryWith(page, [hoursAgo(1), hoursAgo(26, { speedKmh: () => 160 }), hoursAgo(99)]);
+  const show = (name) => page.getByRole('radio', { name }).click();
+  await show('Over');
+  await expect(rowsOf(page)).toHaveText([/08:00/]);
+  await rowsOf(page).click();
+  await expect(page.getByText('On 13 December 2026 this trip leaves')).toBeVisible();
+  await page.getByRole('switch', { name: 'Keep' }).click();
+  await goBack(page);
+  await show('Kept');
+  await expect(rowsOf(page)).toHaveAccessibleName(/08:00.*Kept$/);
+
+  await show('All');
+  await button(page, 'Go to a date').click();
+  await page.getByLabel('Trips up to').fill('13.09.2026');
+  await expect(rowsOf(page)).toHaveText([/08:00/, /07:00/]);
+
+  for (const [daysAhead, count] of [
+    [122, 1],
+    [0, 3],
+  ]) {
+    await page.clock.setSystemTime(START_AT + daysAhead * 24 * HOUR_MS);
+    await page.reload();
+    await expect(rowsOf(page)).toHaveCount(count);
+  }
 });
 
 test('with history off, History links to Settings and the summary still opens its pass', async ({
@@ -159,7 +195,7 @@ test('with history off, History links to Settings and the summary still opens it
   await expect(page.getByRole('radio', { name: '3 months' })).toBeVisible();
 });
 
-test('days are local ones, also when the clocks go back', async ({ page }) => {
+test('days are Bulgarian ones, also when the clocks go back', async ({ page }) => {
   // 25 October has 25 hours in Sofia.
   const times = ['24T23:50+03:00', '25T00:10+03:00', '25T23:50+02:00', '26T00:10+02:00'];
   const records = times.map((time) => madeUpTrip({ entryAt: Date.parse(`2026-10-${time}`) }));
@@ -205,7 +241,7 @@ test('a mouse can swipe a trip away without opening it', async ({ page }) => {
     await page.mouse.move(toX, y + 20, { steps: 8 });
     await page.mouse.up();
   }
-  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(page.getByText('Balgarchevo – Pokrovnik, 14 September 2026, 09:00')).toBeVisible();
   await expect(rowsOf(page)).toHaveText([/08:00/]);
 });
 
@@ -304,7 +340,7 @@ test('a second tab says why it has no history, and takes over when the first clo
   }).toPass();
 });
 
-test('a database that cannot be opened is kept, and a new one is used from then on', async ({
+test('a database that cannot be opened is kept until "Delete all", and a new one is used', async ({
   page,
 }) => {
   await openOnDatabase(page, Buffer.from('not a database '.repeat(500)));
@@ -316,11 +352,15 @@ test('a database that cannot be opened is kept, and a new one is used from then 
   await page.goto('/');
   await expect(page.getByTestId('drive-screen')).toBeVisible();
   await expect(page.getByText('The history file was damaged')).toBeHidden();
-  const files = await page.evaluate(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    return Array.fromAsync(folder.values(), async (handle) => (await handle.getFile()).text());
-  });
-  expect(files.join()).toContain('not a database '.repeat(500));
+  expect(await storedText(page)).toContain('not a database '.repeat(500));
+
+  await page.getByTestId('open-History').click();
+  const notice = page.getByText('Earlier trips may have been lost');
+  await expect(notice).toBeVisible();
+  await button(page, 'Delete all').click();
+  await button(page.getByRole('dialog'), 'Delete all').click();
+  await expect(notice).toBeHidden();
+  expect(await storedText(page)).not.toContain('not a database');
 });
 
 test('a bad page costs only the trip that was on it', async ({ page }) => {
@@ -337,4 +377,5 @@ test('a bad page costs only the trip that was on it', async ({ page }) => {
   await expect(page.getByText('This trip is gone')).toBeVisible();
   await goBack(page);
   await expect(rowsOf(page)).toHaveText([/08:00/]);
+  await expect(page.getByText('1 trip was lost')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { marginOf, readingsOf, secondsToSpare } from '@/runtime/history/analysis';
-import { layOutGraph } from '@/ui/screens/trip/graph/layout';
+import { layOutGraph } from '@/runtime/history/graph/layout';
 
 import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
@@ -33,6 +33,8 @@ test('the margin went in the stretch that gained the most time, not the fastest'
   expect(marginOf(readingsOf(record), record.trip)).toEqual({
     aboveS: 110,
     gapS: 30,
+    standingS: 0,
+    costliestGap: null,
     costliest: { fromM: 1400, toM: 4400, topKmh: 108, costS: expect.closeTo(20) },
   });
 });
@@ -52,6 +54,35 @@ test('a 12-hour pass is drawn with two points a column, and keeps a peak of one 
   expect(Math.min(...points.map(([, y]) => y))).toBeCloseTo(yAt(130), 0);
 });
 
+test('a night’s stop is folded, so that the driving keeps most of the width', () => {
+  // Half the zone, ten hours with a few stray readings, and the other half.
+  const isStanding = (s) => s >= 200 && s <= 36_200;
+  const speedKmh = (s) => (isStanding(s) ? Number(s % 1000 === 0) * 7 : 90);
+  const record = madeUpTrip({ zone, speedKmh });
+  const { xAt, timeAt, timeTicks } = layOut(record);
+
+  expect(xAt(36_200) - xAt(200)).toBeLessThan(0.15 * SIZE.width);
+  expect(xAt(100)).toBeCloseTo(xAt(36_300) - xAt(36_200));
+  expect(timeAt(xAt(36_300))).toBeCloseTo(36_300);
+  expect(timeTicks.map(({ x }) => x > xAt(200) && x < xAt(36_200))).not.toContain(true);
+  expect(timeTicks.at(-1).x).toBeGreaterThan(xAt(36_200));
+  expect(marginOf(readingsOf(record), record.trip).standingS).toBe(36_000);
+});
+
+test('a minute’s stop and a crawl are drawn to scale', () => {
+  const speedKmh = (s) => (s < 60 ? 0 : s < 1060 ? 9 : 90);
+  // 60 s, then 2,500 m in 1,000 s, then 7,500 m in 300 s.
+  expect(layOut(madeUpTrip({ zone, speedKmh })).xAt(680)).toBeCloseTo(SIZE.width / 2);
+});
+
+test.each([
+  [90.4, false],
+  [90.6, true],
+])('a steady %s km/h is shaded as above the limit: %s', (speedKmh, isShaded) => {
+  const { paths, limitY } = layOut(madeUpTrip({ zone, speedKmh: () => speedKmh }));
+  expect(pointsOf(paths.excess).some(([, y]) => y < limitY - 0.1)).toBe(isShaded);
+});
+
 test('any pass is drawn inside the plot, with room between its labels', () => {
   const leg = fc.record({ speedKmh: fc.integer({ min: 10, max: 250 }), isGap: fc.boolean() });
   fc.assert(
@@ -68,7 +99,10 @@ test('any pass is drawn inside the plot, with room between its labels', () => {
       const isInside = ([x, y]) => x >= 0 && x <= SIZE.width && y >= 0 && y <= SIZE.height;
       expect(points.every(isInside)).toBe(true);
       expect(Object.values(layout.paths).join()).not.toMatch(/NaN|Infinity/);
-      expect(layout.xAt(layout.timeTicksS[1])).toBeGreaterThan(56);
+      expect(layout.timeTicks.length).toBeGreaterThan(0);
+      for (const [index, { x }] of layout.timeTicks.slice(1).entries()) {
+        expect(x - layout.timeTicks[index].x).toBeGreaterThan(60);
+      }
     }),
     { seed: 1, numRuns: 60 },
   );

@@ -38,6 +38,11 @@ test('a trip has a row for each second', () => {
   ]);
 });
 
+test('a spike that the screen drops is not in the file', () => {
+  const samples = record.samples.with(20, { ...record.samples[20], speedKmh: 240 });
+  expect(rowsOf(tripCsv({ ...record, samples }, 'en'))[20].speed_kmh).toBe('133.2');
+});
+
 test('a Bulgarian spreadsheet gets a byte order mark, semicolons and decimal commas', () => {
   const text = tripCsv(record, 'bg');
   expect([...Buffer.from(text).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);

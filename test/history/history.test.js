@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 
 import { MINUTE_MS } from '@/engine';
 import { TripPager, TRIPS_PER_PAGE } from '@/runtime/history/tripPager';
+import { cursorAt } from '@/runtime/history/tripTable';
 
 import { bundledZones, zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
@@ -75,6 +76,23 @@ describe('paging', () => {
     await pager.refresh();
     const zoneIds = (await readToEnd(pager)).map(({ zoneId }) => zoneId);
     expect(zoneIds.sort()).toEqual(bundledZones.map(({ id }) => id).sort());
+  });
+
+  test('filters to trips that were over or are kept, and begins at a date', async () => {
+    const records = Array.from({ length: 3 * TRIPS_PER_PAGE }, (_, index) =>
+      minutesAgo(index, { speedKmh: () => (index % 2 === 0 ? 150 : 120) }),
+    );
+    const ids = records.map(({ trip }) => trip.id);
+    const { history, device } = await appWith(records);
+    for (const id of [ids[3], ids[80]]) await history.keep(id, true);
+    const idsFor = async (query) =>
+      (await readToEnd(new TripPager(history, device, query))).map(({ id }) => id);
+    const after = cursorAt(records[9].trip.entryAt);
+
+    expect(await idsFor({ filter: 'over' })).toEqual(ids.filter((_, index) => index % 2 === 0));
+    expect(await idsFor({ filter: 'kept' })).toEqual([ids[3], ids[80]]);
+    expect(await idsFor({ after })).toEqual(ids.slice(10));
+    expect(await idsFor({ filter: 'kept', after })).toEqual([ids[80]]);
   });
 
   test('reads by index, with no sorting and no scan of a table', async () => {

@@ -3,7 +3,7 @@ import { madeUpTrip } from '../../dev/madeUpTrip';
 import { simulate } from '../../dev/simulator/journey';
 import { createPhone } from '../support/phone';
 import { renderApp } from '../support/renderApp';
-import { saveTrips } from '../support/stored';
+import { query, saveTrips } from '../support/stored';
 
 /** Ends just past the exit camera, while the summary still stands. */
 const PASS = simulate({
@@ -63,6 +63,42 @@ test('a pass that could not be saved opens from its summary, and says so until i
   expect(screen.queryByText('Delete')).not.toBeNull();
 });
 
+test('History says that a trip waits for disk space, and opens it for printing', async () => {
+  const phone = createPhone();
+  const { runtime, screen, act, press } = await renderApp(phone);
+  const { history, storage } = runtime;
+  const save = () => history.saveWith(async () => {}).catch(() => {});
+  await press('History');
+  await query(storage, 'PRAGMA max_page_count = 1');
+  history.add(madeUpTrip({ speedKmh: () => 6 }));
+  await act(save);
+  expect(screen.queryByText('1 trip is not saved yet')).not.toBeNull();
+  expect(screen.queryByText(/storage is full/)).not.toBeNull();
+
+  await press('Open the latest');
+  await press('In Bulgarian');
+  expect(require('expo-print').system.printed).toEqual([expect.stringContaining('Българчево')]);
+  expect(screen.queryByText('Could not make the record')).toBeNull();
+
+  await query(storage, 'PRAGMA max_page_count = 100000');
+  await act(save);
+  expect(screen.queryByText(/not saved yet/i, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a kept trip that is past its time is let go only after a question', async () => {
+  const { runtime, screen, act, press } = await renderApp(createPhone());
+  const record = madeUpTrip({ entryAt: Date.UTC(2026, 0) });
+  await saveTrips(runtime.storage, [record]);
+  await runtime.history.keep(record.trip.id, true);
+  await press('History');
+  await act(() => fire(screen.getByTestId('trip-row'), 'press'));
+
+  await press('Kept', 'switch');
+  expect(await runtime.history.list(9)).toMatchObject([{ isKept: true }]);
+  await press('Stop keeping');
+  expect(await runtime.history.list(9)).toEqual([]);
+});
+
 test('a practice trip is labelled, and stays on screen when a newer pass ends', async () => {
   const phone = createPhone();
   const { runtime, screen, act } = await renderApp(phone);
@@ -76,5 +112,5 @@ test('a practice trip is labelled, and stays on screen when a newer pass ends', 
 
   expect(screen.queryByText('Practice drive: simulated, not saved')).not.toBeNull();
   expect(screen.queryByText('Speed over time')).not.toBeNull();
-  expect(screen.queryByText(/Export|Delete/)).toBeNull();
+  expect(screen.queryByText(/Export|Delete|Print|Keep$/)).toBeNull();
 });

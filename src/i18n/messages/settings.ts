@@ -40,18 +40,6 @@ export const settingsMessages = defineMessages({
     },
     language: { title: 'Interface language', system: 'System' },
     theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-    retention: {
-      title: 'Keep trips for',
-      option: (months: number) => (months === 1 ? '1 month' : `${months} months`),
-      off: 'Off',
-      detail: 'Older trips are deleted.',
-      offDetail: 'Trips are not saved.',
-      confirm: {
-        title: 'Turn history off?',
-        detail: 'All saved trips will be deleted, and new ones will not be saved.',
-        confirmLabel: 'Turn off and delete',
-      },
-    },
     autoStop: {
       title: 'Auto-stop',
       option: (hours: number) => `${hours} hours`,
@@ -115,18 +103,6 @@ export const settingsMessages = defineMessages({
     },
     language: { title: 'Език на приложението', system: 'Системен' },
     theme: { title: 'Тема', system: 'Системна', light: 'Светла', dark: 'Тъмна' },
-    retention: {
-      title: 'Съхранение на историята',
-      option: (months) => (months === 1 ? '1 месец' : `${months} месеца`),
-      off: 'Изключено',
-      detail: 'По-старите преминавания се изтриват.',
-      offDetail: 'Преминаванията не се записват.',
-      confirm: {
-        title: 'Да се изключи ли историята?',
-        detail: 'Всички записани преминавания ще бъдат изтрити, а нови няма да се записват.',
-        confirmLabel: 'Изключи и изтрий',
-      },
-    },
     autoStop: {
       title: 'Автоматично спиране',
       option: (hours) => `${hours} часа`,

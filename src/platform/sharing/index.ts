@@ -1,7 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { SharingPort } from '@/runtime/history/port';
+
+/** A4 with margins of 15 mm, in points. iOS does not read the document's own page rule. */
+const PAGE = { width: 595, height: 842, margins: { top: 43, right: 43, bottom: 43, left: 43 } };
+
+/** iOS reports a dialog that was closed without printing as an error. */
+const wasClosed = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
@@ -18,6 +26,13 @@ export const sharing: SharingPort = {
     const file = new File(exportFolder(), fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/csv' });
+  },
+  async print(html) {
+    try {
+      await printAsync({ html, ...PAGE });
+    } catch (error) {
+      if (!wasClosed(error)) throw error;
+    }
   },
   discardCopies: () => Promise.resolve().then(discardCopies),
 };

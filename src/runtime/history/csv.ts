@@ -1,26 +1,30 @@
-import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 
-import { secondsBetween, type Trip, type TripSample } from '@/engine';
+import type { Timestamp, Trip, TripSample } from '@/engine';
+import { inBulgaria } from '@/i18n/bulgarianTime';
+import { formats } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 
+import { readingsOf } from './analysis';
 import type { TripRecord } from './tripTable';
+import { workingOf } from './working';
 
 type Cell = string | number;
 type Columns<Source> = Record<string, (source: Source) => Cell>;
 
 const tenths = (value: number): number => Math.round(value * 10) / 10;
+const isoTime = (at: Timestamp): string => inBulgaria(at).toISO({ precision: 'second' }) ?? '';
 
 const TRIP_COLUMNS: Columns<Trip> = {
-  entry_time: (trip) => formatISO(trip.entryAt),
-  exit_time: (trip) => formatISO(trip.exitAt),
+  entry_time: (trip) => isoTime(workingOf(trip).entryAt),
+  exit_time: (trip) => isoTime(workingOf(trip).exitAt),
   zone_bg: (trip) => trip.zoneNameSnapshot.nameBg,
   zone_en: (trip) => trip.zoneNameSnapshot.nameEn,
   road: (trip) => trip.road,
   direction: (trip) => trip.direction,
   vehicle: (trip) => trip.vehicleClass,
   length_m: (trip) => Math.round(trip.lengthM),
-  duration_s: (trip) => tenths(secondsBetween(trip.entryAt, trip.exitAt)),
+  duration_s: (trip) => workingOf(trip).durationS,
   limit_kmh: (trip) => trip.limitKmh,
   average_kmh: (trip) => Math.round(trip.avgKmh),
   top_kmh: (trip) => Math.round(trip.maxKmh),
@@ -49,9 +53,11 @@ const withDecimalComma = (cell: Cell): Cell =>
   typeof cell === 'number' && !Number.isInteger(cell) ? String(cell).replace('.', ',') : cell;
 
 function toCsv(fields: string[], rows: Cell[][], language: Language): string {
-  // A Bulgarian spreadsheet splits on semicolons, and takes "12.5" for the twelfth of May.
+  // A spreadsheet with decimal commas splits on semicolons, and takes "12.5" for 12 May.
   const [delimiter, data] =
-    language === 'bg' ? [';', rows.map((row) => row.map(withDecimalComma))] : [',', rows];
+    formats[language].point === ','
+      ? [';', rows.map((row) => row.map(withDecimalComma))]
+      : [',', rows];
   const text = Papa.unparse([fields, ...data], { delimiter, escapeFormulae: FORMULA });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
@@ -64,12 +70,12 @@ export const historyCsv = (trips: Trip[], language: Language): string =>
     language,
   );
 
-/** A row for each second, each with the trip's own columns after it. */
-export function tripCsv({ trip, samples }: TripRecord, language: Language): string {
-  const tripCells = cellsOf(TRIP_COLUMNS, trip);
+/** A row for each second as the graph shows it, each with the trip's own columns after it. */
+export function tripCsv(record: TripRecord, language: Language): string {
+  const tripCells = cellsOf(TRIP_COLUMNS, record.trip);
   return toCsv(
     [...Object.keys(SAMPLE_COLUMNS), ...Object.keys(TRIP_COLUMNS)],
-    samples.map((sample) => [...cellsOf(SAMPLE_COLUMNS, sample), ...tripCells]),
+    readingsOf(record).map((sample) => [...cellsOf(SAMPLE_COLUMNS, sample), ...tripCells]),
     language,
   );
 }

@@ -1,11 +1,12 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { createStore } from 'zustand/vanilla';
 
 import type { Timestamp } from '@/engine';
 import type { Language } from '@/i18n/language';
 
 import { historyCsv, tripCsv } from './csv';
+import { historyFileName, tripFileName } from './fileNames';
 import type { SharingPort } from './port';
+import { recordHtml } from './record/record';
 import {
   deleteTrips,
   insertTrip,
@@ -189,12 +190,15 @@ export class History {
   }
 
   exportTrip(record: TripRecord, language: Language): Promise<void> {
-    const fileName = `trip-${lightFormat(record.trip.entryAt, 'yyyy-MM-dd-HHmmss')}.csv`;
-    return this.sharing.shareCsv(fileName, tripCsv(record, language));
+    return this.sharing.shareCsv(`${tripFileName(record.trip)}.csv`, tripCsv(record, language));
+  }
+
+  printTrip(record: TripRecord, language: Language): Promise<void> {
+    return this.sharing.print(recordHtml(record, language, this.device.now()));
   }
 
   async exportAll(language: Language): Promise<void> {
-    const fileName = `trips-${lightFormat(this.device.now(), 'yyyy-MM-dd')}.csv`;
+    const fileName = `${historyFileName(this.device.now())}.csv`;
     await this.sharing.shareCsv(fileName, historyCsv(await this.list(NO_LIMIT), language));
   }
 

@@ -1,6 +1,7 @@
+import { addMonths } from 'date-fns/addMonths';
 import { subMonths } from 'date-fns/subMonths';
 
-import { HOUR_MS, type Timestamp } from '@/engine';
+import { HOUR_MS, type Timestamp, type Trip } from '@/engine';
 
 import type { History } from './history';
 import type { DevicePort } from '../ports';
@@ -15,6 +16,9 @@ import type { Storage } from '../storage/storage';
 const GRACE_MS = 7 * 24 * HOUR_MS;
 /** Still shown, though it began before the cutoff (?1). */
 const NEWLY_EXPIRED = 'hiddenAt IS NULL AND entryAt < ?1 AND NOT isKept';
+
+export const expiryOf = ({ entryAt }: Trip, months: number): Timestamp =>
+  addMonths(entryAt, months).getTime();
 
 /**
  * A trip that is older than the driver chose is hidden at once, and erased a week later if it is

@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Trip } from '@/engine';
-
 import type { History } from './history';
+import type { ListedTrip, TripQuery } from './tripTable';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 
 interface TripPages {
   /** Newest first. */
-  trips: Trip[];
+  trips: ListedTrip[];
   /** Also true until the first page is read. */
   hasMore: boolean;
   hasFailed: boolean;
@@ -28,6 +27,7 @@ export class TripPager {
   constructor(
     private readonly history: History,
     private readonly device: DevicePort,
+    private readonly query: TripQuery = {},
   ) {}
 
   /** Reads as many trips as before, so that the list keeps its place. */
@@ -41,8 +41,9 @@ export class TripPager {
     );
   }
 
-  private async read(before: Trip[], count: number): Promise<TripPages> {
-    const found = await this.history.list(count + 1, { after: before.at(-1) });
+  private async read(before: ListedTrip[], count: number): Promise<TripPages> {
+    const after = before.at(-1) ?? this.query.after;
+    const found = await this.history.list(count + 1, { ...this.query, after });
     return {
       trips: [...before, ...found.slice(0, count)],
       hasMore: found.length > count,

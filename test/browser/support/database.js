@@ -40,3 +40,11 @@ export async function openOnDatabase(page, bytes) {
   await expect(() => page.evaluate(overwriteDatabase, bytes.toString('base64'))).toPass();
   await page.goto('/');
 }
+
+/** All that the app has stored in the browser, as text. */
+export const storedText = (page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const files = Array.fromAsync(folder.values(), async (each) => (await each.getFile()).text());
+    return [...(await files), JSON.stringify([localStorage, sessionStorage])].join();
+  });

@@ -1,10 +1,10 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Timestamp } from '@/engine';
-import { formats } from '@/i18n/format';
+import { inBulgaria } from '@/i18n/bulgarianTime';
 import { historyMessages } from '@/i18n/messages/history';
+import { tripFormats } from '@/i18n/tripFormat';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
@@ -12,10 +12,13 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { space } from '@/ui/theme';
 
+/** `at` is the start of the day. */
 export function DayHeading({ at }: { at: Timestamp }): ReactElement {
   const { today, yesterday } = useMessages(historyMessages);
-  const format = useMessages(formats);
-  const daysAgo = differenceInCalendarDays(useRuntime().device.now(), at);
+  const format = useMessages(tripFormats);
+  const daysAgo = Math.floor(
+    inBulgaria(useRuntime().device.now()).diff(inBulgaria(at), 'days').days,
+  );
   return (
     <Field tone="plain" style={[styles.band, useGutters()]}>
       <Text variant="heading" role="heading">

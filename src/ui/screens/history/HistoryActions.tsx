@@ -11,25 +11,36 @@ import { size, space } from '@/ui/theme';
 
 import type { Attempts } from './useAttempt';
 
-export function HistoryActions({ isBusy, attempt }: Omit<Attempts, 'failed'>): ReactElement {
+interface Props extends Omit<Attempts, 'failed'> {
+  canExport: boolean;
+}
+
+/** "Delete all" is there for an empty list too, behind which may be hidden trips or a damaged file. */
+export function HistoryActions({ isBusy, attempt, canExport }: Props): ReactElement {
   const { history } = useRuntime();
   const language = useLanguage();
   const words = useMessages(historyMessages);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View style={[styles.actions, useGutters()]}>
-      <Button
-        label={words.export}
-        disabled={isBusy}
-        onPress={() => void attempt('export', () => history.exportAll(language))}
-        style={styles.action}
-      />
+      {canExport && (
+        <Button
+          isIconOnly
+          icon="ios-share"
+          label={words.export}
+          disabled={isBusy}
+          onPress={() => void attempt('export', () => history.exportAll(language))}
+          style={styles.round}
+        />
+      )}
       <Button
         testID="delete-all"
+        isIconOnly
+        icon="delete-outline"
         label={words.deleteAll}
         disabled={isBusy}
         onPress={() => setIsConfirming(true)}
-        style={styles.action}
+        style={styles.round}
       />
       {isConfirming && (
         <ConfirmDialog
@@ -48,5 +59,6 @@ export function HistoryActions({ isBusy, attempt }: Omit<Attempts, 'failed'>): R
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingVertical: space.s },
-  action: { flexGrow: 1, minHeight: size.minControl, paddingHorizontal: space.s },
+  wide: { flexGrow: 1, minHeight: size.minControl },
+  round: { minHeight: size.minControl, minWidth: size.minControl },
 });

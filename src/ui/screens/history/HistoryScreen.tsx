@@ -3,7 +3,9 @@ import { SectionList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import type { Timestamp } from '@/engine';
 import { TripPager } from '@/runtime/history/tripPager';
+import { cursorAt, type TripFilter } from '@/runtime/history/tripTable';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { space } from '@/ui/theme';
@@ -11,6 +13,8 @@ import { space } from '@/ui/theme';
 import { DayHeading } from './DayHeading';
 import { groupByDay } from './days';
 import { HistoryActions } from './HistoryActions';
+import { HistoryFilters } from './HistoryFilters';
+import { LostTrips, WaitingTrips } from './MissingTrips';
 import { NoTrips } from './NoTrips';
 import { TripRow } from './TripRow';
 import { FailedAction, Unread } from './Trouble';
@@ -20,10 +24,21 @@ import { useHistoryEffect } from './useHistoryEffect';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { history, device } = useRuntime();
-  const [pager] = useState(() => new TripPager(history, device));
+  const [filter, setFilter] = useState<TripFilter>('all');
+  const [before, setBefore] = useState<Timestamp | null>(null);
+  const pager = useMemo(
+    () =>
+      new TripPager(history, device, {
+        filter,
+        after: before === null ? undefined : cursorAt(before),
+      }),
+    [history, device, filter, before],
+  );
   useHistoryEffect(useCallback(() => pager.refresh(), [pager]));
   const { trips, hasMore, hasFailed } = useStore(pager.state);
   const days = useMemo(() => groupByDay(trips), [trips]);
+  const isFiltered = filter !== 'all' || before !== null;
+  const isEmpty = !isFiltered && !hasMore && trips.length === 0;
   const deleted = useStore(history.state, ({ undoable }) => undoable.at(-1));
   const { isBusy, failed, attempt } = useAttempt();
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
@@ -44,15 +59,24 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         testID="history"
         sections={days}
         stickySectionHeadersEnabled
+        keyboardShouldPersistTaps="handled"
         renderSectionHeader={({ section }) => <DayHeading at={section.startAt} />}
         renderItem={({ item }) => <TripRow trip={item} onOpen={openTrip} onDelete={deleteTrip} />}
         onEndReached={hasFailed ? null : () => void pager.loadMore()}
         ListHeaderComponent={
-          trips.length > 0 ? <HistoryActions isBusy={isBusy} attempt={attempt} /> : null
+          <>
+            <WaitingTrips onOpen={openTrip} />
+            <LostTrips />
+            <HistoryActions isBusy={isBusy} attempt={attempt} canExport={!isEmpty} />
+            {!isEmpty && <HistoryFilters filter={filter} onFilter={setFilter} onJump={setBefore} />}
+          </>
         }
         ListEmptyComponent={
           hasMore || hasFailed ? null : (
-            <NoTrips onOpenSettings={() => navigation.navigate('Settings')} />
+            <NoTrips
+              isFiltered={isFiltered}
+              onOpenSettings={() => navigation.navigate('Settings')}
+            />
           )
         }
         ListFooterComponent={
@@ -64,6 +88,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       />
       {deleted && (
         <UndoBar
+          // Each trip has a button of its own, so a double tap does not reach the next.
+          key={deleted.trip.id}
           trip={deleted.trip}
           onUndo={() => void attempt('undo', () => history.undoDelete(deleted.trip.id))}
           onDismiss={() => history.forgetDeleted()}

@@ -5,13 +5,18 @@ import { EmptyState } from '@/ui/components/EmptyState';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 
-export function NoTrips({ onOpenSettings }: { onOpenSettings: () => void }): ReactElement {
+interface Props {
+  isFiltered: boolean;
+  onOpenSettings: () => void;
+}
+
+export function NoTrips({ isFiltered, onOpenSettings }: Props): ReactElement {
   const [retentionMonths] = useSetting('retentionMonths');
-  const { empty, off, openSettings } = useMessages(historyMessages);
+  const { empty, noMatch, off, openSettings } = useMessages(historyMessages);
   const action = { label: openSettings, onPress: onOpenSettings };
   return retentionMonths === 0 ? (
     <EmptyState icon="history-toggle-off" {...off} action={action} />
   ) : (
-    <EmptyState icon="history" {...empty} />
+    <EmptyState icon="history" {...(isFiltered ? noMatch : empty)} />
   );
 }

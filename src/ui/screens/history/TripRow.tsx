@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Trip } from '@/engine';
-import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { historyMessages } from '@/i18n/messages/history';
+import { tripMessages } from '@/i18n/messages/trip';
+import { tripFormats } from '@/i18n/tripFormat';
+import type { ListedTrip } from '@/runtime/history/tripTable';
 import { usePalette } from '@/ui/components/Field';
+import { Icon } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
@@ -17,15 +19,16 @@ import { ResultChip } from './ResultChip';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
-  trip: Trip;
+  trip: ListedTrip;
   onOpen: (id: string) => void;
   onDelete: (id: string) => Promise<boolean>;
 }
 
 export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props): ReactElement {
-  const format = useMessages(formats);
+  const format = useMessages(tripFormats);
   const common = useMessages(commonMessages);
   const deleteLabel = useMessages(historyMessages).delete;
+  const { kept } = useMessages(tripMessages).keep;
   const { line } = usePalette();
   const gutters = useGutters();
   const name = format.name(trip.zoneNameSnapshot);
@@ -36,6 +39,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props):
     `${common.average} ${format.speed(trip.avgKmh)}`,
     `${common.limit} ${format.speed(trip.limitKmh)}`,
     common.result[trip.result],
+    ...(trip.isKept ? [kept] : []),
   ];
 
   return (
@@ -59,6 +63,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props):
                   {time}
                 </Text>
                 <ResultChip result={trip.result} />
+                {trip.isKept && <Icon name="bookmark" size={20} />}
               </View>
             </View>
             <View style={styles.average}>

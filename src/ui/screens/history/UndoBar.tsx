@@ -3,9 +3,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/engine';
-import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { historyMessages } from '@/i18n/messages/history';
+import { tripFormats } from '@/i18n/tripFormat';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { IconButton } from '@/ui/components/IconButton';
@@ -24,11 +24,15 @@ interface Props {
 export function UndoBar({ trip, onUndo, onDismiss }: Props): ReactElement {
   const { deleted, undo } = useMessages(historyMessages);
   const { dismiss } = useMessages(commonMessages);
-  const name = useMessages(formats).name(trip.zoneNameSnapshot);
+  const format = useMessages(tripFormats);
+  const { zoneNameSnapshot, entryAt } = trip;
+  const name = [format.name(zoneNameSnapshot), format.date(entryAt), format.time(entryAt)].join(
+    ', ',
+  );
   const paddingBottom = useSafeAreaInsets().bottom + space.s;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${deleted}: ${name}`);
-  }, [deleted, name, trip.id]);
+  }, [deleted, name]);
 
   return (
     <Field tone="quiet" role="status" style={[styles.bar, useGutters(), { paddingBottom }]}>

@@ -1,21 +1,24 @@
-import { startOfDay } from 'date-fns/startOfDay';
-
-import type { Timestamp, Trip } from '@/engine';
+import type { Timestamp } from '@/engine';
+import { inBulgaria } from '@/i18n/bulgarianTime';
+import type { ListedTrip } from '@/runtime/history/tripTable';
 
 export interface Day {
   key: string;
   startAt: Timestamp;
-  data: Trip[];
+  data: ListedTrip[];
 }
 
-/** Groups trips that are in order of time by the local day on which each began. */
-export function groupByDay(trips: Trip[]): Day[] {
+/** Groups trips, newest first, by the day in Bulgaria on which each began. */
+export function groupByDay(trips: ListedTrip[]): Day[] {
   const days: Day[] = [];
   for (const trip of trips) {
-    const startAt = startOfDay(trip.entryAt).getTime();
     const last = days.at(-1);
-    if (last?.startAt === startAt) last.data.push(trip);
-    else days.push({ key: String(startAt), startAt, data: [trip] });
+    if (last && trip.entryAt >= last.startAt) {
+      last.data.push(trip);
+    } else {
+      const startAt = inBulgaria(trip.entryAt).startOf('day').toMillis();
+      days.push({ key: String(startAt), startAt, data: [trip] });
+    }
   }
   return days;
 }

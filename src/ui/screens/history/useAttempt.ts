@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
-export type Action = 'delete' | 'undo' | 'export';
+export type Action = 'delete' | 'undo' | 'export' | 'keep' | 'print';
 
 export interface Attempts {
   isBusy: boolean;

@@ -1,19 +1,37 @@
 import { useState, type ReactElement } from 'react';
 
-import { settingsMessages } from '@/i18n/messages/settings';
+import { retentionMessages } from '@/i18n/messages/retention';
 import { RETENTION_MONTHS } from '@/runtime/settings/schema';
 import { Choice } from '@/ui/components/Choice';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
 import { Group } from './Group';
 
+type Months = (typeof RETENTION_MONTHS)[number];
+
 export function RetentionGroup(): ReactElement {
+  const { retention } = useRuntime();
   const [months, setMonths] = useSetting('retentionMonths');
-  const [isAsking, setIsAsking] = useState(false);
-  const words = useMessages(settingsMessages).retention;
+  /** The count is null if the history could not be read. */
+  const [asked, setAsked] = useState<{ next: Months; count: number | null } | null>(null);
+  const words = useMessages(retentionMessages);
+
+  async function choose(next: Months): Promise<void> {
+    if (next === months) return;
+    const count = next > months ? 0 : await retention.countLeaving(next).catch(() => null);
+    if (next > 0 && count === 0) setMonths(next);
+    else setAsked({ next, count });
+  }
+
+  const question = asked?.next === 0 ? words.turnOff : words.shorten;
+  const cost = (count: number | null): string[] => {
+    if (count === null) return [words.uncounted];
+    return count > 0 ? [words.leaving(count)] : [];
+  };
 
   return (
     <Group title={words.title}>
@@ -24,19 +42,20 @@ export function RetentionGroup(): ReactElement {
           label: value === 0 ? words.off : words.option(value),
         }))}
         value={months}
-        onChange={(next) => (next === 0 && months !== 0 ? setIsAsking(true) : setMonths(next))}
+        onChange={(next) => void choose(next)}
       />
       <Text variant="caption" isSoft>
         {months === 0 ? words.offDetail : words.detail}
       </Text>
-      {isAsking && (
+      {asked && (
         <ConfirmDialog
-          {...words.confirm}
+          {...question}
+          detail={[...cost(asked.count), question.detail].join(' ')}
           onConfirm={() => {
-            setIsAsking(false);
-            setMonths(0);
+            setAsked(null);
+            setMonths(asked.next);
           }}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setAsked(null)}
         />
       )}
     </Group>

@@ -1,44 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Trip } from '@/engine';
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { tripMessages } from '@/i18n/messages/trip';
-import { vehicleMessages } from '@/i18n/messages/vehicles';
-import { durationOf, leastTimeOf } from '@/runtime/history/analysis';
+import type { Fact } from '@/runtime/history/account';
 import { usePalette } from '@/ui/components/Field';
-import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
-export function Facts({ trip }: { trip: Trip }): ReactElement {
-  const { direction, speed, duration, distance } = useMessages(formats);
-  const common = useMessages(commonMessages);
-  const words = useMessages(tripMessages);
+export function Facts({ facts, testID }: { facts: Fact[]; testID?: string }): ReactElement {
   const { line } = usePalette();
-  const facts = [
-    [words.topSpeed, speed(trip.maxKmh)],
-    [words.lowestSpeed, speed(trip.minKmh)],
-    [words.duration, duration(durationOf(trip))],
-    [words.leastTime, duration(leastTimeOf(trip))],
-    [words.length, distance(trip.lengthM)],
-    [words.road, trip.road],
-    [words.direction, direction(trip.direction)],
-    [useMessages(vehicleMessages).title, common.vehicles[trip.vehicleClass]],
-  ];
   return (
-    <Section title={words.details}>
-      <View testID="facts">
-        {facts.map(([name, value]) => (
-          <View key={name} accessible style={[styles.fact, { borderColor: line }]}>
-            <Text isSoft>{name}</Text>
-            <Text variant="label">{value}</Text>
-          </View>
-        ))}
-      </View>
-    </Section>
+    <View testID={testID}>
+      {facts.map(([name, value]) => (
+        <View key={name} accessible style={[styles.fact, { borderColor: line }]}>
+          <Text isSoft>{name}</Text>
+          <Text variant="label" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -52,4 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  value: { fontVariant: ['tabular-nums'] },
 });

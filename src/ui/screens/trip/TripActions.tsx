@@ -33,7 +33,7 @@ export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElem
       <Section>
         {!isListed && <Text isSoft>{zoneGone}</Text>}
         <Button
-          kind="primary"
+          kind={trip.result === 'over' ? 'secondary' : 'primary'}
           icon="map"
           label={showOnMap}
           disabled={!isListed}

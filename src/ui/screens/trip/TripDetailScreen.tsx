@@ -1,18 +1,24 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 
+import type { Trip } from '@/engine';
 import { tripMessages } from '@/i18n/messages/trip';
+import { tripFormats } from '@/i18n/tripFormat';
+import { otherFactsOf, storyOf, workingFactsOf } from '@/runtime/history/account';
 import { marginOf, readingsOf } from '@/runtime/history/analysis';
 import type { TripRecord } from '@/runtime/history/tripTable';
+import { workingOf } from '@/runtime/history/working';
 import { Page, Section } from '@/ui/components/Page';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { Text } from '@/ui/components/Text';
+import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size } from '@/ui/theme';
 
 import { Facts } from './Facts';
 import { Legend } from './graph/Legend';
 import { SpeedGraph } from './graph/SpeedGraph';
-import { MarginStory } from './MarginStory';
+import { KeepTrip } from './KeepTrip';
 import { OriginBanner } from './OriginBanner';
+import { RecordOffer } from './RecordOffer';
 import { TripActions } from './TripActions';
 import { Verdict } from './Verdict';
 import { WithTrip } from './WithTrip';
@@ -27,34 +33,68 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
 
   return (
     <WithTrip id={tripId}>
-      {(found) => (
-        <Page>
-          <OriginBanner origin={found.origin} />
-          <Verdict trip={found.trip} />
-          {found.samples.length > 0 && <SecondBySecond record={found} />}
-          <Facts trip={found.trip} />
-          <TripActions
-            found={found}
-            onShowOnMap={() => navigation.navigate('TripMap', { tripId })}
-            onDeleted={() => navigation.popTo('History')}
-          />
-        </Page>
-      )}
+      {(found) => {
+        const keep = found.origin === 'stored' && <KeepTrip trip={found.trip} />;
+        const isOver = found.trip.result === 'over';
+        return (
+          <Page>
+            <OriginBanner origin={found.origin} />
+            <Verdict trip={found.trip} />
+            {isOver && keep}
+            {found.samples.length > 0 && <SecondBySecond record={found} />}
+            <Figures trip={found.trip} />
+            {!isOver && keep}
+            {found.origin !== 'practice' && <RecordOffer record={found} />}
+            <TripActions
+              found={found}
+              onShowOnMap={() => navigation.navigate('TripMap', { tripId })}
+              onDeleted={() => navigation.popTo('History')}
+            />
+          </Page>
+        );
+      }}
     </WithTrip>
   );
 }
 
 function SecondBySecond({ record }: { record: TripRecord }): ReactElement {
   const { trip } = record;
+  const language = useLanguage();
+  const words = useMessages(tripMessages);
   const readings = useMemo(() => readingsOf(record), [record]);
   const margin = useMemo(() => marginOf(readings, trip), [readings, trip]);
   return (
     <>
-      <Section title={useMessages(tripMessages).graph}>
+      <Section title={words.graph}>
         <SpeedGraph trip={trip} readings={readings} />
         <Legend margin={margin} />
       </Section>
-      <MarginStory trip={trip} margin={margin} />
+      <Section title={(margin.costliest ?? margin.costliestGap) ? words.margin : undefined}>
+        {storyOf(trip, margin, language).map((sentence) => (
+          <Text key={sentence}>{sentence}</Text>
+        ))}
+      </Section>
+    </>
+  );
+}
+
+function Figures({ trip }: { trip: Trip }): ReactElement {
+  const language = useLanguage();
+  const words = useMessages(tripMessages);
+  return (
+    <>
+      <Section title={words.howAverage}>
+        <Text testID="sum" variant="label">
+          {useMessages(tripFormats).sum(workingOf(trip))}
+        </Text>
+        <Facts testID="working" facts={workingFactsOf(trip, language)} />
+        <Text variant="caption" isSoft>
+          {words.bulgarianTime}
+        </Text>
+      </Section>
+      <Section title={words.details}>
+        <Facts testID="facts" facts={otherFactsOf(trip, language)} />
+      </Section>
     </>
   );
 }

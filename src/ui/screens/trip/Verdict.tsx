@@ -2,26 +2,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trip } from '@/engine';
-import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
-import { tripMessages } from '@/i18n/messages/trip';
-import { secondsToSpare } from '@/runtime/history/analysis';
+import { tripFormats } from '@/i18n/tripFormat';
+import { verdictOf } from '@/runtime/history/account';
+import { workingOf } from '@/runtime/history/working';
 import { Field } from '@/ui/components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 /** Where and when the pass was, and how it ended, on the colour of its result. */
 export function Verdict({ trip }: { trip: Trip }): ReactElement {
-  const format = useMessages(formats);
+  const format = useMessages(tripFormats);
   const common = useMessages(commonMessages);
-  const { toSpare, tooSoon, noMargin } = useMessages(tripMessages);
+  const language = useLanguage();
   const status = RESULT_STATUS[trip.result];
-  const spareS = secondsToSpare(trip);
-  const sayMargin = spareS > 0 ? toSpare : tooSoon;
+  const { entryAt, exitAt } = workingOf(trip);
 
   return (
     <Field tone={status} testID="verdict">
@@ -30,12 +29,7 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
           <Text variant="heading" role="heading">
             {format.name(trip.zoneNameSnapshot)}
           </Text>
-          <View style={styles.when}>
-            <Text>{format.date(trip.entryAt)},</Text>
-            <Text>
-              {format.time(trip.entryAt)}–{format.time(trip.exitAt)}
-            </Text>
-          </View>
+          <Text>{format.span(entryAt, exitAt)}</Text>
         </View>
         <View style={styles.row}>
           <View accessible style={styles.wide}>
@@ -52,7 +46,7 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
           <Icon name={STATUS_ICONS[status]} size={space.xxl} />
           <View accessible style={styles.wide}>
             <Text variant="heading">{common.result[trip.result]}</Text>
-            <Text>{spareS === 0 ? noMargin : sayMargin(format.duration(Math.abs(spareS)))}</Text>
+            <Text>{verdictOf(trip, language)}</Text>
           </View>
         </View>
       </Section>
@@ -62,6 +56,5 @@ export function Verdict({ trip }: { trip: Trip }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  when: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   wide: { flex: 1 },
 });

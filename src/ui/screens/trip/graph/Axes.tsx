@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
-import { formats } from '@/i18n/format';
+import { tripFormats } from '@/i18n/tripFormat';
+import type { GraphLayout } from '@/runtime/history/graph/layout';
+import { inksOf } from '@/runtime/history/graph/legend';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
-import { space, textStyles } from '@/ui/theme';
-
-import type { GraphLayout } from './layout';
-import { useInks } from './useInks';
+import { space, textStyles, useTheme } from '@/ui/theme';
 
 /** Around the plot, for the labels. */
 export const AXIS_MARGINS = { marginLeft: 36, marginTop: 28, marginBottom: 24, marginRight: 12 };
-const LABEL = { width: 56, height: textStyles.caption.lineHeight };
+const LABEL = { width: 64, height: textStyles.caption.lineHeight };
 
 export function Axes({
   layout,
@@ -20,10 +19,9 @@ export function Axes({
   layout: GraphLayout;
   limitKmh: number;
 }): ReactElement {
-  const format = useMessages(formats);
-  const [unit, unitS] = unitFor(layout.timeTicksS);
-  const { limit } = useInks();
-  const { xAt, yAt, limitY, height } = layout;
+  const format = useMessages(tripFormats);
+  const { limit } = inksOf(useTheme());
+  const { yAt, limitY, height } = layout;
   const beside = (y: number): TextStyle[] => [styles.speed, { top: y - LABEL.height / 2 }];
   const isClearOfLimit = (kmh: number): boolean => Math.abs(yAt(kmh) - limitY) >= LABEL.height;
   const label = { variant: 'caption', isSoft: true, allowFontScaling: false } as const;
@@ -41,24 +39,17 @@ export function Axes({
       <Text {...label} variant="tag" style={[beside(limitY), { color: limit }]}>
         {limitKmh}
       </Text>
-      {layout.timeTicksS.map((seconds) => (
+      {layout.timeTicks.map(({ x, at, formatName }) => (
         <Text
-          key={seconds}
+          key={at}
           {...label}
-          style={[styles.time, { left: xAt(seconds) - LABEL.width / 2, top: height + space.s }]}
+          style={[styles.time, { left: x - LABEL.width / 2, top: height + space.s }]}
         >
-          {`${seconds / unitS} ${format.timeUnits[unit]}`}
+          {format[formatName](at)}
         </Text>
       ))}
     </View>
   );
-}
-
-/** The largest unit in which every tick is a whole number, and its length. */
-function unitFor(ticksS: number[]): ['h' | 'min' | 's', number] {
-  const isWholeIn = (unitS: number): boolean => ticksS.every((tickS) => tickS % unitS === 0);
-  if (isWholeIn(3600)) return ['h', 3600];
-  return isWholeIn(60) ? ['min', 60] : ['s', 1];
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Reading } from '@/runtime/history/analysis';
+import type { GraphLayout } from '@/runtime/history/graph/layout';
 import { usePalette } from '@/ui/components/Field';
-
-import type { GraphLayout } from './layout';
 
 const DOT_SIZE = 11;
 
@@ -21,8 +20,8 @@ export function Cursor({
   );
   return (
     <View style={[styles.rule, { left: layout.xAt(reading.tOffsetS), backgroundColor: ink }]}>
-      {reading.speedKmh !== null && dotAt(reading.avgKmh, ground)}
-      {reading.speedKmh !== null && dotAt(reading.speedKmh, ink)}
+      {!reading.isGap && dotAt(reading.avgKmh, ground)}
+      {!reading.isGap && dotAt(reading.speedKmh, ink)}
     </View>
   );
 }

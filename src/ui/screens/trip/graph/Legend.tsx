@@ -1,41 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { tripMessages } from '@/i18n/messages/trip';
 import type { Margin } from '@/runtime/history/analysis';
+import { DASH_LENGTH, inksOf, legendOf, type Key } from '@/runtime/history/graph/legend';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
-import { space } from '@/ui/theme';
-
-import { DASH_LENGTH, LINE_WIDTH, useInks } from './useInks';
+import { useLanguage } from '@/ui/hooks/useMessages';
+import { space, useTheme } from '@/ui/theme';
 
 export function Legend({ margin }: { margin: Margin }): ReactElement {
-  const words = useMessages(tripMessages);
-  const inks = useInks();
+  const keys = legendOf(margin, inksOf(useTheme()), useLanguage());
   return (
     <View aria-hidden style={styles.legend}>
-      <Key label={words.speed} ink={inks.speed} />
-      <Key label={words.runningAverage} ink={inks.average} dashCount={3} />
-      <Key label={useMessages(commonMessages).limit} ink={inks.limit} />
-      {margin.aboveS > 0 && <Key label={words.aboveLimit} ink={inks.excess} height={space.m} />}
-      {margin.gapS > 0 && <Key label={words.noGps} ink={inks.gaps} height={space.m} />}
+      {keys.map((key) => (
+        <Entry key={key.label} {...key} />
+      ))}
     </View>
   );
 }
 
-interface KeyProps {
-  label: string;
-  ink: string;
-  height?: number;
-  dashCount?: number;
-}
-
-function Key({ label, ink, height = LINE_WIDTH, dashCount = 1 }: KeyProps): ReactElement {
+function Entry({ label, ink, height, isDashed }: Key): ReactElement {
   return (
     <View style={styles.key}>
       <View style={[styles.swatch, { height }]}>
-        {Array.from({ length: dashCount }, (_, index) => (
+        {Array.from({ length: isDashed ? 3 : 1 }, (_, index) => (
           <View key={index} style={{ flex: 1, backgroundColor: ink }} />
         ))}
       </View>

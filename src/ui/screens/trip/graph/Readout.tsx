@@ -14,10 +14,10 @@ export function useReadoutCells(reading: Reading | undefined): Cell[] {
   const format = useMessages(formats);
   const words = useMessages(tripMessages);
   if (!reading) return [];
-  const { tOffsetS, distanceM, speedKmh, avgKmh } = reading;
+  const { tOffsetS, distanceM, speedKmh, avgKmh, isGap } = reading;
   return [
     [format.duration(tOffsetS), format.distance(distanceM)],
-    [words.speed, speedKmh === null ? words.noGps : format.speed(speedKmh)],
+    [words.speed, isGap ? words.noGps : format.speed(speedKmh)],
     [words.runningAverage, format.speed(avgKmh)],
   ];
 }

@@ -6,14 +6,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, type Trip } from '@/engine';
 import { formats } from '@/i18n/format';
 import { tripMessages } from '@/i18n/messages/trip';
-import { durationOf, type Reading } from '@/runtime/history/analysis';
+import type { Reading } from '@/runtime/history/analysis';
+import { layOutGraph } from '@/runtime/history/graph/layout';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Axes, AXIS_MARGINS } from './Axes';
 import { Cursor } from './Cursor';
-import { layOutGraph } from './layout';
 import { Plot } from './Plot';
 import { Readout, useReadoutCells } from './Readout';
 
@@ -39,15 +39,15 @@ export function SpeedGraph({ trip, readings }: { trip: Trip; readings: Reading[]
     [readings, trip, width, height],
   );
 
-  const durationS = durationOf(trip);
   const [pickedS, setPickedS] = useState<number | null>(null);
   const picked = pickedS === null ? undefined : readings[pickedS];
   const cells = useReadoutCells(picked ?? readings[0]);
-  const pick = (seconds: number): void =>
-    setPickedS(clamp(Math.round(seconds), 0, readings.length - 1));
-  const pickUnder = ({ x }: { x: number }): void => pick((durationS * x) / width);
+  const pickUnder = ({ x }: { x: number }): void => {
+    if (layout) setPickedS(clamp(Math.round(layout.timeAt(x)), 0, readings.length - 1));
+  };
   const step = (name: string): void => {
-    if (STEPS[name]) pick((pickedS ?? 0) + STEPS[name] * Math.ceil(durationS / STEP_COUNT));
+    if (!layout || !STEPS[name]) return;
+    pickUnder({ x: layout.xAt(pickedS ?? 0) + (STEPS[name] * width) / STEP_COUNT });
   };
   const scrub = Gesture.Simultaneous(
     Gesture.Pan().runOnJS(true).activeOffsetX([-SLOP, SLOP]).onBegin(pickUnder).onUpdate(pickUnder),
