@@ -1,0 +1,96 @@
+import { defineMessages } from '../language';
+import { typingMessages } from './typing';
+
+/** An error follows its field's name and a colon. */
+export const ticketFormMessages = defineMessages({
+  en: {
+    intro: 'Copy what the ticket states. Nothing that you enter is stored or sent.',
+    labels: {
+      place: 'Section or its end point',
+      day: 'Date',
+      time: 'Time at the end camera',
+      vehicleClass: 'Vehicle',
+      isPublicOrDangerous: 'Public passenger transport or dangerous goods',
+      speed: 'Average speed, km/h',
+      isToleranceDeducted: 'The tolerance is already deducted',
+      entryTime: 'Time at the first camera',
+      limit: 'Limit, km/h',
+      sectionLength: 'Length, m',
+      receivedOn: 'Date of receipt',
+    },
+    hints: {
+      time: 'As on the ticket, in Bulgarian time.',
+      entryTime: 'Enter the speed, this time, or both.',
+      receivedOn: 'The deadlines run from it.',
+    },
+    optional: 'If you have them',
+    check: 'Check',
+    leave: {
+      title: 'Leave the ticket?',
+      detail: 'What you entered is not stored, so it will be gone.',
+      confirmLabel: 'Leave',
+    },
+    errors: {
+      notADay: typingMessages.en.notADay,
+      notATime: typingMessages.en.notATime,
+      notInRange: (least: number, most: number) => `enter a number from ${least} to ${most}`,
+      noPlace: 'enter its name',
+      manyPlaces: 'several fit, so choose one',
+      unlisted: 'it is not in the list. Check the name, or enter the ticket’s speed and limit',
+      tooEarly: (year: number) => `average speed was not enforced before ${year}`,
+      inFuture: 'that day has not come yet',
+      beforeOffence: 'it is before the ticket’s date',
+      lostHour: 'the clocks skipped that hour when they went forward',
+      noSeconds: 'add the seconds, since both times are needed exactly',
+      notBeforeExit: 'it must be shortly before the time at the end camera',
+      impossibleSpeed: 'the two times give a speed that no ticket can state',
+      noSpeed: 'enter it, or the time at the first camera',
+    },
+  },
+  bg: {
+    intro: 'Препишете данните от фиша. Нищо от въведеното не се записва и не се изпраща.',
+    labels: {
+      place: 'Отсечка или крайната ѝ точка',
+      day: 'Дата',
+      time: 'Час при крайната камера',
+      vehicleClass: 'Превозно средство',
+      isPublicOrDangerous: 'Обществен превоз на пътници или опасни товари',
+      speed: 'Средна скорост, км/ч',
+      isToleranceDeducted: 'Толерансът вече е приспаднат',
+      entryTime: 'Час при първата камера',
+      limit: 'Ограничение, км/ч',
+      sectionLength: 'Дължина, м',
+      receivedOn: 'Дата на връчване',
+    },
+    hints: {
+      time: 'Както е във фиша, в българско време.',
+      entryTime: 'Въведете скоростта, този час или и двете.',
+      receivedOn: 'От нея текат сроковете.',
+    },
+    optional: 'Ако ги знаете',
+    check: 'Провери',
+    leave: {
+      title: 'Да се затвори ли проверката?',
+      detail: 'Въведеното не се записва и ще се загуби.',
+      confirmLabel: 'Затвори',
+    },
+    errors: {
+      notADay: typingMessages.bg.notADay,
+      notATime: typingMessages.bg.notATime,
+      notInRange: (least, most) => `въведете число от ${least} до ${most}`,
+      noPlace: 'въведете името ѝ',
+      manyPlaces: 'отговарят няколко, изберете една',
+      unlisted: 'няма я в списъка. Проверете името или въведете скоростта и ограничението от фиша',
+      tooEarly: (year) => `преди ${year} г. не е имало контрол на средната скорост`,
+      inFuture: 'този ден още не е дошъл',
+      beforeOffence: 'тя е преди датата на нарушението',
+      lostHour: 'този час е прескочен при смяната с лятно време',
+      noSeconds: 'добавете секундите, защото и двата часа трябва да са точни',
+      notBeforeExit: 'трябва да е малко преди часа при крайната камера',
+      impossibleSpeed: 'двата часа дават невъзможна скорост',
+      noSpeed: 'въведете нея или часа при първата камера',
+    },
+  },
+});
+
+export type TicketErrors = typeof ticketFormMessages.en.errors;
