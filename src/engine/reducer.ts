@@ -167,7 +167,7 @@ function takeRoadEvent(draft: Draft, event: RoadEvent): void {
 function adviseSpeed(draft: Draft): void {
   const { context, zones } = draft;
   const { place, pass, options } = context;
-  const course = place.visit && zones.withKey(place.visit.zoneKey);
+  const course = zones.withKey(place.visit?.zoneKey);
   if (!course || !pass || !isTimed(place) || !isConfirmed(place)) return;
 
   const { guidance, alert } = guide(context.guidance, pass, termsOf(course, options.vehicleClass));

@@ -133,7 +133,7 @@ test('a session restored from a checkpoint at every fix gives the same trips and
         at = Math.max(at, fix.at);
         expected.push(...unbroken.send({ type: 'fix', at, fix }));
 
-        const session = new Session(() => index);
+        const session = new Session();
         restored.push(
           ...session.resume(JSON.parse(JSON.stringify(checkpoint)), at),
           ...session.send({ type: 'fix', at, fix }),

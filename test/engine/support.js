@@ -98,7 +98,7 @@ export function play(fixes, zones = [ZONE, OPPOSITE]) {
 
 export function startSession(options = {}, zones = [ZONE, OPPOSITE]) {
   const index = new ZoneIndex(zones);
-  const session = new Session(() => index);
+  const session = new Session();
   session.send({
     type: 'start',
     at: START_AT,

@@ -1,11 +1,12 @@
 /** What should the driver be told about the zones, and about what the app can see? */
 
-import type { Belief } from '../believe/belief';
+import { PATIENCE_S, type Belief } from '../believe/belief';
 import { CRAWL_MPS } from '../physics';
 import { isConfirmed, isTimed, type Place, type RoadEvent } from '../place/place';
 import { APPROACH_M, type Surroundings } from '../place/surroundings';
 import type { AlertContent } from '../types';
 import { MINUTE_MS, SECOND_MS } from '../units';
+import { isInCoverage } from '../zones/coverage';
 import type { VehicleClass } from '../zones/limits';
 
 /** What the driver has been told, and still believes. */
@@ -33,7 +34,7 @@ export const NOTHING_TOLD: Told = { zoneKey: null, isBlind: false };
 /** Time to settle at the limit. Any later than the least, the notice runs into the entry's phrase. */
 const NOTICE_S = { most: 30, least: 4 };
 
-const BLIND_MS = {
+export const BLIND_MS = {
   /** Longer than a bridge or a run of stray fixes. */
   atCamera: 10 * SECOND_MS,
   /** The longest tunnel, 2 km, at 80 km/h. */
@@ -96,11 +97,14 @@ export function noticeBlindness(
 ): Noticed {
   const isNearZone =
     place.visit !== null || (surroundings?.ahead?.distanceM ?? Infinity) <= APPROACH_M;
-  const mayBeMoving = (belief.reading?.speedMps ?? Infinity) >= CRAWL_MPS;
+  const car = belief.reading;
+  const mayMeetZone = !car || (car.speedMps >= CRAWL_MPS && isInCoverage(car));
+  // Fixes that have just come back get their chance to be believed.
+  const waitedMs = blindForMs - (belief.rival ? (PATIENCE_S.gap + 1) * SECOND_MS : 0);
   const isDue =
-    (hasMissedCamera && blindForMs >= BLIND_MS.atCamera) ||
-    (isNearZone && blindForMs >= BLIND_MS.nearZone) ||
-    (mayBeMoving && blindForMs >= BLIND_MS.elsewhere);
+    (hasMissedCamera && waitedMs >= BLIND_MS.atCamera) ||
+    (isNearZone && waitedMs >= BLIND_MS.nearZone) ||
+    (mayMeetZone && waitedMs >= BLIND_MS.elsewhere);
   if (told.isBlind || !isDue) return { told };
   return { told: { ...told, isBlind: true }, alert: { kind: 'notMeasured', cause: 'blind' } };
 }

@@ -40,11 +40,13 @@ const PROMPT_STEPS = 2.5;
 const CACHED_AFTER_S = 10;
 
 /** How long a rival must last to be believed. */
-const PATIENCE_S = {
+export const PATIENCE_S = {
   /** At least two more fixes, however they jitter. */
   gap: 2.5,
   /** Reflections displace a receiver for a few seconds on end. */
   jump: 10,
+  /** In a tunnel a phone falls back on a mast's position, which stands still. */
+  stop: 60,
   /** Drivers report being jammed for up to two minutes, and the longest tunnel takes less. */
   most: 180,
 };
@@ -67,12 +69,7 @@ export function believe(
     return adopt(startRun(fix, null), null, clockMs);
   }
 
-  // A rival in a plausible place may just be a receiver that has slowed down.
-  const joins =
-    rival &&
-    (patienceFor(rival, run) > PATIENCE_S.gap
-      ? follows(rival, fix, askedIntervalS)
-      : canReach(rival, fix));
+  const joins = rival && (follows(rival, fix, askedIntervalS) || followsLate(rival, fix, run));
   const challenger = joins ? extendRun(rival, fix) : startRun(fix, run);
   return ageOf(challenger) >= patienceFor(challenger, run)
     ? giveWay(belief, challenger)
@@ -91,16 +88,23 @@ const follows = (run: Run, fix: CleanFix, askedIntervalS: number): boolean =>
   secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * Math.max(run.stepS, askedIntervalS) &&
   canReach(run, fix, Math.max(run.stepS - JITTER_S, askedIntervalS));
 
-/** The stranger a rival's first fix, the longer the rival must last. */
+/** A lone fix that nothing speaks against may be the first of a receiver that has slowed down. */
+const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>
+  ageOf(rival) === 0 &&
+  canReach(rival, fix) &&
+  (!run || ageOf(run) === 0 || canReach(run, rival.first));
+
+/** The stranger a rival is, the longer it must last. */
 function patienceFor({ first, courseDeg }: Run, run: Run | null): number {
-  if (!run || !isInCoverage(run.last) || canReach(run, first)) return PATIENCE_S.gap;
+  if (!run || !isInCoverage(run.last)) return PATIENCE_S.gap;
+  const isStop = courseDeg === null && run.odometer.speedMps > GRIP_MPS2;
+  if (canReach(run, first)) return isStop ? PATIENCE_S.stop : PATIENCE_S.gap;
   if (!isInCoverage(first)) return PATIENCE_S.most;
 
   const { aheadM, rightM } = seenFacing(vectorBetween(run.last, first), run.courseDeg ?? 0);
-  const isDeadStop = courseDeg === null && run.odometer.speedMps > GRIP_MPS2;
   const isSentAgain = first.at < run.last.at && aheadM < -first.accuracyM;
   const strangeS =
-    isDeadStop || isSentAgain
+    isStop || isSentAgain
       ? PATIENCE_S.most
       : clamp(Math.hypot(aheadM, rightM) / MAX_SPEED_MPS, PATIENCE_S.jump, PATIENCE_S.most);
   // A bad start must not lock out the good fixes after it.
@@ -116,31 +120,32 @@ function adopt(run: Run, from: Reading | null, clockMs: number): Believed {
 function giveWay(belief: Belief, rival: Run): Believed {
   const { run, reading } = belief;
   const { first } = rival;
-  let { clockMs } = belief;
-  let from = reading;
+  if (!run || !reading) return takeOver(rival, belief.clockMs, null);
+  if (canReach(run, first)) return takeOver(rival, belief.clockMs, reading, run.first);
 
-  const isContinuous = run && canReach(run, first);
-  if (run && reading && !isContinuous) {
-    const speedMps = Math.max(rival.odometer.speedMps, CRAWL_MPS);
-    const drivingMs = Math.ceil((distanceBetween(run.last, first) / speedMps) * SECOND_MS);
-    const slipMs = first.at - run.last.at - drivingMs;
-    const isClockSet =
-      rival.last.at - run.last.at < (ageOf(rival) - CLOCK_SLIP_S) * SECOND_MS ||
-      (drivingMs < CLOCK_SLIP_S * SECOND_MS && slipMs > CLOCK_SLIP_S * SECOND_MS);
-    if (isClockSet) clockMs += slipMs;
-    // The old run's time cannot be right, so the jump counts as a gap that is long enough to drive it.
-    from = ageOf(run) < PATIENCE_S.jump ? null : { ...reading, at: first.at - clockMs - drivingMs };
-  }
+  const speedMps = Math.max(rival.odometer.speedMps, CRAWL_MPS);
+  const drivingS = distanceBetween(run.last, first) / speedMps;
+  const stepS = secondsBetween(run.last.at, first.at);
+  const isClockSet = stepS < 0 || (drivingS < CLOCK_SLIP_S && stepS > drivingS + CLOCK_SLIP_S);
+  const clockMs = belief.clockMs + (isClockSet ? Math.round((stepS - drivingS) * SECOND_MS) : 0);
+  if (ageOf(run) < PATIENCE_S.jump) return takeOver(rival, clockMs, null);
 
+  // The old position was not of its stated time, so the jump is a gap long enough to drive it.
+  const at = first.at - clockMs - Math.round(drivingS * SECOND_MS);
+  return takeOver(rival, clockMs, { ...reading, at, speedMps });
+}
+
+function takeOver(
+  rival: Run,
+  clockMs: number,
+  from: Reading | null,
+  first = rival.first,
+): Believed {
   const to = readingOf(rival, clockMs);
-  const via = { ...to, lat: first.lat, lon: first.lon, at: first.at - clockMs };
+  const { lat, lon, at } = rival.first;
+  const via = { ...to, lat, lon, at: at - clockMs };
   return {
-    belief: {
-      run: isContinuous ? { ...rival, first: run.first } : rival,
-      reading: to,
-      rival: null,
-      clockMs,
-    },
+    belief: { run: { ...rival, first }, reading: to, rival: null, clockMs },
     moves: [
       { from: from ?? via, to: via },
       { from: via, to },

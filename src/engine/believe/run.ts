@@ -95,8 +95,8 @@ export function extendRun(run: Run, fix: CleanFix): Run {
   const courseDeg = hasMoved ? bearingOf(sincePivot) : run.courseDeg;
 
   let stepM = lengthOf(step);
-  // At a crawl most of a step's length is noise, which must not add up to a speed.
-  if (stepM < CRAWL_MPS * stepS) stepM = seenFacing(step, courseDeg ?? 0).aheadM;
+  // Near a crawl much of a step's length is noise, which must not add up to a speed.
+  if (stepM < 2 * CRAWL_MPS * stepS) stepM = seenFacing(step, courseDeg ?? 0).aheadM;
   return {
     first: run.first,
     last: fix,

@@ -31,7 +31,7 @@ export function widenRange(range: SpeedRange, mark: Mark, isMeasured: boolean): 
   const stretchS = mark.elapsedS - since.elapsedS;
   if (stretchS >= STRETCH_S) {
     const stretchM = Math.max(0, mark.distanceM - since.distanceM);
-    const doubtM = Math.max(since.doubtM, mark.doubtM);
+    const doubtM = Math.hypot(since.doubtM, mark.doubtM) / 2;
     topMps = Math.max(topMps ?? 0, (stretchM - doubtM) / stretchS);
     lowestMps = Math.min(lowestMps ?? Infinity, (stretchM + doubtM) / stretchS);
   }

@@ -39,10 +39,11 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
   const gainM = end.alongM - start.alongM;
   const isWithin45Deg = Math.abs(end.offsetM - start.offsetM) <= Math.max(gainM, SIDEWAYS_ERROR_M);
   const share = (alongM - start.alongM) / gainM;
-  // Beyond the camera the road may bend any way, so it is enough for the inner end to be on it.
+  // In a long move the road may bend any way, so it is enough for one end to be on it.
   const asideM = Math.min(
     Math.abs(lerp(start.offsetM, end.offsetM, share)),
-    (camera === 'entry' ? end : start).distanceM,
+    Math.abs(start.offsetM),
+    Math.abs(end.offsetM),
   );
   if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + to.accuracyM) return null;
 

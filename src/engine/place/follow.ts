@@ -42,13 +42,8 @@ const REMEMBERED_MS = 12 * HOUR_MS;
 /** Within this long, no hairpin hides much more road than the straight way shows. */
 const GLANCE_S = 3;
 
-export function follow({ entry, visit }: Place, move: Move, zones: ZoneIndex): Placed {
-  const course = visit && zones.withKey(visit.zoneKey);
-  const kept = entry && isAwaited(entry, course, move.to, zones) ? entry : null;
-  const stay = course
-    ? carryOn({ entry: kept, visit, course }, move, zones)
-    : { place: { entry: kept, visit: null }, events: [] };
-
+export function follow(before: Place, move: Move, zones: ZoneIndex): Placed {
+  const stay = stayOrLeave(before, move, zones);
   const { place, events } = stay;
   const hasEntered = events.some(({ kind }) => kind === 'entered');
   if (hasEntered || (isTimed(place) && isConfirmed(place))) return stay;
@@ -58,10 +53,8 @@ export function follow({ entry, visit }: Place, move: Move, zones: ZoneIndex): P
 
   const road = !place.visit && findRoad(zones, move.to);
   if (!road) return stay;
-  const { alongM } = road.position;
-  const evidence = evidenceFrom(alongM, move, road.course.key === place.entry?.zoneKey);
-  const joined = { zoneKey: road.course.key, at: move.to.at, alongM, awaySince: null, evidence };
-  return { place: { entry: place.entry, visit: joined }, events };
+  const visit = join(place, road.course, road.position.alongM, move);
+  return { place: { entry: place.entry, visit }, events };
 }
 
 const after = (earlier: RoadEvent[], { place, events }: Placed): Placed => ({
@@ -69,17 +62,30 @@ const after = (earlier: RoadEvent[], { place, events }: Placed): Placed => ({
   events: [...earlier, ...events],
 });
 
-/** Whether the exit camera can still pair the car with this entry. */
-function isAwaited(
-  entry: NonNullable<Place['entry']>,
-  visited: Course | null | undefined,
-  car: Reading,
-  zones: ZoneIndex,
-): boolean {
-  const course = zones.withKey(entry.zoneKey);
-  if (!course || car.at - entry.at > REMEMBERED_MS) return false;
-  return course === visited || course.line.locate(car).alongM <= course.line.lengthM;
+/** What becomes of the zone that the car is in or has left. One that the list no longer has is dropped. */
+function stayOrLeave(place: Place, move: Move, zones: ZoneIndex): Placed {
+  const { visit } = place;
+  const isRecent = place.entry && move.to.at - place.entry.at <= REMEMBERED_MS;
+  const entered = isRecent && zones.withKey(place.entry?.zoneKey);
+  const entry = entered ? place.entry : null;
+
+  const course = visit && zones.withKey(visit.zoneKey);
+  if (course) return carryOn({ entry, visit, course }, move, zones);
+  if (!entered || entered.line.locate(move.to).alongM <= entered.line.lengthM) {
+    return { place: { entry, visit: null }, events: [] };
+  }
+  // It is past the exit, and may have come back to the line within this one move.
+  const back = join(place, entered, entered.line.locate(move.from).alongM, move);
+  return passEnd({ entry, visit: back, course: entered }, move, zones);
 }
+
+const join = ({ entry }: Place, { key }: Course, alongM: number, move: Move): Visit => ({
+  zoneKey: key,
+  at: move.to.at,
+  alongM,
+  awaySince: null,
+  evidence: evidenceFrom(alongM, move, key === entry?.zoneKey),
+});
 
 /** Starts the clock at an entry camera, and follows the rest of the move. */
 function enter(course: Course, spot: Spot, isSure: boolean, move: Move, zones: ZoneIndex): Placed {

@@ -75,7 +75,7 @@ export class ZoneIndex {
     return this.byId.get(id);
   }
 
-  withKey(key: string): Course | undefined {
+  withKey(key = ''): Course | undefined {
     return this.byKey.get(key);
   }
 
