@@ -65,7 +65,7 @@ describe('the location rate', () => {
 });
 
 describe('without fixes', () => {
-  test('the figures go stale within 5 s, in silence, and come back with the next fix', () => {
+  test('the figures go stale within 5 s, in silence, and come back once the next fixes agree', () => {
     const session = startSession();
     const fixes = fixesOf({ speedKmh: 108 });
     feed(session, fixes.slice(0, 101));
@@ -74,7 +74,7 @@ describe('without fixes', () => {
     expect(session.send({ type: 'tick', at: fixes[105].at })).toEqual([]);
     expect(session.view).toMatchObject({ state: 'inZone', signal: 'stale' });
 
-    feed(session, [fixes[110]]);
+    feed(session, fixes.slice(110, 114));
     expect(session.view.signal).toBe('live');
   });
 

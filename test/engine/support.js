@@ -74,7 +74,7 @@ export function collect(effects) {
   const samples = effects.flatMap((effect) => effect.samples ?? []);
   return {
     alerts,
-    kinds: alerts.map((alert) => alert.kind),
+    kinds: alerts.map((alert) => alert.cause ?? alert.kind),
     trips: effects.flatMap((effect) => effect.trip ?? []),
     /** Of the last pass. */
     samples: samples.slice(samples.findLastIndex(({ tOffsetS }) => tOffsetS === 0)),
@@ -96,9 +96,12 @@ export function play(fixes, zones = [ZONE, OPPOSITE]) {
   };
 }
 
+/** A running session whose events all come with these zones. */
 export function startSession(options = {}, zones = [ZONE, OPPOSITE]) {
   const index = new ZoneIndex(zones);
-  const session = new Session();
+  const session = new (class extends Session {
+    send = (event, list = index) => super.send(event, list);
+  })();
   session.send({
     type: 'start',
     at: START_AT,

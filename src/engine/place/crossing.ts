@@ -1,7 +1,7 @@
 import type { Move } from '../believe/belief';
 import type { Reading } from '../believe/run';
 import type { Line } from '../geometry/line';
-import { distanceBetween } from '../geometry/plane';
+import { angleBetween, distanceBetween } from '../geometry/plane';
 import { lerp } from '../math';
 import { CRAWL_MPS, SIDEWAYS_ERROR_M } from '../physics';
 import { secondsBetween } from '../units';
@@ -21,7 +21,10 @@ export const isUnseen = ({ from, to }: Move): boolean => secondsBetween(from.at,
 /** The zone whose entry camera the move crossed. */
 export function findEntry(zones: ZoneIndex, move: Move): { course: Course; spot: Spot } | null {
   for (const course of zones.entriesAround(move.to, reachOf(move))) {
-    const spot = findCrossing(course.line, 'entry', move);
+    // A car that waits under a camera drifts across it both ways.
+    const isOncoming =
+      angleBetween(move.to.headingDeg ?? course.entryBearingDeg, course.entryBearingDeg) > 90;
+    const spot = !isOncoming && findCrossing(course.line, 'entry', move);
     if (spot) return { course, spot };
   }
   return null;
