@@ -69,6 +69,13 @@ describe('the speed to hold', () => {
     ).toEqual([9]);
   });
 
+  test('is said only twice to a driver who stays just over, and again if he then takes it up', () => {
+    const late = fixesOf({ speedKmh: (alongM) => (alongM < 8200 ? 133 : 120) });
+
+    expect(holdsOf(play(fixesOf({ speedKmh: 133 })).alerts)).toEqual([125, 120]);
+    expect(holdsOf(play(late).alerts).slice(0, 3)).toEqual([125, 120, 115]);
+  });
+
   test('on display is the one last spoken, also when the driver slows further', () => {
     const { alerts, views } = play(fixesOf({ speedKmh: (alongM) => (alongM < 3000 ? 150 : 100) }));
     const shown = views.flatMap(({ figures }) =>

@@ -3,7 +3,7 @@
 import { doubtOf, judge, mostToHoldKmh, REACTION_S, speedToHold, suffices } from './outlook';
 import type { Pass, Terms } from '../measure/pass';
 import type { Advice, AlertContent, Status } from '../types';
-import { toMps } from '../units';
+import { toKmh, toMps } from '../units';
 
 /** For one pass. Times are seconds since its entry. */
 export interface Guidance {
@@ -29,6 +29,8 @@ export const NO_GUIDANCE: Guidance = {
 
 /** More than this is nagging, and gets the app muted. */
 const BUDGET = { phrases: 4, perS: 600 };
+/** Up to 4 km/h over, with three standard deviations of a measured speed on either side. */
+const JUST_OVER_KMH = { from: -2.5, to: 7 };
 const OVER_EVERY_S = 60;
 /** Time to act on one phrase before the next. */
 const APART_S = 10;
@@ -72,7 +74,13 @@ function warn(before: Guidance, pass: Pass, terms: Terms): Guided {
     if (elapsedS - (guidance.overAtS ?? -Infinity) < OVER_EVERY_S) return { guidance };
     return { guidance: { ...guidance, overAtS: elapsedS }, alert: { kind: 'over' } };
   }
-  if (warning.isSpoken || phrasesLeft(guidance, elapsedS) === 0) return { guidance };
+  // A warned driver who stays just over the limit knows it, so half is kept for when that changes.
+  const excessKmh = toKmh(pass.mark.speedMps) - terms.limitKmh;
+  const keptBack =
+    before.warning && excessKmh > JUST_OVER_KMH.from && excessKmh < JUST_OVER_KMH.to
+      ? BUDGET.phrases / 2
+      : 0;
+  if (warning.isSpoken || phrasesLeft(guidance, elapsedS) <= keptBack) return { guidance };
   return {
     guidance: spend(guidance, { ...warning, atS: elapsedS, isSpoken: true }, elapsedS),
     alert: { kind: 'watch', holdKmh: warning.holdKmh },

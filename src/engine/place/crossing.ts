@@ -15,6 +15,8 @@ export interface Spot extends Pick<Reading, 'at' | 'doubtM' | 'speedMps' | 'isSp
 
 /** The longest gap across which a camera is still timed. */
 export const MAX_GAP_S = 60;
+/** Over this much of a main road, a bend takes it only a few metres from the straight way. */
+const STRAIGHT_M = 100;
 
 export const isUnseen = ({ from, to }: Move): boolean => secondsBetween(from.at, to.at) > MAX_GAP_S;
 
@@ -45,10 +47,10 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
   // In a long move the road may bend any way, so it is enough for one end to be on it.
   const asideM = Math.min(
     Math.abs(lerp(start.offsetM, end.offsetM, share)),
-    Math.abs(start.offsetM),
-    Math.abs(end.offsetM),
+    gainM > STRAIGHT_M ? Math.min(Math.abs(start.offsetM), Math.abs(end.offsetM)) : Infinity,
   );
-  if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + to.accuracyM) return null;
+  if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM / 2))
+    return null;
 
   const timeShare = timeShareOf(share, move);
   return {

@@ -20,7 +20,7 @@ export const sessionMachine = setup({
 
 /** The view changes with every fix, and a step of the machine would cost more than half the fix. */
 export const viewLogic = fromTransition(
-  (_shown: DriveView, { view }: { type: 'show'; view: DriveView }) => view,
+  (_shown: DriveView, event: { type: 'show'; view: DriveView }) => event.view,
   { state: 'off', wasAutoStopped: false },
 );
 
