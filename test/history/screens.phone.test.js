@@ -99,6 +99,25 @@ test('a kept trip that is past its time is let go only after a question', async 
   expect(await runtime.history.list(9)).toEqual([]);
 });
 
+test('a ticket for a withdrawn section is checked with no saved trip', async () => {
+  const { screen, act, press } = await renderApp(createPhone());
+  await press('History');
+  await press('Check a ticket');
+  const type = (label, text) => act(() => fire(screen.getByLabelText(label), 'changeText', text));
+  await type('Section or its end point', 'kocher');
+  await press('Slatino – Kocherinovo');
+  await type('Date', '1.8.2026');
+  await type('Time at the end camera', '9:30');
+  await type('Average speed, km/h', '100');
+  await press('Truck', 'radio');
+  await press('Check');
+
+  // 97 km/h are 17 over a truck's 80.
+  expect(screen.queryByText('€25.56')).not.toBeNull();
+  expect(screen.queryByText(/No saved trip/)).not.toBeNull();
+  expect(screen.queryByText(/this section is withdrawn/)).not.toBeNull();
+});
+
 test('a practice trip is labelled, and stays on screen when a newer pass ends', async () => {
   const phone = createPhone();
   const { runtime, screen, act } = await renderApp(phone);

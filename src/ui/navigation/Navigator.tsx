@@ -21,6 +21,7 @@ import { MapFocusScreen, TripMapScreen } from '../screens/mapFocus/MapFocusScree
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TicketScreen } from '../screens/ticket/TicketScreen';
 import { TripDetailScreen } from '../screens/trip/TripDetailScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { ZonesScreen } from '../screens/zones/ZonesScreen';
@@ -82,6 +83,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="JourneyPlace" component={PlaceScreen} />
             <Stack.Screen name="JourneyMap" component={JourneyMapScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Ticket" component={TicketScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />
           </>

@@ -15,6 +15,7 @@ const PATHS: Record<keyof Routes, string> = {
   History: 'history',
   TripDetail: 'history/:tripId',
   TripMap: 'history/:tripId/map',
+  Ticket: 'ticket',
   Settings: 'settings',
   Licences: 'licences',
 };

@@ -19,6 +19,7 @@ export type Routes = {
   TripDetail: { tripId: string };
   /** Map focus on a trip's zone, coloured by its result. */
   TripMap: { tripId: string };
+  Ticket: undefined;
   Settings: undefined;
   Licences: undefined;
 };

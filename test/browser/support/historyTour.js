@@ -1,5 +1,6 @@
 import { databaseWith, openOnDatabase } from './database';
 import { expect } from './fixtures';
+import { checkTicket } from './ticket';
 import { zoneById } from '../../../dev/bundledZones';
 import { madeUpTrip } from '../../../dev/madeUpTrip';
 import { START_AT } from '../../../dev/simulator/journey';
@@ -22,10 +23,14 @@ const TRIPS = [
   trip(zoneById('a3-balgarchevo-pokrovnik'), 200, { speedKmh: wavy(131, 4) }),
 ];
 
-export async function history(page, visit) {
+async function openHistory(page) {
   await page.clock.setFixedTime(START_AT);
   await openOnDatabase(page, await databaseWith(TRIPS));
   await page.getByTestId('open-History').click();
+}
+
+export async function history(page, visit) {
+  await openHistory(page);
   const rows = page.getByTestId('trip-row');
   await expect(rows).toHaveCount(TRIPS.length);
   await visit('list');
@@ -36,6 +41,8 @@ export async function history(page, visit) {
     await visit(name);
     await page.getByTestId('graph').hover();
     await visit(`${name}-scrubbed`);
+    await page.getByTestId('working').scrollIntoViewIfNeeded();
+    if (name === 'overnight') await visit('working');
     await page.getByTestId('delete-trip').scrollIntoViewIfNeeded();
     if (name === 'overnight') await visit('actions');
     await page.getByTestId('delete-trip').click();
@@ -47,4 +54,25 @@ export async function history(page, visit) {
   await page.getByRole('dialog').getByRole('button').last().click();
   await expect(rows).toHaveCount(0);
   await visit('empty');
+}
+
+export async function ticket(page, visit) {
+  await openHistory(page);
+  await page.getByTestId('go-to-date').click();
+  await visit('go-to-date');
+  await page.getByTestId('open-Ticket').click();
+  await checkTicket(page, { place: 'Ихтиман', day: '31.09.2026', time: '09:08:00', speed: '155' });
+  await visit('form');
+  await checkTicket(page, {
+    day: '14.09.2026',
+    entryTime: '09:00:00',
+    limit: '140',
+    sectionLength: '19500',
+  });
+  await expect(page.getByTestId('matching-trip')).toBeVisible();
+  await visit('result');
+  for (const part of ['findings', 'charge']) {
+    await page.getByTestId(part).scrollIntoViewIfNeeded();
+    await visit(part);
+  }
 }

@@ -5,7 +5,7 @@
 import { openDrive, setOff, startDrive, stopDrive } from './app';
 import { expect } from './fixtures';
 import { createReceiver, denyLocation } from './geolocation';
-import { history } from './historyTour';
+import { history, ticket } from './historyTour';
 import { CHAIN, PLACES, SPEEDING, TURNING_OFF } from './journeys';
 import { journey } from './journeyTour';
 import { simulate } from '../../../dev/simulator/journey';
@@ -146,6 +146,7 @@ export const TOURS = {
   zone,
   practice,
   history,
+  ticket,
   zoneList,
   journey,
   mapFocus,

@@ -13,16 +13,23 @@ import type { Attempts } from './useAttempt';
 
 interface Props extends Omit<Attempts, 'failed'> {
   canExport: boolean;
+  onCheckTicket: () => void;
 }
 
 /** "Delete all" is there for an empty list too, behind which may be hidden trips or a damaged file. */
-export function HistoryActions({ isBusy, attempt, canExport }: Props): ReactElement {
+export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Props): ReactElement {
   const { history } = useRuntime();
   const language = useLanguage();
   const words = useMessages(historyMessages);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View style={[styles.actions, useGutters()]}>
+      <Button
+        testID="open-Ticket"
+        label={words.checkTicket}
+        onPress={onCheckTicket}
+        style={styles.wide}
+      />
       {canExport && (
         <Button
           isIconOnly

@@ -67,7 +67,12 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           <>
             <WaitingTrips onOpen={openTrip} />
             <LostTrips />
-            <HistoryActions isBusy={isBusy} attempt={attempt} canExport={!isEmpty} />
+            <HistoryActions
+              isBusy={isBusy}
+              attempt={attempt}
+              canExport={!isEmpty}
+              onCheckTicket={() => navigation.navigate('Ticket')}
+            />
             {!isEmpty && <HistoryFilters filter={filter} onFilter={setFilter} onJump={setBefore} />}
           </>
         }

@@ -1,0 +1,104 @@
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { ticketMessages } from '@/i18n/messages/ticket';
+import { tripFormats } from '@/i18n/tripFormat';
+import type { ListedTrip } from '@/runtime/history/tripTable';
+import { assess, findTrips } from '@/runtime/ticket/assess';
+import { LAW_DATE } from '@/runtime/ticket/law';
+import type { Claim, Ticket } from '@/runtime/ticket/ticket';
+import { Button } from '@/ui/components/Button';
+import { Choice } from '@/ui/components/Choice';
+import { Field } from '@/ui/components/Field';
+import { Page, Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
+import { useMessages } from '@/ui/hooks/useMessages';
+import { useRuntime } from '@/ui/hooks/useRuntime';
+
+import { Deadlines } from './Deadlines';
+import { Findings } from './Findings';
+import { FineSection } from './FineSection';
+import { MatchingTrip } from './MatchingTrip';
+import { Unread } from '../history/Trouble';
+import { useHistoryEffect } from '../history/useHistoryEffect';
+
+interface Props {
+  ticket: Ticket;
+  onChange: () => void;
+  onOpenTrip: (id: string) => void;
+}
+
+export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElement {
+  const { history, device } = useRuntime();
+  const words = useMessages(ticketMessages);
+  const format = useMessages(tripFormats);
+  const { claims, exits } = ticket;
+
+  const [lookup, setLookup] = useState<ListedTrip[] | 'loading' | 'failed'>('loading');
+  const read = useCallback(
+    () =>
+      findTrips(history, ticket).then(setLookup, (error: unknown) => {
+        device.log(error);
+        setLookup('failed');
+      }),
+    [history, device, ticket],
+  );
+  useHistoryEffect(read);
+  const tripsOf = ({ zone }: Claim): ListedTrip[] =>
+    Array.isArray(lookup) ? lookup.filter(({ zoneId }) => !zone || zoneId === zone.id) : [];
+
+  const [chosenId, setChosenId] = useState<string>();
+  const claim =
+    claims.find(({ zone }) => zone?.id === chosenId) ??
+    claims.find((each) => tripsOf(each).length > 0) ??
+    claims[0];
+  const zones = claims.flatMap(({ zone }) => zone ?? []);
+  const trips = tripsOf(claim);
+  const assessment = assess(ticket, claim);
+
+  return (
+    <Page>
+      <Field tone="quiet" testID="ticket-result">
+        <Section title={claim.zone ? format.name(claim.zone) : undefined}>
+          <Text>{format.moment(Math.min(...exits))}</Text>
+          {exits.length > 1 && <Text>{words.repeatedHour}</Text>}
+          {zones.length > 1 && (
+            <>
+              <Text>{words.whichSection}</Text>
+              <Choice
+                label={words.whichSection}
+                options={zones.map((zone) => ({ value: zone.id, label: format.name(zone) }))}
+                value={claim.zone?.id}
+                onChange={setChosenId}
+              />
+            </>
+          )}
+          <Text variant="caption" isSoft>
+            {words.notAdvice(format.date(LAW_DATE))}
+          </Text>
+        </Section>
+      </Field>
+      {Array.isArray(lookup) ? (
+        <Section title={words.trip.title}>
+          {trips.length === 0 && <Text isSoft>{words.trip.none}</Text>}
+          {trips.map((trip) => (
+            <MatchingTrip
+              key={trip.id}
+              trip={trip}
+              claim={claim}
+              onOpen={() => onOpenTrip(trip.id)}
+            />
+          ))}
+        </Section>
+      ) : (
+        <Unread hasFailed={lookup === 'failed'} onRetry={() => void read()} />
+      )}
+      <Findings ticket={ticket} claim={claim} assessment={assessment} />
+      <FineSection charge={assessment.charge} />
+      <Deadlines receivedOn={ticket.receivedOn} />
+      <Section>
+        <Text isSoft>{words.noVerdict}</Text>
+        <Button testID="change-ticket" icon="edit" label={words.change} onPress={onChange} />
+      </Section>
+    </Page>
+  );
+}
