@@ -14,11 +14,11 @@ async function openApp(settings, prepare = () => {}) {
 
 describe('the offer of the badge', () => {
   test('leads to the permission, and stays until that is given', async () => {
-    const { phone, press, comeBack, notice } = await openApp();
+    const { phone, screen, press, comeBack, notice } = await openApp();
     await press(/^Float your figure/);
     expect(phone.openedSettings).toEqual([OVERLAY_PAGE]);
     await comeBack();
-    expect(notice()).toHaveTextContent(/needs “Display over other apps”/);
+    expect(screen.getByText(/needs “Display over other apps”/)).toBeTruthy();
 
     phone.inCar.isOverlayAllowed = true;
     await comeBack();
