@@ -19,6 +19,7 @@ export const commonMessages = defineMessages({
       Ticket: 'Check a ticket',
       Settings: 'Settings',
       Licences: 'Licences',
+      Privacy: 'Privacy policy',
     },
     status: {
       safe: 'Safe',
@@ -67,6 +68,7 @@ export const commonMessages = defineMessages({
       Ticket: 'Проверка на фиш',
       Settings: 'Настройки',
       Licences: 'Лицензи',
+      Privacy: 'Поверителност',
     },
     status: {
       safe: 'В нормата',

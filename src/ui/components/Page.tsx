@@ -6,10 +6,14 @@ import { useGutters } from '../hooks/useGutters';
 import { space } from '../theme';
 import { Text } from './Text';
 
-/** A scrolling screen below the navigation bar. */
-export function Page({ children }: PropsWithChildren): ReactElement {
+/** A scrolling screen below the navigation bar. One with no control needs `tabIndex` to scroll by keyboard. */
+export function Page({ children, tabIndex }: PropsWithChildren<{ tabIndex?: 0 }>): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
-  return <ScrollView contentContainerStyle={{ paddingBottom }}>{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={tabIndex} contentContainerStyle={{ paddingBottom }}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** A part of a page, within its gutters. */

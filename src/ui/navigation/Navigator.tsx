@@ -20,6 +20,7 @@ import { PlaceScreen } from '../screens/journey/PlaceScreen';
 import { MapFocusScreen, TripMapScreen } from '../screens/mapFocus/MapFocusScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TicketScreen } from '../screens/ticket/TicketScreen';
 import { TripDetailScreen } from '../screens/trip/TripDetailScreen';
@@ -86,6 +87,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Ticket" component={TicketScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} options={FULL_SCREEN} />

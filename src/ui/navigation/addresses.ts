@@ -18,6 +18,7 @@ const PATHS: Record<keyof Routes, string> = {
   Ticket: 'ticket',
   Settings: 'settings',
   Licences: 'licences',
+  Privacy: 'privacy',
 };
 
 /** The path under which the app is hosted, with no slash at its end. */

@@ -22,6 +22,7 @@ export type Routes = {
   Ticket: undefined;
   Settings: undefined;
   Licences: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -10,15 +10,20 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { Group } from './Group';
 import { Note } from './Note';
 
-export function AboutGroup({ onOpenLicences }: { onOpenLicences: () => void }): ReactElement {
+export function AboutGroup({
+  onOpen,
+}: {
+  onOpen: (screen: 'Privacy' | 'Licences') => void;
+}): ReactElement {
   const { appName, disclaimer, screens } = useMessages(commonMessages);
   const words = useMessages(settingsMessages).about;
   return (
     <Group title={words.title}>
       <Note icon="info-outline" text={disclaimer} />
       <Note icon="lock-outline" text={words.privacy} />
+      <Button label={screens.Privacy} onPress={() => onOpen('Privacy')} />
       <Note icon="code" text={words.licence} />
-      <Button label={screens.Licences} onPress={onOpenLicences} />
+      <Button label={screens.Licences} onPress={() => onOpen('Licences')} />
       <Text variant="caption" isSoft>
         {appName} {Constants.expoConfig?.version}
       </Text>

@@ -10,7 +10,7 @@ import { Group } from './Group';
 export function PrivacyScreen(): ReactElement {
   const { summary, sections } = useMessages(privacyMessages);
   return (
-    <Page>
+    <Page tabIndex={0}>
       <Section>
         <Text variant="label">{summary}</Text>
       </Section>

@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <WebAppGroup />
         <ZoneDataGroup />
         <RecorderGroup />
-        <AboutGroup onOpenLicences={() => navigation.navigate('Licences')} />
+        <AboutGroup onOpen={(screen) => navigation.navigate(screen)} />
       </Page>
     </>
   );
