@@ -34,7 +34,10 @@ test('without the full map a test build takes the base map, and one for a store 
   expect(bundledMap({ APP_STORE: '1' })).toMatch(hasFullMap ? /^bulgaria$/ : 'needs the full map');
 });
 
-test('EAS is sent the full map, and nothing else that git ignores', () => {
+test('EAS is sent the full map and the name of the repository, and nothing else that git ignores', () => {
   const leftOut = linesOf('.easignore');
-  expect(linesOf('.gitignore').filter((line) => !leftOut.includes(line))).toEqual([`/${FULL_MAP}`]);
+  expect(linesOf('.gitignore').filter((line) => !leftOut.includes(line))).toEqual([
+    `/${FULL_MAP}`,
+    '/.repository',
+  ]);
 });

@@ -136,6 +136,9 @@ async function settings(page, visit) {
   await visit('zone-data');
   await page.getByRole('button', { name: /Licences|Лицензи/ }).click();
   await visit('licences');
+  await page.goBack();
+  await page.getByRole('button', { name: /Privacy policy|Поверителност/ }).click();
+  await visit('privacy');
 }
 
 export const TOURS = {
