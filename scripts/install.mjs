@@ -1,5 +1,6 @@
 // Installs the dependencies if they are missing, or older than the lock file or the patches. It needs
 // only Node, and writes to standard error so that the output of the command after it stays clean.
+// A script that imports this loads its libraries with import(), since they may not be there yet.
 import { spawnSync } from 'node:child_process';
 import { statSync, utimesSync } from 'node:fs';
 

@@ -4,8 +4,6 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { restoreManifest, swapInPackedManifest } from './manifest.mjs';
-
 const { env } = process;
 const SKIA = 'node_modules/@shopify/react-native-skia';
 
@@ -41,9 +39,7 @@ function unlinkFromGlobalFolder() {
 const isPacking = leadsHere(env.npm_package_resolved);
 const isGlobal = env.npm_config_global === 'true' || env.npm_config_location === 'global';
 
-restoreManifest();
 if (isPacking || isGlobal) {
-  run('node scripts/install.mjs');
   run('node scripts/build-web.mjs');
   const { buildCli } = await import('./build-cli.mjs');
   await buildCli();
@@ -51,4 +47,3 @@ if (isPacking || isGlobal) {
   finishInstall();
 }
 if (isPacking && isGlobal) unlinkFromGlobalFolder();
-if (isPacking) swapInPackedManifest();

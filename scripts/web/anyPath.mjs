@@ -3,7 +3,7 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { filesIn } from './files.mjs';
+import { filesIn } from '../files.mjs';
 
 const EXPO_TAG = /<script src="\/.+?<\/script>|<link rel="icon" href="\/.+?>/g;
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { appConfig, buildSettingsDigest } from '../build-settings.js';
 import { expo, resolve } from '../expo.mjs';
 import { fitAnyPath } from './anyPath.mjs';
-import { filesIn } from './files.mjs';
+import { filesIn } from '../files.mjs';
 import { writeFonts } from './fonts.mjs';
 import { writeManifest } from './manifest.mjs';
 import { writeServiceWorker } from './serviceWorker.mjs';

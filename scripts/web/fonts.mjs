@@ -5,7 +5,7 @@ import path from 'node:path';
 import subsetFont from 'subset-font';
 
 import { resolve } from '../expo.mjs';
-import { filesIn } from './files.mjs';
+import { filesIn } from '../files.mjs';
 
 const WEIGHTS = ['500Medium', '700Bold', '800ExtraBold'];
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
-import { filesIn } from './files.mjs';
+import { filesIn } from '../files.mjs';
 
 /** The published zone list must come from the network. The page and the fonts have other copies. */
 const NOT_KEPT = /^(zones\.json|404\.html)$|\.ttf$/;
