@@ -138,6 +138,17 @@ withTilemaker('from an OpenStreetMap extract', () => {
   });
 });
 
+test.each([
+  ['tilemaker', () => ({ PATH: folder })],
+  ['the download', () => process.env],
+])('without %s, a test build is left the base map and no damaged one', async (_, env) => {
+  answer = (response) => response.writeHead(503).end();
+  save('map.pmtiles', readFileSync(BASE_MAP_FILE).subarray(0, -1));
+  const { status, stderr } = await run('try', [], env());
+  expect({ status, stderr }).toEqual({ status: 0, stderr: expect.stringContaining('base map') });
+  expect(existsSync(output)).toBe(false);
+});
+
 test('a missing tilemaker is named before anything is downloaded', async () => {
   await expectRefusal(run('build', [], { PATH: folder }), 'tilemaker is not installed');
   expect(downloads).toBe(0);

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { fromVectorTileJs } from '@maplibre/vt-pbf';
@@ -87,6 +87,8 @@ export async function ensureFullMap(options: FullMapOptions): Promise<void> {
     } catch (error) {
       if (!(error instanceof DamagedMapError)) throw error;
       console.log(`${error.message} Building it again.`);
+      // Otherwise it would be bundled if the new one cannot be built.
+      await rm(options.output);
     }
   }
   await buildFullMap(options);
