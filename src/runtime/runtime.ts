@@ -97,7 +97,8 @@ export function createRuntime(ports: Ports): Runtime {
     liveDisplay,
     drive,
     webApp:
-      ports.webApp && new WebApp({ port: ports.webApp, device, drive, storage, voice, ready }),
+      ports.webApp &&
+      new WebApp({ port: ports.webApp, device, drive, journal, storage, voice, ready }),
     canRender,
     ready,
   };

@@ -4,8 +4,15 @@ import type { WebAppStatus } from '@/runtime/webApp/port';
 
 type Report = (change: Partial<WebAppStatus>) => void;
 
+/** Registering again would queue behind the browser's own update check, which a bad signal stalls. */
+async function register(): Promise<ServiceWorkerRegistration> {
+  const known = await navigator.serviceWorker.getRegistration();
+  if (known?.active && known.scope === document.baseURI) return known;
+  return navigator.serviceWorker.register('sw.js');
+}
+
 export async function keepOffline(report: Report): Promise<void> {
-  const registration = await navigator.serviceWorker.register('sw.js');
+  const registration = await register();
   const look = (): void => {
     const { installing, waiting, active } = registration;
     const coming = installing ?? waiting;

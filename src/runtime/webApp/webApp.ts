@@ -4,6 +4,7 @@ import { SECOND_MS } from '@/engine';
 
 import type { WebAppPort, WebAppStatus } from './port';
 import type { Drive } from '../drive/drive';
+import type { Journal } from '../drive/journal';
 import type { DevicePort } from '../ports';
 import type { Storage } from '../storage/storage';
 import type { Voice } from '../voice/voice';
@@ -19,6 +20,7 @@ interface WebAppParts {
   port: WebAppPort;
   device: DevicePort;
   drive: Drive;
+  journal: Journal;
   storage: Storage;
   voice: Voice;
   /** Settles once a drive that was cut short is running again. */
@@ -78,13 +80,13 @@ export class WebApp {
     if (await this.isAtRest()) port.reload();
   }
 
-  /** A storage problem means that a trip may be held in memory, or that another tab is driving. */
   private async isAtRest(): Promise<boolean> {
-    const { drive, storage, ready } = this.parts;
+    const { drive, journal, storage, ready } = this.parts;
     await ready;
     // A read takes its turn after every write that is under way.
     await storage.read(() => Promise.resolve()).catch(() => undefined);
-    return !drive.isRunning && storage.state.getState().problem === null;
+    const mayDriveElsewhere = storage.state.getState().problem === 'otherTab';
+    return !drive.isRunning && !journal.mustRetry && !mayDriveElsewhere;
   }
 
   private take(change: Partial<WebAppStatus>): void {
