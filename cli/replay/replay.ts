@@ -32,7 +32,7 @@ export interface ReplayOptions {
 export interface FixTally {
   count: number;
   droppedCount: number;
-  /** The times of the first and the last accepted fix. */
+  /** The times of the earliest and the latest accepted fix. */
   period: { from: Timestamp; to: Timestamp } | null;
   isAnyInCoverage: boolean;
   /** Whether some fix was accurate enough to place the car on a road. */
@@ -61,7 +61,7 @@ export async function replay(
   text: AsyncIterable<string>,
   { zones, vehicleClass, dateOrder, onTick }: ReplayOptions,
 ): Promise<Report> {
-  const play = createPlayback(zones, vehicleClass);
+  let play = createPlayback(zones, vehicleClass);
   const visits = new Visits();
   const gaps = new Gaps();
   const alerts: Alert[] = [];
@@ -77,6 +77,10 @@ export async function replay(
   };
 
   const warnings = await readLog(text, dateOrder, (fix) => {
+    if (fix.opensEarlierDrive) {
+      visits.end();
+      play = createPlayback(zones, vehicleClass);
+    }
     const { effects, view } = play(fix);
     const spoken = effects.flatMap((effect) => (effect.type === 'alert' ? effect.alert : []));
     for (const effect of effects) if (effect.type === 'trip') visits.complete(effect.trip);
@@ -93,7 +97,8 @@ export async function replay(
       return;
     }
 
-    fixes.period = { from: fixes.period?.from ?? fix.at, to: fix.at };
+    const { from = fix.at, to = fix.at } = fixes.period ?? {};
+    fixes.period = { from: Math.min(from, fix.at), to: Math.max(to, fix.at) };
     fixes.isAnyGood ||= view.position !== null;
     visits.follow(view, fix.at);
   });

@@ -5,7 +5,7 @@ import { ZoneIndex } from '@/engine';
 import { tableLayout } from '../../cli/replay/output/table';
 import { replay } from '../../cli/replay/replay';
 import { bundledZones, zoneById } from '../../dev/bundledZones';
-import { toCsv } from '../../dev/driveLogs';
+import { toCsv, toGpx } from '../../dev/driveLogs';
 import { simulate } from '../../dev/simulator/journey';
 
 const zones = new ZoneIndex(bundledZones);
@@ -134,4 +134,13 @@ test('says when the fixes became too poor, although no zone was seen', async () 
   );
   expect(table).toMatch(/no usable fixes for a while before 10:0[01]/);
   expect(table).toContain('No zone was measured from camera to camera.');
+});
+
+test.each([
+  ['GPX', toGpx],
+  ['CSV', toCsv],
+])('two %s logs joined newest first give both passes', async (_, write) => {
+  const joined = write(drive({ startAt: startAt + 86_400_000, speedKmh: 150 })) + write(drive());
+  const { visits } = await replay(Readable.from(joined), { zones, vehicleClass: 'car' });
+  expect(visits.map(({ trip }) => Math.round(trip.avgKmh))).toEqual([150, 108]);
 });

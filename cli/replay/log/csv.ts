@@ -55,6 +55,7 @@ function readRows(header: Header, entries: Entries, warn: Warn): RowJoiner {
 
     const filledWidth = cells.findLastIndex(Boolean) + 1;
     const isHeaderAgain = headings.every((heading, index) => heading === cells[index]);
+    if (isHeaderAgain) entries.beginTrack();
     if (filledWidth === 0 || isHeaderAgain) return;
 
     // One short row was cut off. A run of them is a writer that leaves out empty last cells.

@@ -1,3 +1,5 @@
+import type { Timestamp } from '@/engine';
+
 import type { DateOrder } from './day';
 import { Flaw, Flaws, type FlawGroup } from './flaws';
 import { parseCoordinate, parseExtra } from './numbers';
@@ -18,6 +20,8 @@ export class Entries {
   private readonly skipped = new Flaws();
   private readonly ignored = new Flaws();
   private fixCount = 0;
+  private isTrackNew = true;
+  private trackAt: Timestamp = -Infinity;
 
   constructor(
     private readonly onFix: FixListener,
@@ -29,6 +33,10 @@ export class Entries {
 
   get hasAssumedUtc(): boolean {
     return this.times.hasAssumedUtc;
+  }
+
+  beginTrack(): void {
+    this.isTrackNew = true;
   }
 
   add(entry: Entry, line: number, scales: Scales = {}): void {
@@ -53,6 +61,8 @@ export class Entries {
       if (value instanceof Flaw) this.ignored.add(value, line);
       return typeof value === 'number' ? value * (scales[name] ?? 1) : null;
     };
+    const isEarlier = this.isTrackNew && at < this.trackAt;
+    if (this.isTrackNew) [this.isTrackNew, this.trackAt] = [false, at];
     this.fixCount += 1;
     this.onFix({
       at,
@@ -61,6 +71,7 @@ export class Entries {
       speedMps: extra('speed'),
       headingDeg: extra('bearing'),
       accuracyM: extra('accuracy'),
+      ...(isEarlier && { opensEarlierDrive: true }),
     });
   }
 

@@ -114,6 +114,8 @@ export class GpxReader implements Stage<string> {
         accuracy: '',
       };
       this.point = { entry, line: this.parser.line, depth };
+    } else if (name === 'trk') {
+      this.entries.beginTrack();
     } else if (name === 'rtept' || name === 'wpt') {
       this.pointKinds.add(name);
     }

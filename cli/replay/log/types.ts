@@ -23,5 +23,10 @@ export interface Stage<T> {
   end: () => void;
 }
 
-export type FixListener = (fix: Fix) => void;
+export interface LoggedFix extends Fix {
+  /** It opens a track that began before the one above it, as when logs are joined newest first. */
+  opensEarlierDrive?: true;
+}
+
+export type FixListener = (fix: LoggedFix) => void;
 export type Warn = (message: string) => void;

@@ -10,6 +10,8 @@ import { roadThrough } from '../journey';
 const PATIENCE_MS = 80 * SECOND_MS;
 /** The far lane of a motorway lies this far from its line. */
 const ON_ROAD_M = 21;
+/** With fewer good fixes on a zone's road, it may fairly be taken for a side road. */
+const FIXES_TO_PLACE = 10;
 
 const isEnding = isOneOf('exit', 'zoneEnd', 'notMeasured');
 const isGiveUp = isOneOf('notMeasured');
@@ -116,8 +118,15 @@ export function* checkRoute(hearing: Hearing, zones: readonly Zone[]): Generator
     const stray = advance.find(({ at }) => !zones.some((other) => isTrulyOn(other, at, 60)));
     if (stray) yield ['zone announced on a side street', describePhrase(stray)];
   }
+
+  const seen = hearing.witnesses.filter(
+    ({ worth, alongM, asideM }) =>
+      worth === 'good' && asideM < ON_ROAD_M && alongM > 0 && alongM < journey.road.lengthM,
+  );
+  const seenForM =
+    seen.length < FIXES_TO_PLACE ? 0 : (seen.at(-1)?.alongM ?? 0) - (seen[0]?.alongM ?? 0);
   if (route === 'leaves') {
-    const isSeen = sight(0, hearing.witnesses, journey).timing === 'required';
+    const isSeen = seenForM > 150 && sight(0, hearing.witnesses, journey).timing === 'required';
     if (isSeen && !entered.has(zone.id)) yield ['entry missed'];
     yield* checkLastWord(phrasesIn(zone.id, hearing));
   }
@@ -125,9 +134,10 @@ export function* checkRoute(hearing: Hearing, zones: readonly Zone[]): Generator
   const isUnmeasured = own.some(
     ([, view]) => view.state === 'notMeasured' && view.zone.id === zone.id,
   );
-  if (route === 'joins') {
+  if (route === 'joins' && seenForM > 600) {
     if (!isUnmeasured || !phrases.some(isGiveUp)) yield ['not told of an unmeasured pass'];
-    else if (!phrases.some(isOneOf('zoneEnd', 'entry'))) yield ['no word at the end'];
+    else if (phrases.filter(isOneOf('zoneEnd', 'entry', 'notMeasured')).length < 2)
+      yield ['no word at the end'];
   } else if (isUnmeasured && (route === 'beside' || route === 'apart')) {
     yield ['side road taken for the zone'];
   }
