@@ -54,6 +54,8 @@ const DISPLACED_M = 20;
 export const NOISE_M = 60;
 /** A car has left the line from 150 m, so this near it is surely still on it. */
 export const ON_LINE_M = 120;
+/** The far lane of a motorway lies this far from its line. */
+export const ON_ROAD_M = 21;
 const FASTEST_MPS = toMps(250);
 const HARDEST_MPS2 = 3;
 /** A camera is timed across a gap of up to a minute. Near that bound, either answer is right. */

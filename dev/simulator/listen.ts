@@ -32,7 +32,7 @@ export interface Moment {
 const TICK_MS = 5 * SECOND_MS;
 const indexes = new WeakMap<readonly Zone[], ZoneIndex>();
 
-export function indexOf(zones: readonly Zone[]): ZoneIndex {
+function indexOf(zones: readonly Zone[]): ZoneIndex {
   const index = indexes.get(zones) ?? new ZoneIndex(zones);
   indexes.set(zones, index);
   return index;

@@ -6,8 +6,9 @@ import { secondsBetween, VEHICLE_CLASSES, type VehicleClass, type Zone } from '@
 
 import { checkAdvice, checkCalm } from './checks/advice';
 import { checkTrip, runningErrors } from './checks/figures';
-import { describePhrase, hear, type Fault } from './checks/hearing';
-import { checkPass, checkRoute, phrasesIn } from './checks/passes';
+import { describePhrase, hear, phrasesIn, type Fault, type Hearing } from './checks/hearing';
+import { checkPass } from './checks/passes';
+import { checkRoute } from './checks/route';
 import { driveZone, type Kind, type Recipe } from './drive';
 import { DRIVERS } from './drivers';
 import { evidenceOf } from './evidence';
@@ -66,12 +67,12 @@ export const recipesFor = (
     ).flatMap((vehicleClass) => zones.map((zone) => ({ zone, kinds, vehicleClass, seed }))),
   );
 
-export function examine(recipe: Recipe, zones: readonly Zone[], medium: Medium = 'phone'): Verdict {
-  const drive = driveZone(recipe, zones);
-  const hearing = hear(drive, zones, medium);
+export function judge(hearing: Hearing, zones: readonly Zone[]): Verdict {
+  const { drive } = hearing;
+  const { zone, kinds, vehicleClass, seed } = drive;
   const passes = drive.route === 'through' ? drive.journey.passes : [];
   const verdict: Verdict = {
-    recipe,
+    recipe: { zone, kinds, vehicleClass, seed },
     faults: [...checkRoute(hearing, zones), ...checkCalm(hearing)],
     phrases: hearing.phrases.map(describePhrase),
     passes: passes.length,
@@ -99,6 +100,12 @@ export function examine(recipe: Recipe, zones: readonly Zone[], medium: Medium =
   }
   return verdict;
 }
+
+export const examine = (
+  recipe: Recipe,
+  zones: readonly Zone[],
+  medium: Medium = 'phone',
+): Verdict => judge(hear(driveZone(recipe, zones), zones, medium), zones);
 
 /** Begins with the arguments of `npm run simulate` that drive it again. */
 function describeFailure({ recipe: { kinds, zone, vehicleClass, seed }, faults }: Verdict): string {

@@ -48,3 +48,16 @@ export function describePhrase(phrase: Phrase): string {
   ];
   return `${phrase.kind}${details.join('')} at ${phrase.alongM.toFixed(0)} m`;
 }
+
+export const zoneIdOf = (view: RunningDriveView | undefined): string | undefined =>
+  view?.state === 'inZone' ? view.zone.id : undefined;
+
+/** From a zone's entry phrase to its exit phrase, or to the entry of another zone. */
+export function phrasesIn(zoneId: string, { phrases, views }: Hearing): Phrase[] {
+  let isInside = false;
+  return phrases.filter((phrase, index) => {
+    if (phrases[index - 1]?.kind === 'exit') isInside = false;
+    if (phrase.kind === 'entry') isInside = zoneIdOf(views.get(phrase.at)) === zoneId;
+    return isInside;
+  });
+}

@@ -1,36 +1,30 @@
-/** Is each pass measured where it can be, none invented, and the driver told of the rest? */
+/** Is each pass measured where it can be, and the driver told of the rest? */
 
-import { distanceBetween, SECOND_MS, type RunningDriveView, type Zone } from '@/engine';
+import { distanceBetween, SECOND_MS } from '@/engine';
 
-import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
-import { ON_LINE_M, sight, type PassEvidence } from '../evidence';
-import { roadThrough } from '../journey';
+import {
+  describePhrase,
+  isOneOf,
+  phrasesIn,
+  zoneIdOf,
+  type Fault,
+  type Hearing,
+  type Phrase,
+} from './hearing';
+import { ON_LINE_M, ON_ROAD_M, type PassEvidence } from '../evidence';
 
 /** The longest that the voice must bear without good fixes in a zone is 90 s. */
 const PATIENCE_MS = 80 * SECOND_MS;
-/** The far lane of a motorway lies this far from its line. */
-const ON_ROAD_M = 21;
-/** With fewer good fixes on a zone's road, it may fairly be taken for a side road. */
-const FIXES_TO_PLACE = 10;
 
 const isEnding = isOneOf('exit', 'zoneEnd', 'notMeasured');
 const isGiveUp = isOneOf('notMeasured');
 
-const zoneIdOf = (view: RunningDriveView | undefined): string | undefined =>
-  view?.state === 'inZone' ? view.zone.id : undefined;
-
-/** From a zone's entry phrase to its exit phrase, or to the entry of another zone. */
-export function phrasesIn(zoneId: string, { phrases, views }: Hearing): Phrase[] {
-  let isInside = false;
-  return phrases.filter((phrase, index) => {
-    if (phrases[index - 1]?.kind === 'exit') isInside = false;
-    if (phrase.kind === 'entry') isInside = zoneIdOf(views.get(phrase.at)) === zoneId;
-    return isInside;
-  });
-}
-
-function* checkLastWord(phrases: readonly Phrase[]): Generator<Fault> {
-  const last = phrases.findLast(({ kind }) => kind !== 'approach');
+export function* checkLastWord(phrases: readonly Phrase[]): Generator<Fault> {
+  // A `resumed` takes back the phrase before it, so that the one before that stands.
+  const last = phrases.findLast(
+    ({ kind }, index) =>
+      kind !== 'approach' && kind !== 'resumed' && phrases[index + 1]?.kind !== 'resumed',
+  );
   if (last && !isEnding(last)) yield ['no word at the end', `after ${describePhrase(last)}`];
 }
 
@@ -80,65 +74,5 @@ export function* checkPass(pass: PassEvidence, hearing: Hearing): Generator<Faul
   const since = hearing.phrases.filter(({ at }) => at > entry.lastSeenAt);
   if (saved === 0 && ![...(standing ? [standing] : []), ...since].some(isGiveUp)) {
     yield ['not told of an unmeasured pass'];
-  }
-}
-
-/** What holds for the drive as a whole. */
-export function* checkRoute(hearing: Hearing, zones: readonly Zone[]): Generator<Fault> {
-  const { drive, phrases, trips, views } = hearing;
-  const { zone, route, journey } = drive;
-  const passed = route === 'through' ? journey.passes.map(({ zoneId }) => zoneId) : [];
-  // Beyond the cameras the road runs straight on, which may rightly take it into other zones.
-  const isTrulyOn = (other: Zone, at: number, withinM: number): boolean =>
-    roadThrough([other]).locate(journey.fixAt(at)).distanceM < withinM;
-  const own = [...views].filter(
-    ([at]) => journey.alongAt(at) > 0 && journey.alongAt(at) < journey.road.lengthM - 30,
-  );
-
-  const entered = new Set(own.flatMap(([, view]) => zoneIdOf(view) ?? []));
-  for (const id of entered) {
-    if (!passed.includes(id) && !(route === 'leaves' && id === zone.id)) yield ['false entry', id];
-  }
-  for (const { zoneId } of trips) {
-    const { entry, exit } = zones.find(({ id }) => id === zoneId) ?? zone;
-    const [from, to] = [journey.road.locate(entry), journey.road.locate(exit)];
-    const isOnTheWay =
-      zoneId !== zone.id &&
-      to.alongM > from.alongM &&
-      Math.abs(from.offsetM) + Math.abs(to.offsetM) < 100;
-    if (!passed.includes(zoneId) && !isOnTheWay) yield ['invented pass', zoneId];
-  }
-  if (phrases.filter(isOneOf('exit')).length !== trips.length) yield ['average not spoken'];
-
-  const advance = phrases.filter(
-    ({ kind, alongM }) => kind === 'approach' && alongM > -2000 && alongM < 0,
-  );
-  if (route === 'through' && advance.length > 1) yield ['zone announced twice'];
-  if (route === 'apart') {
-    const stray = advance.find(({ at }) => !zones.some((other) => isTrulyOn(other, at, 60)));
-    if (stray) yield ['zone announced on a side street', describePhrase(stray)];
-  }
-
-  const seen = hearing.witnesses.filter(
-    ({ worth, alongM, asideM }) =>
-      worth === 'good' && asideM < ON_ROAD_M && alongM > 0 && alongM < journey.road.lengthM,
-  );
-  const seenForM =
-    seen.length < FIXES_TO_PLACE ? 0 : (seen.at(-1)?.alongM ?? 0) - (seen[0]?.alongM ?? 0);
-  if (route === 'leaves') {
-    const isSeen = seenForM > 150 && sight(0, hearing.witnesses, journey).timing === 'required';
-    if (isSeen && !entered.has(zone.id)) yield ['entry missed'];
-    yield* checkLastWord(phrasesIn(zone.id, hearing));
-  }
-
-  const isUnmeasured = own.some(
-    ([, view]) => view.state === 'notMeasured' && view.zone.id === zone.id,
-  );
-  if (route === 'joins' && seenForM > 600) {
-    if (!isUnmeasured || !phrases.some(isGiveUp)) yield ['not told of an unmeasured pass'];
-    else if (phrases.filter(isOneOf('zoneEnd', 'entry', 'notMeasured')).length < 2)
-      yield ['no word at the end'];
-  } else if (isUnmeasured && (route === 'beside' || route === 'apart')) {
-    yield ['side road taken for the zone'];
   }
 }
