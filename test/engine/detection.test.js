@@ -102,10 +102,12 @@ describe('an entry', () => {
     [8, 120],
   ])('after a wait of two minutes %d m from the camera counts %d s of it', (atM, countedS) => {
     const fixes = fixesOf({ speedKmh: 108, stop: { atM, forS: 120 } });
-    const [{ entryAt, exitAt }] = play(fixes.map(createNoise(createRandom(3)))).trips;
 
-    // Pulling away at 2 m/s² costs about 7 s.
-    expect(Math.abs((exitAt - entryAt) / 1000 - (10_000 / 30 + 7 + countedS))).toBeLessThan(4);
+    for (let seed = 0; seed < 20; seed++) {
+      const [{ entryAt, exitAt }] = play(fixes.map(createNoise(createRandom(seed)))).trips;
+      // Pulling away at 2 m/s² costs about 7 s.
+      expect(Math.abs((exitAt - entryAt) / 1000 - (10_000 / 30 + 7 + countedS))).toBeLessThan(4);
+    }
   });
 
   test('is seen from inside another zone that is not measured', () => {
@@ -136,6 +138,16 @@ describe('a shared camera', () => {
       figures: { avgKmh: expect.closeTo(108, 0) },
       summary: { kind: 'completed', trip: trips[0] },
     });
+  });
+
+  test('hands over once to a car that waits right under it, however its receiver drifts', () => {
+    const all = [...zones, OPPOSITE, straightZone('back', 15_000, 10_000)];
+    const fixes = fixesOf({ zones, speedKmh: 108, fromM: 9000, stop: { atM: 9999, forS: 180 } });
+    const tripsOf = (seed) => play(fixes.map(createNoise(createRandom(seed))), all).trips;
+
+    expect(Array.from({ length: 30 }, (_, seed) => tripsOf(seed))).toMatchObject(
+      Array(30).fill([{ zoneId: 'next' }]),
+    );
   });
 
   test('starts measuring after a zone that was not measured', () => {
