@@ -22,6 +22,15 @@ test('on good GPS, every drive is measured as the cameras would', () => {
   expect(entryDelayMedianS).toBeLessThanOrEqual(4.5);
 }, 600_000);
 
+test('a car that queues under a shared camera on a bend is not taken for oncoming traffic', () => {
+  const zones = bundledZones.filter(({ id }) => id === 'a1-chirpan-opalchenets');
+
+  expect(scoreEngine(recipesFor([['entry-queue']], zones, 4), bundledZones)).toMatchObject({
+    drives: 1,
+    failures: [],
+  });
+});
+
 // These samples are too small to show 99.5%. The benchmarks drive them all.
 test.each([
   ['hard', 3],

@@ -85,12 +85,6 @@ export function advanceOdometer(
   stepM: number,
   reportedMps: number | null,
 ): Odometer {
-  // While the car stands, whatever moves is the receiver's drift.
-  const driftM = before.errorM + stepM;
-  if (before.measuredMps === 0 && reportedMps === 0 && Math.abs(driftM) < MOST_DRIFT_M) {
-    return { ...before, errorM: driftM * Math.exp(-stepS / (3 * DRIFT_S)) };
-  }
-
   let { speedMps, scatterM2, steps } = before;
   let dd = forecastM2(before, stepS);
   let dv = before.dv + stepS * (before.vv + (stepS * SPEED_CHANGE_M2PS3) / 2);
