@@ -25,16 +25,12 @@ jobs:
       - uses: actions/checkout@v5
         with:
           persist-credentials: false
-      - uses: actions/setup-node@v5
-        with:
-          node-version: 20
-          cache: npm
-      - run: npm ci --ignore-scripts
+      - uses: ./.github/actions/install
 
       - name: Import
         # Indented, so that names from the map stay plain text in Markdown.
         run: |
-          npm run -s --ignore-scripts zones:import -- --renew --verbose 2>&1 |
+          npm run -s zones:import -- --renew --verbose 2>&1 |
             sed 's/^/    /' | tee "$RUNNER_TEMP/report.md" "$GITHUB_STEP_SUMMARY"
 
       - name: Publish a new date, or propose the differences
