@@ -4,8 +4,9 @@ export const recorderMessages = defineMessages({
   en: {
     title: 'Drive recording',
     purpose:
-      'If the app gets something wrong, a recording lets its makers repeat your drive. It keeps your exact route from Start to Stop, only on this device.',
+      'Keeps the exact route of one drive, from Start to Stop, only on this device. If the app gets something wrong, you can share it with the app’s makers.',
     needsHistory: 'No drive can be recorded while history is off.',
+    oneOnly: 'To record another drive, delete this one.',
     arm: 'Record my next drive',
     disarm: 'Do not record',
     status: {
@@ -26,8 +27,9 @@ export const recorderMessages = defineMessages({
   bg: {
     title: 'Запис на пътуване',
     purpose:
-      'Ако приложението сгреши, със запис създателите му могат да повторят пътуването ви. Той пази точния ви маршрут от „Старт“ до „Стоп“, само на това устройство.',
+      'Пази точния маршрут на едно пътуване, от „Старт“ до „Стоп“, само на това устройство. Ако приложението сгреши, можете да го споделите със създателите му.',
     needsHistory: 'Докато историята е изключена, не може да се записва пътуване.',
+    oneOnly: 'За да запишете друго пътуване, изтрийте това.',
     arm: 'Запиши следващото пътуване',
     disarm: 'Не записвай',
     status: {

@@ -12,8 +12,8 @@ export const zoneUpdateMessages = defineMessages({
     source: { bundled: 'came with the app', downloaded: 'downloaded' },
     version: (version: string, source: string) => `List ${version}, ${source}`,
     lastChecked: (date: string) => `Last checked on ${date}`,
-    old: (days: number) =>
-      `The zone list is over ${days} days old. Watch the road signs for newer zones.`,
+    old: (days: number) => `The zone list is over ${days} days old`,
+    oldDetail: 'Newer zones may be missing, so watch for the road signs.',
     withoutAddress:
       'This build has no update address. New zones come with a new version of the app.',
     check: 'Check for updates',
@@ -52,8 +52,8 @@ export const zoneUpdateMessages = defineMessages({
     source: { bundled: 'вграден в приложението', downloaded: 'изтеглен' },
     version: (version, source) => `Списък ${version}, ${source}`,
     lastChecked: (date) => `Последна проверка на ${date}`,
-    old: (days) =>
-      `Списъкът с отсечки е на над ${days} дни. Следете пътните знаци за нови отсечки.`,
+    old: (days) => `Списъкът с отсечки е на над ${days} дни`,
+    oldDetail: 'Може да липсват нови отсечки, затова следете пътните знаци.',
     withoutAddress:
       'Тази версия няма адрес за обновяване. Новите отсечки идват с нова версия на приложението.',
     check: 'Провери за обновления',

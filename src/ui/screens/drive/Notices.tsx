@@ -9,7 +9,6 @@ import {
   useStorageNotice,
   useVoiceNotice,
 } from './faultNotices';
-import { useOldListNotice } from './oldListNotice';
 import { useBadgeOffer, useBatteryOffer, useSaverNotice } from './phoneNotices';
 import { useHiddenNotice, useOfflineNotice } from './webAppNotices';
 
@@ -23,7 +22,6 @@ export function Notices(): ReactElement {
     useVoiceNotice(),
     useSaverNotice(),
     useLiveDisplayNotice(),
-    useOldListNotice(),
     useOfflineNotice(),
     useBadgeOffer(),
     useBatteryOffer(),

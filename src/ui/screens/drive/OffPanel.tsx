@@ -1,8 +1,6 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
 import { commonMessages } from '@/i18n/messages/common';
 import { driveMessages } from '@/i18n/messages/drive';
 import { Button } from '@/ui/components/Button';
@@ -13,8 +11,9 @@ import { useDriveView } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
-import { useDeferredZones } from '@/ui/hooks/useZones';
 import { size, space } from '@/ui/theme';
+
+import { ListFacts } from './ListFacts';
 
 interface Props {
   onPractise: () => void;
@@ -25,11 +24,9 @@ interface Props {
 export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
   const { drive } = useRuntime();
   const view = useDriveView(drive.session);
-  const list = useDeferredZones();
   const [vehicleClass] = useSetting('vehicleClass');
-  const { screens, vehicles, dataFrom } = useMessages(commonMessages);
+  const { screens, vehicles } = useMessages(commonMessages);
   const words = useMessages(driveMessages);
-  const format = useMessages(formats);
   const wasAutoStopped = view.state === 'off' && view.wasAutoStopped;
 
   return (
@@ -54,14 +51,7 @@ export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
           />
         </View>
       </View>
-      {list && (
-        <View accessible style={styles.data}>
-          <Readout rank="label">{words.zoneCount(list.zones.length)}</Readout>
-          <Readout rank="caption" isSoft>
-            {dataFrom(format.date(parseISO(list.dataDate)))}
-          </Readout>
-        </View>
-      )}
+      <ListFacts />
     </>
   );
 }
@@ -70,5 +60,4 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: space.m },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   button: { flexGrow: 1, flexShrink: 1, minHeight: size.minControl },
-  data: { paddingTop: space.m, paddingBottom: space.xs },
 });

@@ -25,24 +25,25 @@ export function RecorderGroup(): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const words = useMessages(recorderMessages);
   const { date, time } = useMessages(formats);
+  const finished = status === 'off' && span;
 
   useEffect(() => void recorder.load().catch(device.log), [recorder, device, status]);
 
   return (
     <Group title={words.title}>
       <Text variant="caption" isSoft>
-        {months === 0 ? words.needsHistory : words.purpose}
+        {months === 0 ? words.needsHistory : finished ? words.oneOnly : words.purpose}
       </Text>
       {status !== 'off' && <Note icon="fiber-manual-record" title={words.status[status]} />}
       {status === 'armed' && <Button label={words.disarm} onPress={() => setStatus('off')} />}
       {status === 'off' && span === null && months !== 0 && (
         <Button icon="fiber-manual-record" label={words.arm} onPress={() => setStatus('armed')} />
       )}
-      {status === 'off' && span && (
+      {finished && (
         <>
           <Note
             icon="route"
-            title={words.recorded(date(span.from), time(span.from), time(span.to))}
+            title={words.recorded(date(finished.from), time(finished.from), time(finished.to))}
             text={words.caution}
           />
           <Button

@@ -49,7 +49,9 @@ export function ZoneDataGroup(): ReactElement {
           </Text>
         )}
       </View>
-      {isOld(dataDate, device.now()) && <Note icon="history" text={words.old(OLD_AFTER_DAYS)} />}
+      {isOld(dataDate, device.now()) && (
+        <Note icon="event-busy" title={words.old(OLD_AFTER_DAYS)} text={words.oldDetail} />
+      )}
       {zoneUpdates.hasAddress ? (
         <Button
           icon="refresh"
@@ -64,7 +66,7 @@ export function ZoneDataGroup(): ReactElement {
         <OutcomeNote />
       </View>
       {canRevert && (
-        <Button icon="restore" label={words.revert} onPress={() => void zoneUpdates.revert()} />
+        <Button icon="undo" label={words.revert} onPress={() => void zoneUpdates.revert()} />
       )}
     </Group>
   );
