@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { scripts } from '../../package.json';
 import { findZonesUrl, noteRepository } from '../../plugins/repository';
 import { newFolder } from '../support/disk';
 
@@ -50,6 +51,7 @@ test.each([
 });
 
 test('an upload to EAS carries the name of the repository, and no token', () => {
+  expect(scripts['build:eas']).toMatch(/noteRepository\.ts && .*eas-cli build/);
   const root = cloneOf('https://user:secret@github.com/owner/app.git');
   noteRepository(root, {});
   rmSync(path.join(root, '.git'), { recursive: true });
