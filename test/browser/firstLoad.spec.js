@@ -29,7 +29,8 @@ test('the cut-down fonts draw each language and tabular digits as the whole ones
   await body.evaluate((element, html) => (element.innerHTML = html), lines.join(''));
 
   async function pictureIn(family) {
-    const style = `font: 24px ${family}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere`;
+    const style = `font: 24px ${family}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere;
+      text-rendering: geometricPrecision`;
     await body.evaluate((element, css) => element.setAttribute('style', css), style);
     await page.evaluate(() => globalThis.document.fonts.ready);
     return body.screenshot();
