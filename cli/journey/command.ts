@@ -44,14 +44,13 @@ async function printJourney(from: string, to: string, options: Options): Promise
 }
 
 export function defineJourney(command: Command): void {
-  command
+  addZoneOptions(command)
     .summary('list the zones between two places')
     .description('Lists the zones on the usual ways between two places, in driving order.')
     .argument('<from>', 'a town, a border crossing or a neighbouring country, in either script')
     .argument('<to>', 'another; put a name of several words in quotes')
     .option('--via <place>', 'a place on the way')
-    .option('--json', 'print one line of JSON');
-  addZoneOptions(command)
+    .option('--json', 'print one line of JSON')
     .addHelpText(
       'after',
       `

@@ -2,8 +2,7 @@ import { once } from 'node:events';
 
 import { Option, type Command } from 'commander';
 
-import { VEHICLE_CLASSES, ZoneIndex, type VehicleClass } from '@/engine';
-import { LANGUAGES, type Language } from '@/i18n/language';
+import { ZoneIndex } from '@/engine';
 
 import { causeOf } from '../inputError';
 import { DATE_ORDERS, type DateOrder } from './log/day';
@@ -14,24 +13,21 @@ import { Spool } from './output/spool';
 import { tableLayout } from './output/table';
 import { replay } from './replay';
 import { readText } from './textFile';
-import { bundledZones, readZoneFile } from './zoneFile';
-import { complain, ExitStatus, warn } from '../terminal';
+import { complain, warn } from '../terminal';
+import { addZoneOptions, zoneListOf, type ZoneOptions } from '../zoneOptions';
 
 const MAX_LOG_MB = 200;
 
-interface Options {
+interface Options extends ZoneOptions {
   json?: true;
   ticks?: true;
-  vehicle: VehicleClass;
-  lang: Language;
-  zones?: string;
   dateOrder?: DateOrder;
 }
 
-function refuse(file: string, error: unknown, status?: number): void {
+function refuse(file: string, error: unknown): void {
   const remedy =
     error instanceof ConvertibleError ? `. To convert it: ${error.commandFor(file)}` : '';
-  complain(`${file}: ${causeOf(error)}${remedy}`, status);
+  complain(`${file}: ${causeOf(error)}${remedy}`);
 }
 
 /** Prints nothing until the whole file has proved usable. */
@@ -62,16 +58,10 @@ async function replayFile(
 }
 
 async function replayFiles(files: string[], options: Options): Promise<void> {
-  const { zones: zoneFile } = options;
-  const zones =
-    zoneFile === undefined
-      ? bundledZones()
-      : await readZoneFile(zoneFile).catch((error: unknown) =>
-          refuse(zoneFile, error, ExitStatus.misused),
-        );
-  if (!zones) return;
+  const list = await zoneListOf(options);
+  if (!list) return;
 
-  const index = new ZoneIndex(zones);
+  const index = new ZoneIndex(list.zones);
   const layout = options.json
     ? jsonLayout(options.lang)
     : tableLayout(options.lang, options.vehicle);
@@ -81,19 +71,12 @@ async function replayFiles(files: string[], options: Options): Promise<void> {
 }
 
 export function defineReplay(command: Command): void {
-  command
+  addZoneOptions(command)
     .summary('check GPX or CSV drive logs against the zones')
     .description('Feeds each drive log to the engine of the app, and prints what it measures.')
     .argument('<file...>', `GPX or CSV, up to ${MAX_LOG_MB} MB each; - is standard input`)
     .option('--json', 'print one line of JSON for each file')
     .option('--ticks', 'add the figures at every accepted fix')
-    .addOption(
-      new Option('--vehicle <class>', 'whose limits apply').choices(VEHICLE_CLASSES).default('car'),
-    )
-    .addOption(
-      new Option('--lang <language>', 'for alerts and the table').choices(LANGUAGES).default('en'),
-    )
-    .option('--zones <file>', 'a zone list to use in place of the bundled one')
     .addOption(new Option('--date-order <order>', 'for dates like 03/04/2026').choices(DATE_ORDERS))
     .addHelpText(
       'after',
