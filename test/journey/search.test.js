@@ -66,6 +66,7 @@ test.each([
   ['от София до Бургас', { from: 'Sofia', to: 'Burgas' }],
   ['to Burgas from Sofia', { from: 'Sofia', to: 'Burgas' }],
   ['Stara Zagora Nova Zagora', { from: 'Stara Zagora', to: 'Nova Zagora' }],
+  ['Ruse Byala', { from: 'Ruse', to: 'Byala (Ruse)' }],
   ['Sofia Plov', { from: 'Sofia', to: 'Plovdiv' }],
   ['Ruse Gabrovo Makaza', { from: 'Ruse', via: 'Gabrovo', to: 'Makaza border' }],
   ['София Варна през Бургас', { from: 'Sofia', via: 'Burgas', to: 'Varna' }],

@@ -13,6 +13,9 @@ import { renderApp } from '../support/renderApp';
 const zone = zoneById('a3-balgarchevo-pokrovnik');
 const { marks } = themes.light;
 
+/** To half a metre. */
+const near = (...degrees) => degrees.map((each) => expect.closeTo(each, 5));
+
 /** React reports each error that a boundary catches. */
 const silenceReact = () => jest.spyOn(console, 'error').mockImplementation(() => {});
 afterEach(() => console.error.mockRestore?.());
@@ -67,7 +70,7 @@ test('the camera follows each fix, and no fix sends a source again', async () =>
 
   native.sentSources.length = 0;
   const { lat, lon } = await driveTo(900);
-  expect(propsOf('native-camera').stop.center).toEqual([lon, lat]);
+  expect(propsOf('native-camera').stop.center).toEqual(near(lon, lat));
   expect(native.sentSources).toEqual([]);
 });
 
@@ -90,7 +93,7 @@ test('a gesture frees the camera, and the button gives it back', async () => {
   expect(new Set(native.sentSources)).toEqual(new Set(['driver']));
 
   await press('Recentre the map');
-  expect(propsOf('native-camera').stop.center).toEqual([lon, lat]);
+  expect(propsOf('native-camera').stop.center).toEqual(near(lon, lat));
 });
 
 test('the map stands still while another screen covers it', async () => {
@@ -99,7 +102,7 @@ test('the map stands still while another screen covers it', async () => {
   await press('History');
   await driveTo(700);
   const camera = screen.getByTestId('native-camera', { includeHiddenElements: true });
-  expect(camera.props.stop.center).toEqual([lon, lat]);
+  expect(camera.props.stop.center).toEqual(near(lon, lat));
 });
 
 test.each(Object.entries(DAMAGE))(

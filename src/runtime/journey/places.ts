@@ -3,7 +3,7 @@ import { distance as editsBetween } from 'fastest-levenshtein';
 import type { Point } from '@/engine';
 import type { Format } from '@/i18n/format';
 
-import { beginAll, wordsOf } from '../words';
+import { wordsOf } from '../words';
 import { COUNTRY_NAMES, CROSSINGS, type Country } from './atlas/crossings';
 import { CAPITALS, TOWNS } from './atlas/towns';
 import { once } from '../once';
@@ -73,6 +73,10 @@ const placesWhere = (...tests: ((name: Name) => boolean)[]): Place[] => [
   ...new Set(tests.flatMap((test) => allNames().filter(test)).map(({ place }) => place)),
 ];
 
+/** Whether the typed words begin a run of a name's words. */
+const beginInTurn = (typed: readonly string[], words: readonly string[]): boolean =>
+  words.some((_, start) => typed.every((word, index) => words[start + index]?.startsWith(word)));
+
 /** What half a name may stand for, the likeliest first. */
 export function suggestPlaces(query: string): Place[] {
   const typed = wordsOf(query);
@@ -80,7 +84,7 @@ export function suggestPlaces(query: string): Place[] {
   return placesWhere(
     ({ text }) => text === whole,
     ({ text }) => text.startsWith(whole),
-    ({ words }) => beginAll(typed, words),
+    ({ words }) => beginInTurn(typed, words),
   );
 }
 
@@ -90,8 +94,7 @@ export function findPlace(query: string): Place | undefined {
   const whole = typed.join(' ');
   return placesWhere(
     ({ text }) => text === whole,
-    ({ words }) =>
-      typed.length <= words.length && words.at(-1) === typed.at(-1) && beginAll(typed, words),
+    ({ words }) => words.at(-1) === typed.at(-1) && beginInTurn(typed, words),
   )[0];
 }
 
