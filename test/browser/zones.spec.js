@@ -100,3 +100,13 @@ test('a zone opens on the map, and as a practice drive', async ({ page }) => {
   await expect(page.getByTestId('map-focus')).toBeHidden();
   await expect(name).toBeVisible();
 });
+
+test('a zone’s page gives the stated length only where it is over 0.5% off', async ({ page }) => {
+  await openZones(page, 'A3');
+  await row(page, 'Sofia – Malo Buchino').click();
+  await expect(page.getByTestId('map-focus')).toContainText('The agency states 7777 m');
+  await goBack(page);
+  await row(page, 'Balgarchevo – Pokrovnik').click();
+  await expect(page.getByTestId('map-focus')).toContainText('Balgarchevo – Pokrovnik');
+  await expect(page.getByTestId('map-focus')).not.toContainText('The agency states');
+});

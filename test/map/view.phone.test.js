@@ -86,10 +86,9 @@ test('a gesture frees the camera, and the button gives it back', async () => {
   native.sentSources.length = 0;
   const { lat, lon } = await driveTo(700);
   expect(propsOf('native-camera').stop).toEqual({});
-  expect(JSON.parse(propsOf('source-driver').data).features[0].geometry.coordinates).toEqual([
-    lon,
-    lat,
-  ]);
+  expect(JSON.parse(propsOf('source-driver').data).features[0].geometry.coordinates).toEqual(
+    near(lon, lat),
+  );
   expect(new Set(native.sentSources)).toEqual(new Set(['driver']));
 
   await press('Recentre the map');

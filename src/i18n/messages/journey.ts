@@ -34,6 +34,7 @@ export const journeyMessages = defineMessages({
     },
     noPlace: 'No such place. Try the nearest town, or one of these.',
     routes: 'Two ways are usual',
+    either: (first: string, second: string) => `${first}\nor ${second}`,
     localRoads: 'Local roads',
     zoneCount: (whole: number, partial: number) => {
       const zones = (count: number): string => (count === 1 ? '1 zone' : `${count} zones`);
@@ -41,7 +42,7 @@ export const journeyMessages = defineMessages({
       return whole === 0 ? `${zones(partial)} in part` : `${zones(whole)}, and ${partial} in part`;
     },
     totals: (distance: string, duration: string) =>
-      `Whole zones: ${distance}, at least ${duration}`,
+      `Whole zones: ${distance}, at\u00A0least\u00A0${duration}`,
     inPart: {
       joins: 'In part: you join after the first camera',
       leaves: 'In part: you turn off before the last camera',
@@ -85,13 +86,14 @@ export const journeyMessages = defineMessages({
     },
     noPlace: 'Няма такова място. Опитайте с най-близкия град или с някое от тези.',
     routes: 'Два обичайни маршрута',
+    either: (first, second) => `${first}\nили ${second}`,
     localRoads: 'Местни пътища',
     zoneCount: (whole, partial) => {
       const zones = (count: number): string => (count === 1 ? '1 отсечка' : `${count} отсечки`);
       if (partial === 0) return whole === 0 ? 'Няма отсечки' : zones(whole);
       return whole === 0 ? `${zones(partial)} отчасти` : `${zones(whole)} и още ${partial} отчасти`;
     },
-    totals: (distance, duration) => `Цели отсечки: ${distance}, поне ${duration}`,
+    totals: (distance, duration) => `Цели отсечки: ${distance}, поне\u00A0${duration}`,
     inPart: {
       joins: 'Отчасти: включвате се след началната камера',
       leaves: 'Отчасти: отбивате преди крайната камера',

@@ -22,7 +22,7 @@ const unbroken = (roads: string): string => roads.replace(/-/g, '-\u2060');
 const Summary = ({ zones, length, roads }: RouteSummary): ReactElement => (
   <View style={styles.words}>
     <Text variant="label">{unbroken(roads)}</Text>
-    <Text variant="caption">{`${zones} · ${length}`}</Text>
+    <Text variant="caption">{`${length} · ${zones}`}</Text>
   </View>
 );
 

@@ -28,7 +28,8 @@ export function JourneyLink({ stops, onPress }: Props): ReactElement {
   const { journey } = useJourney(paramsOf(stops));
 
   const invitation = stops.from ? words.planFrom(nameOf(stops.from, format)) : words.plan;
-  const details = journey?.summaries.map(({ zones, length }) => `${zones} · ${length}`);
+  const [first = words.planDetail, second] =
+    journey?.summaries.map(({ length, zones }) => `${length} · ${zones}`) ?? [];
   return (
     <Touchable testID="open-Journey" onPress={onPress} style={[styles.row, useGutters()]}>
       <View style={styles.rail}>
@@ -37,7 +38,7 @@ export function JourneyLink({ stops, onPress }: Props): ReactElement {
       <View style={styles.words}>
         <Text variant="label">{isJourney(stops) ? titleOf(stops, language) : invitation}</Text>
         <Text variant="caption" isSoft>
-          {details?.join('\n') ?? words.planDetail}
+          {second ? words.either(first, second) : first}
         </Text>
       </View>
       <Icon name="chevron-right" />
