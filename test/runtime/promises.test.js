@@ -55,39 +55,38 @@ test('batches that come newest first lose no fix', async () => {
   expect(samples.filter(({ isGap }) => isGap)).toEqual([]);
 });
 
-test('a speed that had to wait for the voice is spoken as the screen shows it by then', async () => {
+test.each([
+  ['speeds on', 165],
+  ['has slowed down', (alongM) => (alongM < 700 ? 160 : 125)],
+])('after a late batch, a driver who %s hears only the speed to hold now', async (_, speedKmh) => {
   const { drive, fake } = await launch();
   const speeds = [];
-  let endPhrase;
-  fake.ports.speech.speak = (text) => {
-    const shown = drive.session.view.figures?.advice.speedKmh;
-    for (const [, spoken] of text.matchAll(/(?:Slow to|No faster than) (\d+)/g))
-      speeds.push([Number(spoken), shown]);
-    return new Promise((resolve) => (endPhrase = resolve));
+  fake.ports.speech.speak = async (text) => {
+    const { kind, speedKmh: shownKmh } = drive.session.view.figures?.advice ?? {};
+    for (const [, spoken] of text.matchAll(/(?:Slow to|No faster than) (\d+)/g)) {
+      speeds.push({ spokenKmh: Number(spoken), holdKmh: kind === 'hold' ? shownKmh : null });
+    }
   };
   const zones = [zoneById('a1-tsaratsovo-radinovo')];
-  const fixes = simulate({ zones, speedKmh: 165, fromM: -200 }).fixes();
+  const fixes = simulate({ zones, speedKmh, fromM: -200 }).fixes();
 
-  // Whatever the length of a phrase, in some of these drives the speed to hold falls during one.
-  for (let phraseS = 5; phraseS <= 9; phraseS++) {
+  for (let count = 5; count < fixes.length; count += 2) {
     fake.now = fixes[0].at;
-    await drive.start();
-    for (const [second, fix] of fixes.entries()) {
-      await fake.deliver(fix);
-      if (second % phraseS === 0) endPhrase?.();
-      await settle();
-    }
+    await driveThrough({ drive, fake }, fixes.slice(0, 3));
+    await fake.deliver(...fixes.slice(3, count));
+    await settle();
     await drive.stop();
   }
 
-  expect(speeds.length).toBeGreaterThan(4);
-  expect(speeds.filter(([spoken, shown]) => spoken !== shown)).toEqual([]);
+  expect(speeds.length).toBeGreaterThan(9);
+  expect(speeds.filter(({ spokenKmh, holdKmh }) => spokenKmh !== holdKmh)).toEqual([]);
 });
 
 describe('a new release of the app, installed in mid-pass', () => {
   test.each([
     ['is the same', {}, [120]],
     ['has another length', { lengthM: ZONE.lengthM + 90 }, []],
+    ['begins elsewhere', { entry: { ...ZONE.entry, lat: ZONE.entry.lat - 0.0005 } }, []],
   ])('whose zone %s', async (_, change, averages) => {
     const before = await launchWith({ bundled: list('1', ZONE) });
     const { database, fake } = await driveThrough(before, PASS.slice(0, 80));
