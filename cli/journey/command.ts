@@ -33,7 +33,10 @@ async function printJourney(from: string, to: string, options: Options): Promise
     to: placeCalled(to, lang),
   };
   if (Object.values(stops).includes(undefined)) return;
-  if (!isJourney(stops)) return complain(`${quote(from)} and ${quote(to)} are the same place`);
+  if (!isJourney(stops)) {
+    complain(`${quote(from)} and ${quote(to)} are the same place`);
+    return;
+  }
 
   const list = await zoneListOf(options);
   if (!list) return;

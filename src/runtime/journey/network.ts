@@ -3,9 +3,9 @@ import { aStar } from 'ngraph.path';
 
 import { toPoint, type Point } from '@/engine';
 
+import { once } from '../once';
 import { JUNCTIONS } from './atlas/junctions';
 import { STREET_KMH, STRIPS, USUAL_KMH } from './atlas/roads';
-import { once } from '../once';
 import { placeById } from './places';
 
 /** A road from one town or junction to the next. */

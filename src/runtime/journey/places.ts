@@ -3,10 +3,10 @@ import { distance as editsBetween } from 'fastest-levenshtein';
 import type { Point } from '@/engine';
 import type { Format } from '@/i18n/format';
 
+import { once } from '../once';
 import { wordsOf } from '../words';
 import { COUNTRY_NAMES, CROSSINGS, type Country } from './atlas/crossings';
 import { CAPITALS, TOWNS } from './atlas/towns';
-import { once } from '../once';
 
 interface Named {
   nameEn: string;
