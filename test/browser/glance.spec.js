@@ -123,7 +123,7 @@ test('a suspended zone is measured and labelled with the list’s date, beside t
 
   await expect(page.getByTestId('average')).toHaveText('128');
   const date = new Date(startAt).toLocaleDateString('bg', { dateStyle: 'long' });
-  await expect(page.getByText(`Спряна към ${date}`)).toBeVisible();
+  await expect(page.getByText(`Спрян контрол към ${date}`)).toBeVisible();
   await expect(page.getByTestId('recording-mark')).toBeVisible();
   await expectFit(page, 'suspended');
 });

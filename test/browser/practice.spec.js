@@ -40,7 +40,10 @@ test('a newcomer practises in one click, with no permission, and nothing is save
   await expect(page.getByTestId('welcome-next')).toBeVisible();
 
   await openDrive(page);
-  await expect(page.getByRole('switch', { name: 'Voice alerts' })).toBeChecked();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  const voice = page.getByRole('radiogroup', { name: 'Voice alerts' });
+  await expect(voice.getByRole('radio', { name: 'On' })).toBeChecked();
+  await goBack(page);
   await page.getByRole('button', { name: 'History' }).click();
   await expect(page.getByText('No trips yet')).toBeVisible();
 });

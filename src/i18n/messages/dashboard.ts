@@ -8,7 +8,6 @@ export const dashboardMessages = defineMessages({
     now: 'Now',
     average: 'Average',
     hold: 'Drive at most',
-    suspendedAsOf: (date: string) => `Suspended as of ${date}`,
     maxToEnd: 'Max to end',
     progress: 'From the entry camera to the exit camera',
     toEntry: 'To the entry camera',
@@ -38,7 +37,6 @@ export const dashboardMessages = defineMessages({
     // In Bulgarian letterforms "до" looks like "go", or at a glance like 90.
     hold: 'Карайте с най-много',
     average: 'Средна',
-    suspendedAsOf: (date) => `Спряна към ${date}`,
     maxToEnd: 'Макс. до края',
     progress: 'От началната до крайната камера',
     toEntry: 'До началната камера',

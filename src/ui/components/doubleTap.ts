@@ -3,12 +3,16 @@
  * Stop after Start, a dialog's answer, the next screen. Such a tap is ignored.
  */
 
-import type { GestureResponderEvent } from 'react-native';
-
 import { size } from '../theme';
 
 /** A little over the half second that desktop systems allow a double click. */
 const DOUBLE_TAP_MS = 600;
+
+/** A phone's touch, a browser's click or, for Enter on a radio button, a bare keyboard event. */
+interface Press {
+  timeStamp: number;
+  nativeEvent?: { pageX?: number; pageY?: number; timestamp?: number; detail?: number };
+}
 
 interface Tap {
   control: string;
@@ -20,11 +24,10 @@ interface Tap {
 
 let lastTap: Tap | null = null;
 
-/** Null for a key or a screen reader's action, which has no place or, in a browser, no click count. */
-function tapOf({ nativeEvent, timeStamp }: GestureResponderEvent, control: string): Tap | null {
-  const { pageX: x, pageY: y, timestamp: atMs = timeStamp } = nativeEvent;
-  if (x === undefined || ('detail' in nativeEvent && nativeEvent.detail === 0)) return null;
-  return { control, x, y, atMs };
+/** Null for a key or a screen reader's action, which has no place or a click count of 0. */
+function tapOf({ nativeEvent = {}, timeStamp }: Press, control: string): Tap | null {
+  const { pageX: x, pageY: y, detail, timestamp: atMs = timeStamp } = nativeEvent;
+  return x === undefined || y === undefined || detail === 0 ? null : { control, x, y, atMs };
 }
 
 const isStray = (tap: Tap, before: Tap): boolean =>
@@ -33,9 +36,8 @@ const isStray = (tap: Tap, before: Tap): boolean =>
   Math.hypot(tap.x - before.x, tap.y - before.y) < size.control;
 
 /** Whether a press should count. A control that stays under the finger takes every tap. */
-export function acceptPress(event: GestureResponderEvent | undefined, control: string): boolean {
-  // In a browser, Enter on a radio button hands over the bare keyboard event.
-  const tap = event?.nativeEvent ? tapOf(event, control) : null;
+export function acceptPress(event: Press | undefined, control: string): boolean {
+  const tap = event ? tapOf(event, control) : null;
   if (tap && lastTap && isStray(tap, lastTap)) return false;
   lastTap = tap;
   return true;

@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
   waiting: { display: 'none' },
   mapRoom: { flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   corner: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginRight: space.m },
-  onMap: { alignSelf: 'flex-end', marginVertical: space.s },
+  // Clear of the map's credit.
+  onMap: { alignSelf: 'flex-end', marginBottom: space.l + space.xs },
   bottom: { flexDirection: 'row', alignItems: 'center' },
   controls: { flex: 1 },
 });

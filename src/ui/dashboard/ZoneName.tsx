@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ZoneFacts } from '@/engine';
 import { formats } from '@/i18n/format';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
+import { zoneMessages } from '@/i18n/messages/zones';
 
 import { useLayout } from './layout';
 import { Readout } from './Readout';
@@ -13,7 +13,7 @@ import { useZones } from '../hooks/useZones';
 /** A suspension carries the list's date, since the cameras may be back at work by now. */
 export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
   const format = useMessages(formats);
-  const { suspendedAsOf } = useMessages(dashboardMessages);
+  const { suspended } = useMessages(zoneMessages);
   const { dataDate } = useZones();
   const linesForName = (useLayout().isLow ? 1 : 2) - (zone.suspended ? 1 : 0);
   return (
@@ -23,9 +23,7 @@ export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
           {format.name(zone)}
         </Readout>
       )}
-      {zone.suspended && (
-        <Readout rank="tag">{suspendedAsOf(format.date(parseISO(dataDate)))}</Readout>
-      )}
+      {zone.suspended && <Readout rank="tag">{suspended(format.date(parseISO(dataDate)))}</Readout>}
     </>
   );
 }

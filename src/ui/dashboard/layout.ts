@@ -19,7 +19,7 @@ export const TITLE_BAR_HEIGHT = 64;
 
 /** The map goes before the panel shrinks further. */
 const MIN_SCALE = 0.85;
-const MIN_LONE_SCALE = 0.7;
+const MIN_LONE_SCALE = 0.6;
 const MAX_SCALE = 1.9;
 
 interface Layout {

@@ -64,7 +64,7 @@ async function zone(page, visit) {
   const stops = {
     safe: 900,
     hold: 2500,
-    crawl: 3740,
+    crawl: 3900,
     over: 4040,
     summary: 4400,
   };
