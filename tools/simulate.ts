@@ -58,7 +58,7 @@ function report(verdicts: readonly Verdict[], shown: number): void {
   );
   if (score.shareMeasured > 0) {
     console.log(
-      `${percent(score.shareMeasured)} of the passes measured.`,
+      `${percent(score.shareMeasured)} of the passes measured; ${score.endedOver} drives ended over.`,
       `Errors at the 95th percentile: final ${score.finalErrorP95Kmh.toFixed(3)} km/h,`,
       `running ${score.runningErrorP95Kmh.toFixed(2)} km/h.`,
       `Median delay of the entry phrase: ${score.entryDelayMedianS.toFixed(1)} s.`,

@@ -16,7 +16,7 @@ import {
 } from '@/engine';
 
 import type { Journey, TruePass } from './journey';
-import type { Reading } from './receiver';
+import { DRIFT_M, type Reading } from './receiver';
 
 export interface Witness {
   fix: Reading;
@@ -128,7 +128,8 @@ export function sight(cameraM: number, witnesses: readonly Witness[], journey: J
       ({ alongM, errorM }, index) =>
         Math.abs(index + 0.5 - next) < 2 || Math.abs(alongM - cameraM) <= errorM,
     );
-    const errorM = Math.max(...near.map((each) => each.errorM));
+    // Fixes that are exact by luck cannot be known to be.
+    const errorM = Math.max(DRIFT_M, ...near.map((each) => each.errorM));
     // In a queue, a few metres are many seconds.
     const noiseS = [-errorM, errorM].map((byM) => missS(journey.timeAt(cameraM + byM)) || 0);
     const unevenS = missS(lerp(before.at, after.at, (cameraM - before.alongM) / spanM));

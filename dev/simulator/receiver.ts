@@ -17,7 +17,7 @@ export const displace = (fix: Reading, bearingDeg: number, byM: number): Reading
   ...translate(fix, vectorAt(bearingDeg, byM)),
 });
 
-const DRIFT_M = 3;
+export const DRIFT_M = 3;
 const DRIFT_MS = 18 * SECOND_MS;
 const SPEED_NOISE_MPS = 0.25;
 const HEADING_NOISE_DEG = 2;

@@ -24,6 +24,8 @@ export interface Verdict {
   phrases: string[];
   /** How many zones were driven from camera to camera. */
   passes: number;
+  /** Whether the cameras would find the first of them over the limit. */
+  endsOver: boolean;
   /** One for each of them that was saved. */
   finalErrorsKmh: number[];
   runningErrorsKmh: number[];
@@ -36,6 +38,8 @@ export interface Scorecard {
   failures: string[];
   /** How many drives had each kind of fault. */
   faults: Record<string, number>;
+  /** How many drives truly ended over the limit, whether or not any advice could have helped. */
+  endedOver: number;
   shareRight: number;
   shareMeasured: number;
   finalErrorP95Kmh: number;
@@ -76,6 +80,7 @@ export function judge(hearing: Hearing, zones: readonly Zone[]): Verdict {
     faults: [...checkRoute(hearing, zones), ...checkCalm(hearing)],
     phrases: hearing.phrases.map(describePhrase),
     passes: passes.length,
+    endsOver: Math.round(passes[0]?.avgKmh ?? 0) > zone.limits[vehicleClass],
     finalErrorsKmh: [],
     runningErrorsKmh: [],
     entryDelaysS: [],
@@ -128,6 +133,7 @@ export function tally(verdicts: readonly Verdict[]): Scorecard {
     drives: verdicts.length,
     failures: failed.map(describeFailure),
     faults,
+    endedOver: verdicts.filter(({ endsOver }) => endsOver).length,
     shareRight: 1 - failed.length / verdicts.length,
     shareMeasured: finalErrorsKmh.length / verdicts.reduce((sum, { passes }) => sum + passes, 0),
     finalErrorP95Kmh: at(0.95, finalErrorsKmh),

@@ -1,11 +1,12 @@
 /** Is the advice true, enough to end under the limit, and no more than that? */
 
-import { MINUTE_MS, SECOND_MS, secondsBetween, toKmh, type Timestamp } from '@/engine';
+import { MINUTE_MS, SECOND_MS, secondsBetween, toKmh } from '@/engine';
 
 import { toleranceKmh } from './figures';
 import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
+import { hadAnswer, REACTION_S } from './oracle';
 import type { SimulatedDrive } from '../drive';
-import { NOISE_M, type PassEvidence } from '../evidence';
+import { NOISE_M, type PassEvidence, type Witness } from '../evidence';
 
 /** At most so many of these phrases in so long. A timestamp's jitter is allowed for. */
 const WARNING_BUDGETS = [
@@ -23,8 +24,12 @@ const BUDGETS = [
   { name: '"over" on the exit phrase', counts: isOneOf('over', 'exit'), most: 1, inMs: 4500 },
 ];
 const JITTER_MS = 1500;
-/** A warning this near the exit could not be acted on. */
-const REACTION_MS = 7 * SECOND_MS;
+/** A driver who has been warned, and stays this near the limit, is not nagged. */
+const JUST_OVER = {
+  fromKmh: -4,
+  toKmh: 8,
+  budget: { counts: isOneOf('watch'), most: 2, inMs: 10 * MINUTE_MS },
+};
 /** With fewer good fixes there may be no time to warn. */
 const FIXES_TO_WARN = 15;
 
@@ -67,13 +72,23 @@ function* checkBudget(phrases: readonly Phrase[]): Generator<Fault> {
 }
 
 /** While the voice must keep quiet, a display goes on to the speed that still suffices. */
-const isFreeToWarn = (at: Timestamp, phrases: readonly Phrase[], pass: PassEvidence): boolean =>
-  pass.exitAt - at > REACTION_MS + JITTER_MS &&
-  WARNING_BUDGETS.every(
-    ({ counts, most, inMs }) =>
-      phrases.filter((each) => counts(each) && each.at <= at && at - each.at < inMs + JITTER_MS)
-        .length < most,
+function isFreeToWarn(
+  { at, speedKmh }: Witness,
+  phrases: readonly Phrase[],
+  { exitAt }: PassEvidence,
+  limitKmh: number,
+): boolean {
+  const overKmh = speedKmh - limitKmh;
+  const isJustOver = overKmh >= JUST_OVER.fromKmh && overKmh <= JUST_OVER.toKmh;
+  const isWithin = (inMs: number) => (each: Phrase) =>
+    each.at <= at && at - each.at < inMs + JITTER_MS;
+  return (
+    exitAt - at > REACTION_S * SECOND_MS + JITTER_MS &&
+    [...WARNING_BUDGETS, ...(isJustOver ? [JUST_OVER.budget] : [])].every(
+      ({ counts, most, inMs }) => phrases.filter(counts).filter(isWithin(inMs)).length < most,
+    )
   );
+}
 
 function* checkNumbers(
   pass: PassEvidence,
@@ -89,11 +104,14 @@ function* checkNumbers(
   );
   if (unfit) yield ['unfit speed to hold', describePhrase(unfit)];
 
-  const unspoken = pass.inside.find(({ at }) => {
+  const unspoken = pass.inside.find((witness) => {
+    const { at } = witness;
     const view = views.get(at);
     if (view?.state !== 'inZone' || view.figures.advice.kind !== 'hold') return false;
     const spokenKmh = warnings.findLast((each) => each.at <= at)?.holdKmh;
-    return view.figures.advice.speedKmh !== spokenKmh && isFreeToWarn(at, phrases, pass);
+    return (
+      view.figures.advice.speedKmh !== spokenKmh && isFreeToWarn(witness, phrases, pass, limitKmh)
+    );
   });
   if (unspoken) yield ['shown speed was not spoken', `at ${unspoken.alongM.toFixed(0)} m`];
 }
@@ -118,7 +136,8 @@ export function* checkAdvice(
   if (early) yield ['false all-clear', describePhrase(early)];
 
   const ending = `${pass.avgKmh.toFixed(1)} in a ${limitKmh} zone`;
-  if (hearing.drive.isObedient && Math.round(pass.avgKmh) > limitKmh) {
+  const { isObedient, journey } = hearing.drive;
+  if (isObedient && Math.round(pass.avgKmh) > limitKmh && hadAnswer(pass, journey, limitKmh)) {
     yield ['obeyed and ended over', ending];
   }
   if (pass.avgKmh - toleranceKmh(pass) < limitKmh + 0.5) return;
