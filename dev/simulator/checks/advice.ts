@@ -6,7 +6,7 @@ import { toleranceKmh } from './figures';
 import { describePhrase, isOneOf, type Fault, type Hearing, type Phrase } from './hearing';
 import { hadAnswer, REACTION_S } from './oracle';
 import type { SimulatedDrive } from '../drive';
-import { NOISE_M, type PassEvidence, type Witness } from '../evidence';
+import { NOISE_M, ON_ROAD_M, type PassEvidence, type Witness } from '../evidence';
 
 /** At most so many of these phrases in so long. A timestamp's jitter is allowed for. */
 const WARNING_BUDGETS = [
@@ -104,8 +104,9 @@ function* checkNumbers(
   );
   if (unfit) yield ['unfit speed to hold', describePhrase(unfit)];
 
-  const unspoken = pass.inside.find((witness) => {
-    const { at } = witness;
+  const isUnspoken = pass.inside.map((witness) => {
+    const { at, worth, asideM } = witness;
+    if (worth !== 'good' || asideM > ON_ROAD_M) return false;
     const view = views.get(at);
     if (view?.state !== 'inZone' || view.figures.advice.kind !== 'hold') return false;
     const spokenKmh = warnings.findLast((each) => each.at <= at)?.holdKmh;
@@ -113,6 +114,10 @@ function* checkNumbers(
       view.figures.advice.speedKmh !== spokenKmh && isFreeToWarn(witness, phrases, pass, limitKmh)
     );
   });
+  // The engine knows the speed and the exit only nearly, so a single fix proves nothing.
+  const unspoken = pass.inside.find((_, index) =>
+    [0, 1, 2].every((later) => isUnspoken[index + later]),
+  );
   if (unspoken) yield ['shown speed was not spoken', `at ${unspoken.alongM.toFixed(0)} m`];
 }
 

@@ -15,6 +15,8 @@ import { ON_LINE_M, ON_ROAD_M, type PassEvidence } from '../evidence';
 
 /** The longest that the voice must bear without good fixes in a zone is 90 s. */
 const PATIENCE_MS = 80 * SECOND_MS;
+/** The first fixes after a gap may be stale, so they need not end it. */
+const FIXES_TO_TRUST = 3;
 
 const isEnding = isOneOf('exit', 'zoneEnd', 'notMeasured');
 const isGiveUp = isOneOf('notMeasured');
@@ -37,7 +39,7 @@ function* checkSteadiness(pass: PassEvidence, hearing: Hearing): Generator<Fault
   const phrases = phrasesIn(pass.zoneId, hearing);
 
   const needless = phrases.filter(isGiveUp).find(({ at }) => {
-    const lastSeenAt = good.findLast((each) => each.at < at)?.at ?? -Infinity;
+    const lastSeenAt = good.filter((each) => each.at <= at).at(-FIXES_TO_TRUST)?.at ?? -Infinity;
     const isMisled = pass.inside.some(
       (each) => each.at > lastSeenAt && each.at <= at && each.worth !== 'good',
     );
