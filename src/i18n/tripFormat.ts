@@ -6,6 +6,8 @@ import { LANGUAGES, type Messages } from './language';
 
 /** Figures that can be held against a ticket: exact, and in Bulgarian time. */
 export interface TripFormat extends Format {
+  /** "31.08.2026", as on a ticket. */
+  shortDate: (at: Timestamp) => string;
   /** "14:05:09", or "14:05:09.3" with one decimal. */
   clock: (at: Timestamp, decimals?: number) => string;
   /** "31 August 2026, 14:05:09". */
@@ -31,6 +33,7 @@ function createTripFormat(format: Format): TripFormat {
   const self: TripFormat = {
     ...format,
     date: (at) => format.date(at, IN_BULGARIA.zone),
+    shortDate: (at) => inBulgaria(at).toFormat('dd.MM.yyyy'),
     time: (at) => inBulgaria(at).toFormat('HH:mm'),
     clock: (at, decimals = 0) => {
       const time = inBulgaria(at);

@@ -54,7 +54,12 @@ test('a ticket is held against a trip that the first release stored', async ({ p
   await expect(page).toHaveURL(/\/ticket$/);
   expect(await storedText(page)).toBe(stored);
 
-  await goBack(page);
+  await button(page, 'Change the details').click();
+  await checkTicket(page, { place: 'Malo Buchino – Sofia' });
+  await expect(page.getByText('No saved trip fits')).toBeVisible();
+  await expect(button(page, 'Sofia – Malo Buchino')).toBeVisible();
+
+  await page.goBack();
   await button(page, 'Leave').click();
   await button(page, 'Check a ticket').click();
   await expect(page.getByTestId('ticket-place')).toHaveValue('');

@@ -51,7 +51,7 @@ test('a margin that went in a GPS gap is said to have gone there', () => {
   const isGap = (s) => s >= 100 && s < 150;
   expect(story(madeUpTrip({ zone, isGap, speedKmh: (s) => (isGap(s) ? 144 : 90) }))).toEqual([
     'From 2.5 km to 4.5 km, with no GPS, you averaged 144 km/h, which used 30 s of margin.',
-    expect.stringContaining('no GPS for 50 s'),
+    expect.stringContaining('no GPS position on the road for 50 s'),
   ]);
 });
 

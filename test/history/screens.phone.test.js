@@ -72,8 +72,10 @@ test('History says that a trip waits for disk space, and opens it for printing',
   await query(storage, 'PRAGMA max_page_count = 1');
   history.add(madeUpTrip({ speedKmh: () => 6 }));
   await act(save);
-  expect(screen.queryByText('1 trip is not saved yet')).not.toBeNull();
   expect(screen.queryByText(/storage is full/)).not.toBeNull();
+  // A write that needs no room succeeds meanwhile.
+  await act(() => runtime.retention.purge());
+  expect(screen.queryByText('1 trip is not saved yet')).not.toBeNull();
 
   await press('Open the latest');
   await press('In Bulgarian');

@@ -1,4 +1,4 @@
-import { assess, findTrips } from '@/runtime/ticket/assess';
+import { assess, findTrips, tripsOf } from '@/runtime/ticket/assess';
 
 import { submit, ZONE } from './support';
 import { madeUpTrip } from '../../dev/madeUpTrip';
@@ -80,7 +80,8 @@ describe('the matching trip', () => {
   async function matchesOf(records, changes) {
     const { storage, history } = await launch();
     await saveTrips(storage, records);
-    const found = await findTrips(history, submit(changes).data);
+    const { data: ticket } = submit(changes);
+    const found = tripsOf(ticket.claims[0], await findTrips(history, ticket));
     return found.map(({ id }) => records.findIndex(({ trip }) => trip.id === id));
   }
 

@@ -13,9 +13,10 @@ export const ticketMessages = defineMessages({
       `In the list of ${date} this section is withdrawn. It may have been in force on your date.`,
     trip: {
       title: 'Your trip',
-      onTicket: 'Ticket',
+      onTicket: 'The cameras',
       byGps: 'Your GPS',
       none: 'No saved trip fits this section and time.',
+      elsewhere: 'Around that time you drove:',
       onRoadLength: (road: string, speed: string) =>
         `On the road’s length of ${road}, this trip’s average is ${speed}.`,
       open: 'Open the trip',
@@ -80,9 +81,10 @@ export const ticketMessages = defineMessages({
       `В списъка от ${date} тази отсечка е премахната. Може да е действала на вашата дата.`,
     trip: {
       title: 'Вашето преминаване',
-      onTicket: 'По фиша',
+      onTicket: 'По камерите',
       byGps: 'По GPS',
       none: 'Няма записано преминаване за тази отсечка и този час.',
+      elsewhere: 'Около този час сте минали през:',
       onRoadLength: (road, speed) =>
         `По дължината на пътя от ${road} средната скорост на преминаването е ${speed}.`,
       open: 'Отвори преминаването',

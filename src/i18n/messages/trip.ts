@@ -33,7 +33,7 @@ export const tripMessages = defineMessages({
       `From ${from} to ${to}, with no GPS, you averaged ${mean}, which used ${cost} of margin.`,
     stood: (time: string) => `You stood still for ${time}. That counts towards the average.`,
     gaps: (time: string) =>
-      `There was no GPS for ${time}. The average holds, as it depends only on the times at the two cameras.`,
+      `There was no GPS position on the road for ${time}. The average holds, as it depends only on the times at the two cameras.`,
     howAverage: 'From camera to camera',
     entryCamera: 'Entry',
     exitCamera: 'Exit',
@@ -50,7 +50,7 @@ export const tripMessages = defineMessages({
       label: 'Keep',
       kept: 'Kept',
       detail: (date: string) =>
-        `A ticket can come up to three years later. On ${date} this trip leaves the history, unless you keep it.`,
+        `A ticket can come up to three years later. Unless you keep it, this trip goes on ${date}.`,
       keptDetail: 'This trip stays until you delete it.',
       confirm: {
         title: 'Stop keeping this trip?',
@@ -90,7 +90,7 @@ export const tripMessages = defineMessages({
       `От ${from} до ${to}, без GPS сигнал, сте карали средно с ${mean}, което е отнело ${cost} от резерва.`,
     stood: (time) => `Престоят ви е ${time} и влиза в средната скорост.`,
     gaps: (time) =>
-      `Не е имало GPS сигнал за ${time}. Средната скорост важи, защото зависи само от времената при двете камери.`,
+      `За ${time} не е имало GPS позиция по пътя. Средната скорост важи, защото зависи само от времената при двете камери.`,
     howAverage: 'От камера до камера',
     entryCamera: 'Вход',
     exitCamera: 'Изход',
@@ -107,7 +107,7 @@ export const tripMessages = defineMessages({
       label: 'Пази',
       kept: 'Пази се',
       detail: (date) =>
-        `Фиш може да дойде до три години по-късно. На ${date} преминаването отпада от историята, освен ако го пазите.`,
+        `Фиш може да дойде до три години по-късно. На ${date} записът се изтрива, ако не го пазите.`,
       keptDetail: 'Преминаването остава, докато не го изтриете.',
       confirm: {
         title: 'Да спре ли да се пази?',

@@ -7,7 +7,7 @@ import { tripMessages } from '@/i18n/messages/trip';
 import { vehicleMessages } from '@/i18n/messages/vehicles';
 import { tripFormats } from '@/i18n/tripFormat';
 
-import { secondsToSpare, type Margin } from './analysis';
+import { secondsToSpare, type Margin, type Stretch } from './analysis';
 import { workingOf } from './working';
 
 export type Fact = [name: string, value: string];
@@ -64,6 +64,8 @@ export function storyOf(trip: Trip, margin: Margin, language: Language): string[
   const words = tripMessages[language];
   const { aboveS, gapS, standingS, costliest, costliestGap } = margin;
   const { durationS } = workingOf(trip);
+  const tell = ({ fromM, toM, topKmh, costS }: Stretch, say: typeof words.worstGap): string =>
+    say(distance(fromM), distance(toM), speed(topKmh), duration(costS, costS < 1 ? 1 : 0));
   const story: string[] = [];
 
   if (aboveS > 0) {
@@ -72,13 +74,9 @@ export function storyOf(trip: Trip, margin: Margin, language: Language): string[
     const ifUnder = isWithinLimit(trip.maxKmh, trip.limitKmh) ? words.neverAbove : words.briefly;
     story.push(trip.result === 'over' ? words.overOnLength : ifUnder);
   }
-  for (const [stretch, say] of [
-    [costliest && costliest.costS >= 1 ? costliest : null, words.worstStretch],
-    [costliestGap, words.worstGap],
-  ] as const) {
-    if (!stretch) continue;
-    const cost = duration(Math.max(1, stretch.costS));
-    story.push(say(distance(stretch.fromM), distance(stretch.toM), speed(stretch.topKmh), cost));
+  if (costliest && costliest.costS >= 1) story.push(tell(costliest, words.worstStretch));
+  if (costliestGap && (costliestGap.costS >= 1 || aboveS === 0)) {
+    story.push(tell(costliestGap, words.worstGap));
   }
   if (standingS > 0) story.push(words.stood(duration(standingS)));
   if (gapS > 0) story.push(words.gaps(duration(gapS)));

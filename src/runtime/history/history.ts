@@ -40,6 +40,8 @@ interface HistoryState {
   revision: number;
   /** Finished passes that wait for a write to succeed. */
   unsaved: TripRecord[];
+  /** The last attempt to store them failed. */
+  hasFailedSave: boolean;
   /** Trips that the driver has deleted and can still bring back, latest last. Only in memory. */
   undoable: StoredTrip[];
 }
@@ -50,7 +52,12 @@ const NO_LIMIT = -1;
 
 /** The finished trips: those that are stored, and those that wait to be. */
 export class History {
-  readonly state = createStore<HistoryState>(() => ({ revision: 0, unsaved: [], undoable: [] }));
+  readonly state = createStore<HistoryState>(() => ({
+    revision: 0,
+    unsaved: [],
+    hasFailedSave: false,
+    undoable: [],
+  }));
   /** The pass just finished, which its summary opens whether or not it is stored. */
   recent: RecentTrip | null = null;
   private readonly inTurn = createSerial();
@@ -81,11 +88,15 @@ export class History {
 
   /** Stores the unsaved trips and runs the task, in one transaction. A failure leaves them unsaved. */
   async saveWith(task: Task<unknown>): Promise<void> {
-    const saved = await this.storage.write(async (database) => {
+    const writing = this.storage.write(async (database) => {
       const { unsaved } = this.state.getState();
       for (const record of unsaved) await insertTrip(database, record, this.device.now());
       await task(database);
       return unsaved;
+    });
+    const saved = await writing.catch((error: unknown) => {
+      if (this.state.getState().unsaved.length > 0) this.state.setState({ hasFailedSave: true });
+      throw error;
     });
     this.dropUnsaved(saved);
     if (saved.length > 0) this.noteChange();
@@ -206,6 +217,7 @@ export class History {
     if (records.length === 0) return;
     this.state.setState(({ unsaved }) => ({
       unsaved: unsaved.filter((each) => !records.includes(each)),
+      hasFailedSave: false,
     }));
   }
 

@@ -3,7 +3,6 @@ import { HOUR_MS, MINUTE_MS, toKmh, type Timestamp, type Trip } from '@/engine';
 import { deductTolerance, fineFor, type Fine, type FineTable } from './law';
 import type { Claim, Ticket } from './ticket';
 import type { History } from '../history/history';
-import type { ListedTrip } from '../history/tripTable';
 import { differingStatedLengthM } from '../zones/statedLength';
 
 /** What the law makes of one speed against one limit. */
@@ -64,20 +63,16 @@ export function assess(ticket: Ticket, claim: Claim): Assessment {
   };
 }
 
-/** The saved trips that were in one of the ticket's zones at its time. */
-export async function findTrips(
-  history: History,
-  { exits, claims }: Ticket,
-): Promise<ListedTrip[]> {
+/** The saved trips that were under way at the ticket's time, in whatever zone. */
+export async function findTrips(history: History, { exits }: Ticket): Promise<Trip[]> {
   const isDuring = ({ entryAt, exitAt }: Trip, at: Timestamp): boolean =>
     at >= entryAt - MATCH_MS && at <= exitAt + MATCH_MS;
   const nearby = await history.listBetween(
     Math.min(...exits) - LONGEST_TRIP_MS,
     Math.max(...exits) + MATCH_MS,
   );
-  return nearby.filter(
-    (trip) =>
-      exits.some((at) => isDuring(trip, at)) &&
-      claims.some(({ zone }) => zone === null || zone.id === trip.zoneId),
-  );
+  return nearby.filter((trip) => exits.some((at) => isDuring(trip, at)));
 }
+
+export const tripsOf = ({ zone }: Claim, trips: Trip[]): Trip[] =>
+  trips.filter(({ zoneId }) => zoneId === zone?.id);

@@ -154,6 +154,7 @@ export const ticketSchema = (
     } catch (error) {
       if (!(error instanceof Conflict)) throw error;
       context.addIssue({ code: 'custom', path: [error.field], message: error.message });
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- how zod refuses in a transform
       return z.NEVER;
     }
   });

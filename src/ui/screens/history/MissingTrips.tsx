@@ -38,15 +38,15 @@ export function WaitingTrips({ onOpen }: { onOpen: (id: string) => void }): Reac
   const { problems } = useMessages(storageMessages);
   const { problem } = useStore(storage.state);
   // Every trip waits for a moment, which is no news and must not draw a screen in the background.
-  const unsaved = useStore(history.state, (state) => (problem ? state.unsaved : null));
+  const unsaved = useStore(history.state, (state) => (state.hasFailedSave ? state.unsaved : null));
   const latest = unsaved?.at(-1);
-  if (!problem || !unsaved || !latest) return null;
+  if (!unsaved || !latest) return null;
   return (
     <Banner
       tone="watch"
       icon="sd-card-alert"
       title={waiting(unsaved.length)}
-      detail={problems[problem]}
+      detail={problems[problem ?? 'unknown']}
       action={{ label: openWaiting, onPress: () => onOpen(latest.trip.id) }}
     />
   );

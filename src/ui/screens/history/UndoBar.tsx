@@ -25,21 +25,19 @@ export function UndoBar({ trip, onUndo, onDismiss }: Props): ReactElement {
   const { deleted, undo } = useMessages(historyMessages);
   const { dismiss } = useMessages(commonMessages);
   const format = useMessages(tripFormats);
-  const { zoneNameSnapshot, entryAt } = trip;
-  const name = [format.name(zoneNameSnapshot), format.date(entryAt), format.time(entryAt)].join(
-    ', ',
-  );
+  const name = format.name(trip.zoneNameSnapshot);
+  const when = `${format.shortDate(trip.entryAt)}, ${format.time(trip.entryAt)}`;
   const paddingBottom = useSafeAreaInsets().bottom + space.s;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${deleted}: ${name}`);
-  }, [deleted, name]);
+    AccessibilityInfo.announceForAccessibility(`${deleted}: ${name}, ${when}`);
+  }, [deleted, name, when]);
 
   return (
     <Field tone="quiet" role="status" style={[styles.bar, useGutters(), { paddingBottom }]}>
       <View style={styles.words}>
         <Text variant="label">{deleted}</Text>
         <Text variant="caption" isSoft>
-          {name}
+          {`${name}\n${when}`}
         </Text>
       </View>
       <Button testID="undo" kind="primary" label={undo} onPress={onUndo} style={styles.undo} />

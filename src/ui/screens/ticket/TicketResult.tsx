@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
+import type { Trip } from '@/engine';
 import { ticketMessages } from '@/i18n/messages/ticket';
 import { tripFormats } from '@/i18n/tripFormat';
-import type { ListedTrip } from '@/runtime/history/tripTable';
-import { assess, findTrips } from '@/runtime/ticket/assess';
+import { assess, findTrips, tripsOf } from '@/runtime/ticket/assess';
 import { LAW_DATE } from '@/runtime/ticket/law';
-import type { Claim, Ticket } from '@/runtime/ticket/ticket';
+import type { Ticket } from '@/runtime/ticket/ticket';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
 import { Field } from '@/ui/components/Field';
@@ -17,7 +17,7 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import { Deadlines } from './Deadlines';
 import { Findings } from './Findings';
 import { FineSection } from './FineSection';
-import { MatchingTrip } from './MatchingTrip';
+import { YourTrips } from './YourTrips';
 import { Unread } from '../history/Trouble';
 import { useHistoryEffect } from '../history/useHistoryEffect';
 
@@ -33,7 +33,7 @@ export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElem
   const format = useMessages(tripFormats);
   const { claims, exits } = ticket;
 
-  const [lookup, setLookup] = useState<ListedTrip[] | 'loading' | 'failed'>('loading');
+  const [lookup, setLookup] = useState<Trip[] | 'loading' | 'failed'>('loading');
   const read = useCallback(
     () =>
       findTrips(history, ticket).then(setLookup, (error: unknown) => {
@@ -43,16 +43,14 @@ export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElem
     [history, device, ticket],
   );
   useHistoryEffect(read);
-  const tripsOf = ({ zone }: Claim): ListedTrip[] =>
-    Array.isArray(lookup) ? lookup.filter(({ zoneId }) => !zone || zoneId === zone.id) : [];
+  const trips = Array.isArray(lookup) ? lookup : [];
 
   const [chosenId, setChosenId] = useState<string>();
   const claim =
     claims.find(({ zone }) => zone?.id === chosenId) ??
-    claims.find((each) => tripsOf(each).length > 0) ??
+    claims.find((each) => tripsOf(each, trips).length > 0) ??
     claims[0];
   const zones = claims.flatMap(({ zone }) => zone ?? []);
-  const trips = tripsOf(claim);
   const assessment = assess(ticket, claim);
 
   return (
@@ -78,17 +76,7 @@ export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElem
         </Section>
       </Field>
       {Array.isArray(lookup) ? (
-        <Section title={words.trip.title}>
-          {trips.length === 0 && <Text isSoft>{words.trip.none}</Text>}
-          {trips.map((trip) => (
-            <MatchingTrip
-              key={trip.id}
-              trip={trip}
-              claim={claim}
-              onOpen={() => onOpenTrip(trip.id)}
-            />
-          ))}
-        </Section>
+        <YourTrips trips={trips} claim={claim} onOpen={onOpenTrip} />
       ) : (
         <Unread hasFailed={lookup === 'failed'} onRetry={() => void read()} />
       )}

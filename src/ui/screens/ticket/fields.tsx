@@ -100,5 +100,11 @@ export function VehicleChoice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.minControl },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.minControl,
+    paddingVertical: space.xs,
+  },
 });

@@ -5,21 +5,42 @@ import { toKmh, type Trip } from '@/engine';
 import { ticketMessages } from '@/i18n/messages/ticket';
 import { tripFormats } from '@/i18n/tripFormat';
 import { workingOf } from '@/runtime/history/working';
-import { isOtherLength } from '@/runtime/ticket/assess';
+import { isOtherLength, tripsOf } from '@/runtime/ticket/assess';
 import type { Claim } from '@/runtime/ticket/ticket';
 import { Button } from '@/ui/components/Button';
+import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 interface Props {
-  trip: Trip;
   claim: Claim;
-  onOpen: () => void;
+  onOpen: (id: string) => void;
+}
+
+/** With no trip in the ticket's zone, one in another at that time may be the one that it means. */
+export function YourTrips({ trips, ...props }: Props & { trips: Trip[] }): ReactElement {
+  const words = useMessages(ticketMessages).trip;
+  const { name } = useMessages(tripFormats);
+  const matching = tripsOf(props.claim, trips);
+  const others = matching.length === 0 ? trips : [];
+  return (
+    <Section title={words.title}>
+      {matching.map((trip) => (
+        <MatchingTrip key={trip.id} trip={trip} {...props} />
+      ))}
+      {matching.length === 0 && <Text isSoft>{words.none}</Text>}
+      {others.length > 0 && <Text>{words.elsewhere}</Text>}
+      {others.map(({ id, zoneNameSnapshot }) => (
+        <Button key={id} label={name(zoneNameSnapshot)} onPress={() => props.onOpen(id)} />
+      ))}
+    </Section>
+  );
 }
 
 /** Both averages are before the tolerance. */
-export function MatchingTrip({ trip, claim: { zone, measuredKmh }, onOpen }: Props): ReactElement {
+function MatchingTrip({ trip, claim, onOpen }: Props & { trip: Trip }): ReactElement {
+  const { zone, measuredKmh } = claim;
   const words = useMessages(ticketMessages).trip;
   const format = useMessages(tripFormats);
   const working = workingOf(trip);
@@ -38,7 +59,6 @@ export function MatchingTrip({ trip, claim: { zone, measuredKmh }, onOpen }: Pro
         {average(words.byGps, trip.avgKmh)}
       </View>
       <View>
-        {!zone && <Text variant="label">{format.name(trip.zoneNameSnapshot)}</Text>}
         <Text>{format.span(working.entryAt, working.exitAt)}</Text>
         <Text>{format.sum(working)}</Text>
       </View>
@@ -50,7 +70,7 @@ export function MatchingTrip({ trip, claim: { zone, measuredKmh }, onOpen }: Pro
           )}
         </Text>
       )}
-      <Button kind="primary" label={words.open} onPress={onOpen} />
+      <Button kind="primary" label={words.open} onPress={() => onOpen(trip.id)} />
     </View>
   );
 }
