@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Runtime } from '@/runtime/runtime';
 
+import { GestureRoot } from './components/GestureRoot';
 import { ThemeProvider } from './components/ThemeProvider';
 import { FONT_FILES } from './fontFiles';
 import { RuntimeContext } from './hooks/useRuntime';
@@ -27,11 +27,11 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
   return (
     <RuntimeContext value={runtime}>
       <ThemeProvider>
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider>
             <Navigator />
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </ThemeProvider>
     </RuntimeContext>
   );

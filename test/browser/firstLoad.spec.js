@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { goBack, openDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 import { bytesBeforeDrive, FIRST_LOAD_BUDGET_BYTES } from '../../tools/bench/firstScreen';
 
@@ -17,6 +18,18 @@ test('Drive is usable after at most 1.2 MB, compressed', async ({ page, baseURL 
   console.log(`${bytes} bytes before Drive is usable`);
   expect(bytes).toBeGreaterThan(FIRST_LOAD_BUDGET_BYTES / 2);
   expect(bytes).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_BYTES);
+});
+
+test('a screen that has not arrived says so, and opens once it can', async ({ page }) => {
+  await page.route('**/parkedScreens-*', (route) => route.abort());
+  await openDrive(page);
+  await page.getByTestId('open-History').click();
+  await expect(page.getByRole('alert')).toContainText('Open the app while online');
+
+  await page.unrouteAll();
+  await goBack(page);
+  await page.getByTestId('open-History').click();
+  await expect(page.getByText('No trips yet')).toBeVisible();
 });
 
 test('the cut-down fonts draw each language and tabular digits as the whole ones do', async ({

@@ -14,19 +14,14 @@ import { useDocumentLanguage } from '../hooks/useDocumentLanguage';
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
 import { DriveScreen } from '../screens/drive/DriveScreen';
-import { HistoryScreen } from '../screens/history/HistoryScreen';
-import { JourneyMapScreen, JourneyScreen } from '../screens/journey/JourneyScreen';
-import { PlaceScreen } from '../screens/journey/PlaceScreen';
 import { MapFocusScreen, TripMapScreen } from '../screens/mapFocus/MapFocusScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TicketScreen } from '../screens/ticket/TicketScreen';
-import { TripDetailScreen } from '../screens/trip/TripDetailScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { ZonesScreen } from '../screens/zones/ZonesScreen';
 import { fonts, useTheme } from '../theme';
+import { parked, prefetchParked } from './parked';
 import type { Routes } from './routes';
 import { useDriveLinks } from './useDriveLinks';
 import { IconButton } from '../components/IconButton';
@@ -55,6 +50,7 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer
       ref={navigation}
+      onReady={prefetchParked}
       theme={{ ...DefaultTheme, dark: isDark, colors }}
       linking={addressesFrom(home)}
       documentTitle={{
@@ -79,12 +75,12 @@ export function Navigator(): ReactElement {
         {hasFinishedWelcome ? (
           <>
             <Stack.Screen name="Drive" component={DriveScreen} options={FULL_SCREEN} />
-            <Stack.Screen name="Zones" component={ZonesScreen} />
-            <Stack.Screen name="Journey" component={JourneyScreen} />
-            <Stack.Screen name="JourneyPlace" component={PlaceScreen} />
-            <Stack.Screen name="JourneyMap" component={JourneyMapScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="Ticket" component={TicketScreen} />
+            <Stack.Screen name="Zones" component={parked.ZonesScreen} />
+            <Stack.Screen name="Journey" component={parked.JourneyScreen} />
+            <Stack.Screen name="JourneyPlace" component={parked.PlaceScreen} />
+            <Stack.Screen name="JourneyMap" component={parked.JourneyMapScreen} />
+            <Stack.Screen name="History" component={parked.HistoryScreen} />
+            <Stack.Screen name="Ticket" component={parked.TicketScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
@@ -93,7 +89,7 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="Welcome" component={WelcomeScreen} options={FULL_SCREEN} />
         )}
         <Stack.Screen name="Practice" component={PracticeScreen} options={FULL_SCREEN} />
-        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="TripDetail" component={parked.TripDetailScreen} />
         <Stack.Screen name="MapFocus" component={MapFocusScreen} />
         <Stack.Screen name="TripMap" component={TripMapScreen} />
       </Stack.Navigator>

@@ -31,6 +31,7 @@ export const LIBRARIES_BY_LICENCE = {
     'mustache.js',
     'Papa Parse',
     'uuid',
+    'Workbox',
     'ngraph.path',
     'fastest-levenshtein',
   ],
