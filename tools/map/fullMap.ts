@@ -17,7 +17,7 @@ import { writePackage } from './writePackage';
 
 const MAX_BYTES = 26e6;
 
-interface FullMapOptions {
+export interface FullMapOptions {
   /** A local .osm.pbf or .pmtiles file, to use instead of downloading `url`. */
   from?: string;
   url: string;
