@@ -21,7 +21,7 @@ test.each([
   ['Kulata border', ['Kulata', 'Promachonas', 'Greece', 'Grecia', 'Yunanistan', 'Griechenland']],
   ['Gyueshevo border', ['Deve Bair', 'Macedonia', 'Македония']],
   ['Kardam border', ['Negru Voda', 'Negru Voda\u0306']],
-  [undefined, ['', ' ', 'Paris', 'Plov', 'Veliko', '.*', 'constructor']],
+  [undefined, ['', ' ', 'Paris', 'Plov', 'Veliko', 'Zagora', 'border', '.*', 'constructor']],
 ])('%s is found as %j', (id, names) => {
   expect(names.map((name) => findPlace(name)?.id)).toEqual(names.map(() => id));
 });

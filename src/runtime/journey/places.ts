@@ -88,13 +88,14 @@ export function suggestPlaces(query: string): Place[] {
   );
 }
 
-/** The place of this name. Its first word may be left out or cut short: Tarnovo, V. Tarnovo. */
+/** The place of this name. Any word but the last may be cut short, as in V. Tarnovo. */
 export function findPlace(query: string): Place | undefined {
   const typed = wordsOf(query);
   const whole = typed.join(' ');
   return placesWhere(
     ({ text }) => text === whole,
-    ({ words }) => words.at(-1) === typed.at(-1) && beginInTurn(typed, words),
+    ({ words }) =>
+      words.length === typed.length && words.at(-1) === typed.at(-1) && beginInTurn(typed, words),
   )[0];
 }
 
