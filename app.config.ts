@@ -5,9 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
 import { findZonesUrl } from './plugins/repository';
-import { LANGUAGES, type Language } from './src/i18n/language';
-import { commonMessages } from './src/i18n/messages/common';
-import { systemMessages } from './src/i18n/messages/system';
+import { catalogues, LANGUAGES, type Language } from './src/i18n/language';
 import { themes } from './src/look/colors';
 import { drawableOf, LOOKS } from './src/platform/liveDisplay/looks';
 
@@ -26,7 +24,7 @@ const permissions = (...names: string[]): string[] =>
   names.map((name) => `android.permission.${name}`);
 
 function localeOf(language: Language): Record<'ios' | 'android', Record<string, string>> {
-  const { launcherName, locationWhileUsing, locationAlways, motion } = systemMessages[language];
+  const { launcherName, locationWhileUsing, locationAlways, motion } = catalogues[language].system;
   return {
     ios: {
       CFBundleDisplayName: launcherName,
@@ -39,7 +37,7 @@ function localeOf(language: Language): Record<'ios' | 'android', Record<string, 
 }
 
 const config: ExpoConfig = {
-  name: commonMessages.en.appName,
+  name: catalogues.en.common.appName,
   slug: 'average-speed-tracker',
   description,
   version,
@@ -110,10 +108,10 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: systemMessages.en.locationWhileUsing,
-        locationAlwaysAndWhenInUsePermission: systemMessages.en.locationAlways,
+        locationWhenInUsePermission: catalogues.en.system.locationWhileUsing,
+        locationAlwaysAndWhenInUsePermission: catalogues.en.system.locationAlways,
         locationAlwaysPermission: false,
-        motionUsagePermission: isForAppStore && systemMessages.en.motion,
+        motionUsagePermission: isForAppStore && catalogues.en.system.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: !isForAppStore,
         isAndroidForegroundServiceEnabled: true,

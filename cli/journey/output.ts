@@ -2,9 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Zone } from '@/engine';
 import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { journeyMessages } from '@/i18n/messages/journey';
-import { zoneMessages } from '@/i18n/messages/zones';
+import { catalogues } from '@/i18n/language';
 import { leastTimeOf } from '@/runtime/history/analysis';
 import { isWhole, partOf } from '@/runtime/journey/placement';
 import type { Route, Stops } from '@/runtime/journey/plan';
@@ -36,8 +34,8 @@ export function asText(
   dataDate: string,
   { vehicle, lang }: ZoneOptions,
 ): string {
-  const words = journeyMessages[lang];
-  const { limitsFor, atLeast, suspended } = zoneMessages[lang];
+  const words = catalogues[lang].journey;
+  const { limitsFor, atLeast, suspended } = catalogues[lang].zones;
   const format = formats[lang];
 
   const cellsOf = (zone: Zone, inPart?: string): string[] => {
@@ -66,7 +64,7 @@ export function asText(
   };
 
   const paragraphs = [
-    [titleOf(stops, lang), limitsFor(commonMessages[lang].vehicles[vehicle])],
+    [titleOf(stops, lang), limitsFor(catalogues[lang].common.vehicles[vehicle])],
     ...routes.map(linesOf),
   ];
   if (unplaced.length > 0) {

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@/engine';
 
-import type { Language, Messages } from './language';
+import { catalogues, inEachLanguage, type Language } from './language';
 
 export interface Format {
   locale: string;
@@ -27,23 +27,15 @@ export interface Format {
   name: (named: { nameBg: string; nameEn: string }) => string;
 }
 
-const UNITS = {
-  en: { locale: 'en-GB', point: '.', kmh: 'km/h', km: 'km', m: 'm', h: 'h', min: 'min', s: 's' },
-  bg: { locale: 'bg-BG', point: ',', kmh: 'км/ч', km: 'км', m: 'м', h: 'ч', min: 'мин', s: 'с' },
-};
-
-const DIRECTIONS = new Map([
-  ['N', { en: 'Northbound', bg: 'На север' }],
-  ['E', { en: 'Eastbound', bg: 'На изток' }],
-  ['S', { en: 'Southbound', bg: 'На юг' }],
-  ['W', { en: 'Westbound', bg: 'На запад' }],
-]);
+const NAME_FIELDS = { latin: 'nameEn', cyrillic: 'nameBg' } as const;
 
 /** A number and its unit stay on one line. */
 export const withUnit = (value: number | string, unit: string): string => `${value}\u00A0${unit}`;
 
 function createFormat(language: Language): Format {
-  const { locale, point, kmh, km, m, h, min, s } = UNITS[language];
+  const { locale, script, point, units, directions } = catalogues[language].language;
+  const { kmh, km, m, h, min, s } = units;
+  const directionNames = new Map(Object.entries(directions));
   const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
   return {
     locale,
@@ -72,9 +64,9 @@ function createFormat(language: Language): Format {
         timeZone,
       }),
     time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
-    direction: (code) => DIRECTIONS.get(code)?.[language] ?? code,
-    name: ({ nameBg, nameEn }) => (language === 'bg' ? nameBg : nameEn),
+    direction: (code) => directionNames.get(code) ?? code,
+    name: (named) => named[NAME_FIELDS[script]],
   };
 }
 
-export const formats: Messages<Format> = { en: createFormat('en'), bg: createFormat('bg') };
+export const formats = inEachLanguage(createFormat);

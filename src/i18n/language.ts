@@ -1,12 +1,18 @@
-export const LANGUAGES = ['bg', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import * as registry from './catalogues';
+import type { Catalogue } from './catalogues/en';
 
-export type Messages<T> = Record<Language, T>;
+export type { Catalogue, Script } from './catalogues/en';
 
-/** Declares a dictionary. English sets its shape, and the compiler holds Bulgarian to it. */
-export const defineMessages = <T>(messages: { en: T; bg: NoInfer<T> }): Messages<T> => messages;
+export type Language = keyof typeof registry;
 
-/** Each in its own words, so that a reader of only one can find it. */
-const LANGUAGE_NAMES: Messages<string> = { bg: 'Български', en: 'English' };
+export const catalogues: Record<Language, Catalogue> = { ...registry };
 
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+export const LANGUAGES = Object.keys(catalogues).sort() as readonly Language[];
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
+  value,
+  label: catalogues[value].language.name,
+}));
+
+export const inEachLanguage = <T>(create: (language: Language) => T): Record<Language, T> =>
+  Object.fromEntries(LANGUAGES.map((each) => [each, create(each)])) as Record<Language, T>;

@@ -2,7 +2,7 @@ import type { Timestamp } from '@/engine';
 
 import { IN_BULGARIA, inBulgaria } from './bulgarianTime';
 import { formats, withUnit, type Format } from './format';
-import { LANGUAGES, type Messages } from './language';
+import { inEachLanguage } from './language';
 
 /** Figures that can be held against a ticket: exact, and in Bulgarian time. */
 export interface TripFormat extends Format {
@@ -56,6 +56,4 @@ function createTripFormat(format: Format): TripFormat {
   return self;
 }
 
-export const tripFormats = Object.fromEntries(
-  LANGUAGES.map((language) => [language, createTripFormat(formats[language])]),
-) as Messages<TripFormat>;
+export const tripFormats = inEachLanguage((language) => createTripFormat(formats[language]));

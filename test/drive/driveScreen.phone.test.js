@@ -160,7 +160,7 @@ test('a practice drive gives way to a real session', async () => {
 });
 
 test.each([
-  ['voice', { missing: ['bg'] }, /No Bulgarian voice is installed, so alerts are in English/],
+  ['voice', { missing: ['bg'] }, /No voice for your language, so alerts are in English/],
   ['voice', { missing: ['bg', 'en'] }, /alerts are not spoken/],
   ['storage', { isFailing: true, problem: 'full' }, /storage is full/],
   ['liveDisplay', { problem: 'disabled' }, /Lock Screen figures are off/],

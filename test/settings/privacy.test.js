@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { privacyMessages } from '@/i18n/messages/privacy';
+import { catalogues } from '@/i18n/language';
 
 test('the policy in the app is docs/privacy.md, word for word, up to its table of permissions', () => {
   const [policy] = readFileSync(`${__dirname}/../../docs/privacy.md`, 'utf8').split(
@@ -11,7 +11,7 @@ test('the policy in the app is docs/privacy.md, word for word, up to its table o
     .split('\n\n')
     .map((each) => each.replaceAll('\n', ' '));
 
-  const { summary, sections } = privacyMessages.en;
+  const { summary, sections } = catalogues.en.privacy;
   expect(paragraphs).toEqual([
     summary,
     ...sections.flatMap((each) => [`## ${each.title}`, ...each.paragraphs]),

@@ -142,7 +142,7 @@ test('without a Bulgarian voice, choosing it says that English is spoken', async
   expect(screen.queryByText(/no offline/)).toBeNull();
 
   await chooseVoice('Български');
-  expectText(/no offline Bulgarian voice, so alerts are spoken in English/);
+  expectText(/no offline voice for this language, so alerts are spoken in English/);
 });
 
 const ASK_ALWAYS = require('react-native').Platform.OS === 'ios' ? 'Continue' : 'Allow always';

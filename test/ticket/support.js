@@ -1,4 +1,4 @@
-import { ticketFormMessages } from '@/i18n/messages/ticketForm';
+import { catalogues } from '@/i18n/language';
 import { EMPTY_FIELDS, ticketSchema } from '@/runtime/ticket/form';
 
 import { bundledDataset, zoneById } from '../../dev/bundledZones';
@@ -22,7 +22,7 @@ const TYPED = {
   speed: '150',
 };
 
-export const { errors } = ticketFormMessages.en;
+export const errors = { ...catalogues.en.typing, ...catalogues.en.ticketForm.errors };
 
 /** Fills in the form on 7 January 2027, with these changes to a plain ticket. */
 export const submit = (changes, zone = ZONE) =>

@@ -1,6 +1,6 @@
 import type { RunningDriveView, Timestamp, Trip } from '@/engine';
 import type { Language } from '@/i18n/language';
-import { alertText } from '@/i18n/messages/voice';
+import { alertText } from '@/i18n/phrases';
 
 import type { Layout } from './layout';
 

@@ -1,12 +1,10 @@
 import type { VehicleClass } from '@/engine';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
+import { catalogues, type Language } from '@/i18n/language';
 
 import { printable } from '../../terminal';
 import type { FixTally, Report } from '../replay';
 import { bulgarianClock } from './clock';
 import type { Layout } from './layout';
-import { replayMessages } from './messages';
 import { tickTable } from './tickTable';
 import { visitTable, zoneLabel } from './visitTable';
 
@@ -15,15 +13,15 @@ const paragraph = (lines: readonly string[]): string =>
 
 /** A few paragraphs for each file, for people. The verdict comes last, where the eye lands. */
 export function tableLayout(language: Language, vehicleClass: VehicleClass): Layout {
-  const words = replayMessages[language];
-  const clock = bulgarianClock(words.locale);
+  const words = catalogues[language].replay;
+  const { locale } = catalogues[language].language;
+  const clock = bulgarianClock(locale);
   const tickLines = tickTable(language);
 
   function introduction({ count, droppedCount, period }: FixTally): string[] {
     const dropped =
-      droppedCount > 0 ? ` ${words.dropped(droppedCount.toLocaleString(words.locale))}` : '';
-    const vehicle = commonMessages[language].vehicles[vehicleClass].toLowerCase();
-    const basis = `${words.fixes(count.toLocaleString(words.locale))}${dropped}. ${words.limits(vehicle)}.`;
+      droppedCount > 0 ? ` ${words.dropped(droppedCount.toLocaleString(locale))}` : '';
+    const basis = `${words.fixes(count.toLocaleString(locale))}${dropped}. ${words.limits[vehicleClass]}.`;
     if (!period) return [basis];
 
     const { from, to } = period;

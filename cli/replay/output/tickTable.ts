@@ -1,19 +1,17 @@
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { phraseFor } from '@/i18n/messages/voice';
+import { catalogues, type Language } from '@/i18n/language';
+import { phraseFor } from '@/i18n/phrases';
 
 import type { Tick } from '../replay';
 import { bulgarianClock } from './clock';
 import { gridFor, NO_FIGURE } from './columns';
-import { replayMessages } from './messages';
 
 /** A line for each fix, with the figures as the app would show them and the words it would say. */
 export function tickTable(language: Language): { head: string[]; line: (tick: Tick) => string } {
-  const { headings, states, locale } = replayMessages[language];
-  const { kmh, km, kilometres } = formats[language];
+  const { headings, states } = catalogues[language].replay;
+  const { kmh, km, kilometres, locale } = formats[language];
   const clock = bulgarianClock(locale);
-  const labels = { ...states, ...commonMessages[language].status };
+  const labels = { ...states, ...catalogues[language].common.status };
   const grid = gridFor(
     [
       { heading: headings.clock },

@@ -2,14 +2,12 @@ import { styleText } from 'node:util';
 
 import { secondsBetween, type Trip } from '@/engine';
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
+import { catalogues, type Language } from '@/i18n/language';
 
 import { printable } from '../../terminal';
 import type { Visit } from '../visits';
 import type { Clock } from './clock';
 import { gridFor, NO_FIGURE } from './columns';
-import { replayMessages } from './messages';
 
 const paint = (colour: 'green' | 'red' | 'yellow', text: string): string =>
   process.stdout.isTTY && process.stdout.hasColors() ? styleText(colour, text) : text;
@@ -20,8 +18,8 @@ function durationOf({ entryAt, exitAt }: Trip): string {
 }
 
 function resultOf(visit: Visit, language: Language): string {
-  const words = replayMessages[language];
-  const { status, result } = commonMessages[language];
+  const words = catalogues[language].replay;
+  const { status, result } = catalogues[language].common;
   if (!visit.trip) {
     const isUnseen = visit.shortfall === 'entryUnseen' || visit.shortfall === 'exitUnseen';
     return paint('yellow', isUnseen ? status.notMeasured : words.notFinished);
@@ -41,7 +39,7 @@ export function visitTable(
   clock: Clock,
   language: Language,
 ): string[] {
-  const { headings, minutesAndSeconds } = replayMessages[language];
+  const { headings, minutesAndSeconds } = catalogues[language].replay;
   const { kmh, km, kilometres } = formats[language];
 
   const rows = visits.map((visit) => {

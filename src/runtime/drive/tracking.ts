@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { GpsIntervalS } from '@/engine';
-import { trackingMessages } from '@/i18n/messages/tracking';
+import { catalogues } from '@/i18n/language';
 
 import { createSerial } from '../serial';
 import type { DriveObserver, DriveUpdate } from './observer';
@@ -71,7 +71,7 @@ export class Tracking implements DriveObserver {
       const wasTracking = this.grantedS !== null;
       try {
         if (intervalS === null) await this.port.stop();
-        else await this.port.track(intervalS, trackingMessages[this.settings.uiLanguage]);
+        else await this.port.track(intervalS, catalogues[this.settings.uiLanguage].tracking);
         this.grantedS = intervalS;
       } catch (error) {
         this.device.log(error);

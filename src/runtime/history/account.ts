@@ -1,10 +1,7 @@
 /** A trip in words, for its screen and its printed record alike. */
 
 import { isWithinLimit, leastLawfulTimeS, type Trip } from '@/engine';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { tripMessages } from '@/i18n/messages/trip';
-import { vehicleMessages } from '@/i18n/messages/vehicles';
+import { catalogues, type Language } from '@/i18n/language';
 import { tripFormats } from '@/i18n/tripFormat';
 
 import { secondsToSpare, type Margin, type Stretch } from './analysis';
@@ -18,7 +15,7 @@ const isUnderByRounding = (trip: Trip): boolean =>
 
 export function verdictOf(trip: Trip, language: Language): string {
   const { duration, exactSpeed, speed } = tripFormats[language];
-  const words = tripMessages[language];
+  const words = catalogues[language].trip;
   const spareS = secondsToSpare(trip);
   if (spareS < 0) return words.tooSoon(duration(-spareS));
   if (spareS > 0) return words.toSpare(duration(spareS));
@@ -30,7 +27,7 @@ export function verdictOf(trip: Trip, language: Language): string {
 /** The figures that give the average. */
 export function workingFactsOf(trip: Trip, language: Language): Fact[] {
   const { date, clock, moment, duration, metres } = tripFormats[language];
-  const words = tripMessages[language];
+  const words = catalogues[language].trip;
   const { entryAt, exitAt, decimals, durationS, lengthM } = workingOf(trip);
   const time = date(entryAt) === date(exitAt) ? clock : moment;
   return [
@@ -43,7 +40,7 @@ export function workingFactsOf(trip: Trip, language: Language): Fact[] {
 
 export function otherFactsOf(trip: Trip, language: Language): Fact[] {
   const { speed, duration, direction } = tripFormats[language];
-  const words = tripMessages[language];
+  const words = catalogues[language].trip;
   const { durationS, decimals } = workingOf(trip);
   const atLimitS = leastLawfulTimeS(trip.lengthM, trip.limitKmh);
   const atLimit: Fact = [words.timeAtLimit, duration(atLimitS, decimals)];
@@ -54,14 +51,14 @@ export function otherFactsOf(trip: Trip, language: Language): Fact[] {
     ...(trip.result === 'under' && durationS < atLimitS ? [] : [atLimit]),
     [words.road, trip.road],
     [words.direction, direction(trip.direction)],
-    [vehicleMessages[language].title, commonMessages[language].vehicles[trip.vehicleClass]],
+    [catalogues[language].vehicles.title, catalogues[language].common.vehicles[trip.vehicleClass]],
   ];
 }
 
 /** What the graph shows, sentence by sentence. */
 export function storyOf(trip: Trip, margin: Margin, language: Language): string[] {
   const { duration, distance, speed } = tripFormats[language];
-  const words = tripMessages[language];
+  const words = catalogues[language].trip;
   const { aboveS, gapS, standingS, costliest, costliestGap } = margin;
   const { durationS } = workingOf(trip);
   const tell = ({ fromM, toM, topKmh, costS }: Stretch, say: typeof words.worstGap): string =>

@@ -1,6 +1,6 @@
 /** Reads a journey out of a search: "Ruse Kulata", "to Burgas from Sofia", "от София до Варна". */
 
-import { journeyMessages } from '@/i18n/messages/journey';
+import { catalogues } from '@/i18n/language';
 
 import { wordsOf } from '../words';
 import { once } from '../once';
@@ -14,7 +14,7 @@ const MAX_NAME_WORDS = 4;
 const MIN_GUESS_LETTERS = 3;
 
 const vocabulary = once(() => {
-  const languages = Object.values(journeyMessages).map(({ searchWords }) => searchWords);
+  const languages = Object.values(catalogues).map(({ journey }) => journey.searchWords);
   return {
     ignored: new Set(languages.flatMap(({ ignored }) => ignored.flatMap(wordsOf))),
     markers: STOPS.flatMap((stop) =>

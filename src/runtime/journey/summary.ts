@@ -2,8 +2,7 @@
 
 import type { VehicleClass } from '@/engine';
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { journeyMessages } from '@/i18n/messages/journey';
+import { catalogues, type Language } from '@/i18n/language';
 
 import { isWhole } from './placement';
 import { nameOf } from './places';
@@ -12,7 +11,7 @@ import { leastTimeOf } from '../history/analysis';
 
 export function titleOf({ from, via, to }: Stops, language: Language): string {
   const format = formats[language];
-  return journeyMessages[language].between(
+  return catalogues[language].journey.between(
     nameOf(from, format),
     nameOf(to, format),
     via && nameOf(via, format),
@@ -32,7 +31,7 @@ export function summarise(
   vehicleClass: VehicleClass,
   language: Language,
 ): RouteSummary {
-  const words = journeyMessages[language];
+  const words = catalogues[language].journey;
   const format = formats[language];
   const timed = passages
     .filter(isWhole)

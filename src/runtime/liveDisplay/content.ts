@@ -1,8 +1,6 @@
 import type { RunningDriveView, Summary, ZoneAhead } from '@/engine';
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { liveDisplayMessages } from '@/i18n/messages/liveDisplay';
+import { catalogues, type Language } from '@/i18n/language';
 
 import type { LiveContent, LiveStatus } from './port';
 
@@ -34,13 +32,13 @@ export const notice = (
 export const staleNotice = (language: Language): LiveContent =>
   notice(
     'stale',
-    commonMessages[language].status.stale,
-    liveDisplayMessages[language].ifStaleLasts,
+    catalogues[language].common.status.stale,
+    catalogues[language].liveDisplay.ifStaleLasts,
   );
 
 /** For a view that is not stale. */
 export function contentOf(view: RunningDriveView, language: Language): LiveContent {
-  const common = commonMessages[language];
+  const common = catalogues[language].common;
   if (view.signal === 'waiting') return notice('waiting', common.waitingForGps);
   if (view.state === 'inZone' || view.state === 'notMeasured') return inside(view, language);
   if (view.summary) return afterZone(view.summary, language);
@@ -52,17 +50,17 @@ const toKm = (metres: number): number => Number((metres / 1000).toFixed(1));
 
 const averageOf = (kmh: number, language: Language): Pick<LiveContent, 'avgKmh' | 'average'> => ({
   avgKmh: Math.round(kmh),
-  average: liveDisplayMessages[language].average(formats[language].speed(kmh)),
+  average: catalogues[language].liveDisplay.average(formats[language].speed(kmh)),
 });
 
 const limitOf = (kmh: number, language: Language): Pick<LiveContent, 'limit' | 'limitLabel'> => ({
   limit: kmh,
-  limitLabel: liveDisplayMessages[language].limit(kmh),
+  limitLabel: catalogues[language].liveDisplay.limit(kmh),
 });
 
 function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
-  const common = commonMessages[language];
-  const words = liveDisplayMessages[language];
+  const common = catalogues[language].common;
+  const words = catalogues[language].liveDisplay;
   const short = formats[language].distance(ahead.distanceM);
   const { isNearby } = ahead;
   const footnote = formats[language].name(ahead.zone);
@@ -87,8 +85,8 @@ function leadOf(view: ZoneView): LiveContent['lead'] {
 }
 
 function inside(view: ZoneView, language: Language): LiveContent {
-  const common = commonMessages[language];
-  const words = liveDisplayMessages[language];
+  const common = catalogues[language].common;
+  const words = catalogues[language].liveDisplay;
   const format = formats[language];
   const status = view.state === 'inZone' ? view.figures.status : 'notMeasured';
   const { remainingM } = view.state === 'inZone' ? view.figures : view;
@@ -117,15 +115,15 @@ function inside(view: ZoneView, language: Language): LiveContent {
 
 /** At a shared camera the summary is one line, so that it hides none of the new zone's figures. */
 function lastZone(summary: Summary, language: Language): string {
-  const words = liveDisplayMessages[language].lastZone;
+  const words = catalogues[language].liveDisplay.lastZone;
   return summary.kind === 'completed'
     ? words[summary.trip.result](formats[language].speed(summary.trip.avgKmh))
     : words.notMeasured;
 }
 
 function afterZone(summary: Summary, language: Language): LiveContent {
-  const common = commonMessages[language];
-  const words = liveDisplayMessages[language];
+  const common = catalogues[language].common;
+  const words = catalogues[language].liveDisplay;
   if (summary.kind !== 'completed') {
     return {
       ...notice('notMeasured', common.status.notMeasured, common.unfinished[summary.kind]),

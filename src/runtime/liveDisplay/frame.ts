@@ -1,7 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type RunningDriveView, type Timestamp } from '@/engine';
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { liveDisplayMessages } from '@/i18n/messages/liveDisplay';
+import { catalogues, type Language } from '@/i18n/language';
 
 import { contentOf, notice, staleNotice } from './content';
 import { glanceOf, isInOrJustBeforeZone } from './glance';
@@ -28,7 +27,7 @@ function plainFrame(
   staleAt: Timestamp,
   language: Language,
 ): LiveFrame {
-  const words = liveDisplayMessages[language];
+  const words = catalogues[language].liveDisplay;
   const { kmh, time } = formats[language];
   return {
     content,
@@ -47,7 +46,7 @@ export function frameOf(
   now: Timestamp,
   { language, voice, isBadgeOn, isLongLost }: Circumstances,
 ): LiveFrame {
-  const words = liveDisplayMessages[language];
+  const words = catalogues[language].liveDisplay;
   const isLive = view.staleAt > now;
   const content = {
     ...(isLive ? contentOf(view, language) : staleNotice(language)),
@@ -59,16 +58,14 @@ export function frameOf(
   const commands: LiveCommand[] = [voice === 'muted' ? 'unmute' : 'mute', 'stop'];
   return {
     ...frame,
-    glance: hasGlance
-      ? { fresh: glanceOf(content, language), stale: glanceOf(frame.whenStale, language) }
-      : null,
+    glance: hasGlance ? { fresh: glanceOf(content), stale: glanceOf(frame.whenStale) } : null,
     isBadgeOn,
     commands: commands.map((id) => ({ id, label: words.commands[id] })),
   };
 }
 
 export function autoStopFrame(now: Timestamp, language: Language): LiveFrame {
-  const { stoppedAt, parked } = liveDisplayMessages[language];
+  const { stoppedAt, parked } = catalogues[language].liveDisplay;
   const content = notice('ended', stoppedAt(formats[language].time(now)), parked);
   return plainFrame(content, now, now + NOTICE_MS.longLost, language);
 }

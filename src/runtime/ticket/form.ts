@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { toKmh, VEHICLE_CLASSES, type Timestamp, type Zone } from '@/engine';
-import type { TicketErrors } from '@/i18n/messages/ticketForm';
+import type { Catalogue } from '@/i18n/language';
 import { parseDay, parseLengthM, parseNumber, parseTimeOfDay } from '@/i18n/typed';
 
 import { restoreTolerance } from './law';
@@ -45,6 +45,8 @@ const within = (range: Range, parse: typeof parseNumber, error: (...range: Range
     },
     error(...range),
   );
+
+type TicketErrors = Catalogue['typing'] & Catalogue['ticketForm']['errors'];
 
 const fieldsSchema = (errors: TicketErrors) =>
   z.object({

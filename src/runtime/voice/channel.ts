@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Alert, type DriveView, type Timestamp } from '@/engine';
-import { namesSpeed, type News, type Report } from '@/i18n/messages/voice';
+import { namesSpeed, type News, type Report } from '@/i18n/phrases';
 
 import { speedToHold, standingWarning, subjectOf, topicOf, worthSaying } from './relevance';
 import type { DriveUpdate } from '../drive/observer';

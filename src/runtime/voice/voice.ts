@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { phraseFor, voiceMessages, type Announcement, type News } from '@/i18n/messages/voice';
+import { catalogues } from '@/i18n/language';
+import { phraseFor, type Announcement, type News } from '@/i18n/phrases';
 
 import { Channel } from './channel';
 import type { SpeechPort } from './port';
@@ -69,7 +70,7 @@ export class Voice implements DriveObserver {
 
   /** Speaks even when muted, unless a phrase is sounding anyway. Rejects if nothing was heard. */
   async soundCheck(): Promise<void> {
-    const wording: Wording = (language) => voiceMessages[language].soundCheck;
+    const wording: Wording = (language) => catalogues[language].voice.soundCheck;
     if (!this.current) this.say({ channel: null, wording });
     await this.untilSilent();
     if (this.state.getState().isFailing || !this.speaker.languageFor(this.settings.voiceLanguage)) {

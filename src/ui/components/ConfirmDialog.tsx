@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { commonMessages } from '@/i18n/messages/common';
-
 import { useIsRoomy } from '../hooks/useGutters';
 import { useMessages } from '../hooks/useMessages';
 import { scrim, space } from '../theme';
@@ -28,7 +26,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: Props): ReactElement {
-  const { cancel } = useMessages(commonMessages);
+  const { cancel } = useMessages('common');
   const { bottom } = useSafeAreaInsets();
   const isRoomy = useIsRoomy();
   return (

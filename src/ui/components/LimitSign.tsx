@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-
-import { useMessages } from '../hooks/useMessages';
+import { useFormat, useMessages } from '../hooks/useMessages';
 import { roadSign } from '../theme';
 import { Text } from './Text';
 
 export function LimitSign({ limitKmh, size }: { limitKmh: number; size: number }): ReactElement {
-  const label = `${useMessages(commonMessages).limit} ${useMessages(formats).speed(limitKmh)}`;
+  const label = `${useMessages('common').limit} ${useFormat().speed(limitKmh)}`;
   const fontSize = size * (limitKmh < 100 ? 0.42 : 0.34);
   return (
     <View

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-
 import { useMessages } from '../hooks/useMessages';
 import { size, space } from '../theme';
 import { usePalette } from './Field';
@@ -24,7 +22,7 @@ export interface Notice {
  * than one. A dismissed notice stays away until its cause has gone and come back.
  */
 export function NoticeQueue({ notices }: { notices: readonly Notice[] }): ReactElement | null {
-  const { dismiss } = useMessages(commonMessages);
+  const { dismiss } = useMessages('common');
   const { line } = usePalette();
   const [dismissed, setDismissed] = useState<string[]>([]);
   const lasting = dismissed.filter((text) => notices.some((notice) => notice.text === text));

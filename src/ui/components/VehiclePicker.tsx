@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUTORY_LIMITS, VEHICLE_CLASSES } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { vehicleMessages } from '@/i18n/messages/vehicles';
 
 import { useMessages } from '../hooks/useMessages';
 import { useSetting } from '../hooks/useSetting';
@@ -18,8 +16,8 @@ const ROADS = ['motorway', 'expressway', 'other'] as const;
 /** Sets the vehicle class, showing each class's limits and who belongs to it. */
 export function VehiclePicker(): ReactElement {
   const [chosen, choose] = useSetting('vehicleClass');
-  const { vehicles } = useMessages(commonMessages);
-  const words = useMessages(vehicleMessages);
+  const { vehicles } = useMessages('common');
+  const words = useMessages('vehicles');
 
   return (
     <View role="radiogroup" aria-label={words.title}>

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RunningDriveView } from '@/engine';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { useMessages } from '../hooks/useMessages';
 import { size, space } from '../theme';
@@ -25,7 +24,7 @@ interface Props extends PropsWithChildren {
 export function DetailRow({ speedKmh, children }: Props): ReactElement {
   const scale = useScale();
   const { isLow } = useLayout();
-  const { now } = useMessages(dashboardMessages);
+  const { now } = useMessages('dashboard');
   return (
     <View style={isLow ? styles.column : [styles.row, { minHeight: size.control * scale }]}>
       <View testID="advice" style={isLow ? styles.within : styles.detail}>

@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-
 import { LimitSign } from '../components/LimitSign';
 import { useMessages } from '../hooks/useMessages';
 import { space } from '../theme';
@@ -29,7 +27,7 @@ export const KeepToLimit = memo(function KeepToLimit({
     >
       <LimitSign limitKmh={limitKmh} size={size * scale} />
       <Readout rank="command" style={{ width: WORDS_WIDTH * scale }}>
-        {useMessages(commonMessages).keepToLimit}
+        {useMessages('common').keepToLimit}
       </Readout>
     </View>
   );

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { dashboardMessages } from '@/i18n/messages/dashboard';
-
 import { Button } from '../components/Button';
 import { useMessages } from '../hooks/useMessages';
 
@@ -18,7 +16,7 @@ export function MuteButton({ isMuted, onToggle }: Props): ReactElement {
       aria-checked={!isMuted}
       kind={isMuted ? 'primary' : 'secondary'}
       icon={isMuted ? 'volume-off' : 'volume-up'}
-      label={useMessages(dashboardMessages).voiceAlerts}
+      label={useMessages('dashboard').voiceAlerts}
       onPress={onToggle}
     />
   );

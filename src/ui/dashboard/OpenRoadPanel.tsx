@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { RunningDriveView, ZoneAhead } from '@/engine';
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { currentSpeedOf, DetailRow } from './DetailRow';
 import { Headline } from './Headline';
@@ -13,7 +10,7 @@ import { PanelRows } from './PanelRows';
 import { Readout } from './Readout';
 import { Stat } from './Stat';
 import { STATUS_ICONS } from '../components/Icon';
-import { useMessages } from '../hooks/useMessages';
+import { useFormat, useMessages } from '../hooks/useMessages';
 
 type OpenRoadView = Extract<RunningDriveView, { state: 'idle' | 'approaching' }>;
 
@@ -34,9 +31,9 @@ const mayLackReceiver = ({ signal, position }: RunningDriveView): boolean =>
 
 /** Outside the zones. */
 export function OpenRoadPanel({ view }: { view: OpenRoadView }): ReactElement {
-  const common = useMessages(commonMessages);
-  const words = useMessages(dashboardMessages);
-  const format = useMessages(formats);
+  const common = useMessages('common');
+  const words = useMessages('dashboard');
+  const format = useFormat();
   const doubt = doubtOf(view);
   const ahead = doubt ? null : view.ahead;
   const speedKmh = currentSpeedOf(view);
@@ -78,9 +75,9 @@ function ZoneAheadRows({
   ahead: ZoneAhead;
   speedKmh: number | null;
 }): ReactElement {
-  const { zoneAhead } = useMessages(commonMessages);
-  const words = useMessages(dashboardMessages);
-  const format = useMessages(formats);
+  const { zoneAhead } = useMessages('common');
+  const words = useMessages('dashboard');
+  const format = useFormat();
   return (
     <PanelRows
       headline={

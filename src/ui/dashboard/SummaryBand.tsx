@@ -2,8 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Summary, Trip } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { Field } from '../components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '../components/Icon';
@@ -22,8 +20,8 @@ interface Props {
 
 /** How a pass ended. A completed one opens its trip. */
 export const SummaryBand = memo(function SummaryBand({ summary, onOpenTrip }: Props): ReactElement {
-  const { result, unfinished } = useMessages(commonMessages);
-  const words = useMessages(dashboardMessages);
+  const { result, unfinished } = useMessages('common');
+  const words = useMessages('dashboard');
   const scale = useScale();
   const padding = {
     paddingVertical: useLayout().isLow ? space.xs : space.s * scale,

@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-
 import { useScale } from './layout';
 import { Readout } from './Readout';
 import { Icon, VEHICLE_ICONS } from '../components/Icon';
@@ -13,7 +11,7 @@ import { size, space } from '../theme';
 /** Whose limits are in force, so that a driver who has hitched a caravan notices before a zone. */
 export const VehicleLine = memo(function VehicleLine(): ReactElement {
   const [vehicleClass] = useSetting('vehicleClass');
-  const { vehicles } = useMessages(commonMessages);
+  const { vehicles } = useMessages('common');
   return (
     <View style={styles.row}>
       <Icon name={VEHICLE_ICONS[vehicleClass]} size={size.icon * useScale()} />

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
-
 import { Icon } from '../components/Icon';
 import { ProgressBar } from '../components/ProgressBar';
-import { useMessages } from '../hooks/useMessages';
+import { useFormat, useMessages } from '../hooks/useMessages';
 import { space } from '../theme';
 import { useScale } from './layout';
 import { Readout } from './Readout';
@@ -25,9 +21,9 @@ interface Props {
 /** The zone from camera to camera, and the distance left. */
 export function ZoneBar({ lengthM, remainingM }: Props): ReactElement {
   const scale = useScale();
-  const { progress } = useMessages(dashboardMessages);
-  const { left } = useMessages(commonMessages);
-  const { distance } = useMessages(formats);
+  const { progress } = useMessages('dashboard');
+  const { left } = useMessages('common');
+  const { distance } = useFormat();
   const camera = <Icon name="videocam" size={CAMERA_SIZE * scale} />;
 
   return (

@@ -2,18 +2,16 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import type { ZoneFacts } from '@/engine';
-import { formats } from '@/i18n/format';
-import { zoneMessages } from '@/i18n/messages/zones';
 
 import { useLayout } from './layout';
 import { Readout } from './Readout';
-import { useMessages } from '../hooks/useMessages';
+import { useFormat, useMessages } from '../hooks/useMessages';
 import { useZones } from '../hooks/useZones';
 
 /** A suspension carries the list's date, since the cameras may be back at work by now. */
 export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
-  const format = useMessages(formats);
-  const { suspended } = useMessages(zoneMessages);
+  const format = useFormat();
+  const { suspended } = useMessages('zones');
   const { dataDate } = useZones();
   const linesForName = (useLayout().isLow ? 1 : 2) - (zone.suspended ? 1 : 0);
   return (

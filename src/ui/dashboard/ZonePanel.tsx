@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { RunningDriveView } from '@/engine';
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { dashboardMessages } from '@/i18n/messages/dashboard';
 
 import { currentSpeedOf, DetailRow } from './DetailRow';
 import { Headline } from './Headline';
@@ -14,7 +11,7 @@ import { Readout } from './Readout';
 import { Stat } from './Stat';
 import { ZoneBar } from './ZoneBar';
 import { STATUS_ICONS } from '../components/Icon';
-import { useMessages } from '../hooks/useMessages';
+import { useFormat, useMessages } from '../hooks/useMessages';
 
 type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
 
@@ -23,9 +20,9 @@ type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
  * average only while it is safe. Otherwise it is the speed to hold or, failing one, the limit.
  */
 export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
-  const common = useMessages(commonMessages);
-  const words = useMessages(dashboardMessages);
-  const { kmh } = useMessages(formats);
+  const common = useMessages('common');
+  const words = useMessages('dashboard');
+  const { kmh } = useFormat();
   const { zone, limitKmh } = view;
   const figures = view.state === 'inZone' ? view.figures : null;
   const { remainingM } = view.state === 'inZone' ? view.figures : view;

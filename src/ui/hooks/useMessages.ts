@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 
-import type { Language, Messages } from '@/i18n/language';
+import { formats, type Format } from '@/i18n/format';
+import { catalogues, type Catalogue, type Language } from '@/i18n/language';
+import { tripFormats, type TripFormat } from '@/i18n/tripFormat';
 
 import { useRuntime } from './useRuntime';
 
@@ -9,7 +11,10 @@ export function useLanguage(): Language {
   return useStore(settings.state, () => settings.uiLanguage);
 }
 
-/** A dictionary, or `formats`, in the interface's language. */
-export function useMessages<T>(messages: Messages<T>): T {
-  return messages[useLanguage()];
-}
+/** A part of the catalogue, in the interface's language. */
+export const useMessages = <Part extends keyof Catalogue>(part: Part): Catalogue[Part] =>
+  catalogues[useLanguage()][part];
+
+export const useFormat = (): Format => formats[useLanguage()];
+
+export const useTripFormat = (): TripFormat => tripFormats[useLanguage()];

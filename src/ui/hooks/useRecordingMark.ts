@@ -1,5 +1,3 @@
-import { recorderMessages } from '@/i18n/messages/recorder';
-
 import { useIsRunning } from './useDriveView';
 import { useMessages } from './useMessages';
 import { useRuntime } from './useRuntime';
@@ -9,6 +7,6 @@ import { useSetting } from './useSetting';
 export function useRecordingMark(): string | null {
   const isRunning = useIsRunning(useRuntime().drive.session);
   const [status] = useSetting('recorder');
-  const { mark } = useMessages(recorderMessages);
+  const { mark } = useMessages('recorder');
   return status === 'on' || (status === 'armed' && !isRunning) ? mark[status] : null;
 }

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { isInCoverage, type Position } from '@/engine';
-import { mapMessages } from '@/i18n/messages/map';
 
 import { useLanguage, useMessages } from '../hooks/useMessages';
 import { useRuntime } from '../hooks/useRuntime';
@@ -57,7 +56,7 @@ function FollowingMap({ position, current, size }: Props): ReactElement {
 
   return (
     <MapView
-      label={useMessages(mapMessages).driveMap}
+      label={useMessages('map').driveMap}
       size={size}
       overlays={overlays}
       viewpoint={isFree ? null : (aroundCar ?? wholeCountry(size))}

@@ -2,8 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import { mapMessages } from '@/i18n/messages/map';
-
 import { Field } from '../components/Field';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -18,7 +16,7 @@ import type { Size } from './viewpoint';
  */
 export function MapFrame({ children }: { children: (size: Size) => ReactNode }): ReactElement {
   const { device } = useRuntime();
-  const words = useMessages(mapMessages);
+  const words = useMessages('map');
   const [size, setSize] = useState<Size | null>(null);
   const unavailable = (
     <View role="status" style={styles.unavailable}>
@@ -50,7 +48,7 @@ export function MapFrame({ children }: { children: (size: Size) => ReactNode }):
         maxFontSizeMultiplier={1.3}
         style={styles.credit}
       >
-        {words.credit}
+        © OpenStreetMap © OpenMapTiles
       </Text>
     </Field>
   );

@@ -3,8 +3,6 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { mapMessages } from '@/i18n/messages/map';
-
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { useLanguage, useMessages } from '../hooks/useMessages';
@@ -27,7 +25,7 @@ export function MapView({
   children,
   ...canvas
 }: PropsWithChildren<Props>): ReactElement | null {
-  const words = useMessages(mapMessages);
+  const words = useMessages('map');
   const language = useLanguage();
   const theme = useTheme();
   const renderer = useRenderer();

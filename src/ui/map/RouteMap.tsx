@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { formats } from '@/i18n/format';
-import { journeyMessages } from '@/i18n/messages/journey';
 import { placesOf, type Route, type Stops } from '@/runtime/journey/plan';
 
-import { useLanguage, useMessages } from '../hooks/useMessages';
+import { useFormat, useLanguage, useMessages } from '../hooks/useMessages';
 import { useTheme } from '../theme';
 import { FramedMap } from './FramedMap';
 import { stopsOverlay, zonesOverlay } from './overlays';
@@ -13,7 +11,7 @@ import { stopsOverlay, zonesOverlay } from './overlays';
 export function RouteMap({ stops, route }: { stops: Stops; route: Route }): ReactElement {
   const theme = useTheme();
   const language = useLanguage();
-  const format = useMessages(formats);
+  const format = useFormat();
   const drawing = useMemo(() => {
     const zones = route.passages.map(({ zone }) => zone);
     const places = placesOf(stops).map((place) => ({ ...place, name: format.name(place) }));
@@ -26,5 +24,5 @@ export function RouteMap({ stops, route }: { stops: Stops; route: Route }): Reac
     };
   }, [stops, route, theme, language, format]);
 
-  return <FramedMap label={useMessages(journeyMessages).map} {...drawing} />;
+  return <FramedMap label={useMessages('journey').map} {...drawing} />;
 }

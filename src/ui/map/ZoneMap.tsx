@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { toPoint, type Zone } from '@/engine';
-import { formats } from '@/i18n/format';
-import { mapMessages } from '@/i18n/messages/map';
 
-import { useLanguage, useMessages } from '../hooks/useMessages';
+import { useFormat, useLanguage, useMessages } from '../hooks/useMessages';
 import { useTheme } from '../theme';
 import { FramedMap } from './FramedMap';
 import { entryArrowOverlay, markedZoneOverlay, zonesOverlay, type ZoneTone } from './overlays';
@@ -13,7 +11,7 @@ import { entryArrowOverlay, markedZoneOverlay, zonesOverlay, type ZoneTone } fro
 export function ZoneMap({ zone, tone }: { zone: Zone; tone: ZoneTone }): ReactElement {
   const theme = useTheme();
   const language = useLanguage();
-  const label = useMessages(mapMessages).zoneMap(useMessages(formats).name(zone));
+  const label = useMessages('map').zoneMap(useFormat().name(zone));
   const overlays = useMemo(
     () => [
       zonesOverlay([zone], theme, language),

@@ -7,8 +7,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-
 import { addressesFrom } from './addresses';
 import { useDocumentLanguage } from '../hooks/useDocumentLanguage';
 import { useMessages } from '../hooks/useMessages';
@@ -35,7 +33,7 @@ export function Navigator(): ReactElement {
   useDriveLinks(navigation);
   const [hasFinishedWelcome] = useSetting('hasFinishedWelcome');
   const home = hasFinishedWelcome ? 'Drive' : 'Welcome';
-  const { appName, screens, back } = useMessages(commonMessages);
+  const { appName, screens, back } = useMessages('common');
   const { isDark, tones, marks } = useTheme();
   const { ground, ink, line } = tones.plain;
   const colors = {

@@ -1,6 +1,4 @@
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { tripMessages } from '@/i18n/messages/trip';
+import { catalogues, type Language } from '@/i18n/language';
 import type { Theme } from '@/look/colors';
 
 import type { GraphLayout } from './layout';
@@ -33,12 +31,12 @@ export const inksOf = ({ tones, marks }: Theme): Inks => ({
 
 /** The parts that this trip's graph has. */
 export function legendOf(margin: Margin, inks: Inks, language: Language): Key[] {
-  const words = tripMessages[language];
+  const words = catalogues[language].trip;
   const [line, area] = [{ height: LINE_WIDTH }, { height: AREA_HEIGHT }];
   return [
     { ...line, label: words.speed, ink: inks.speed },
     { ...line, label: words.runningAverage, ink: inks.average, isDashed: true },
-    { ...line, label: commonMessages[language].limit, ink: inks.limit },
+    { ...line, label: catalogues[language].common.limit, ink: inks.limit },
     margin.aboveS > 0 && { ...area, label: words.aboveLimit, ink: inks.excess },
     margin.gapS > 0 && { ...area, label: words.noGps, ink: inks.gaps },
     margin.standingS > 0 && { ...area, label: words.foldedStop, ink: inks.folds, isDashed: true },

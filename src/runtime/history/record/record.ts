@@ -2,10 +2,7 @@ import Mustache from 'mustache';
 
 import type { Timestamp } from '@/engine';
 import { inBulgaria } from '@/i18n/bulgarianTime';
-import type { Language } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { recordMessages } from '@/i18n/messages/record';
-import { tripMessages } from '@/i18n/messages/trip';
+import { catalogues, type Language } from '@/i18n/language';
 import { tripFormats } from '@/i18n/tripFormat';
 import { themes } from '@/look/colors';
 
@@ -30,7 +27,7 @@ function graphOf(record: TripRecord, language: Language): object {
   const margin = marginOf(readings, record.trip);
   const { paths, speedTicksKmh, timeTicks, yAt } = layOutGraph(readings, record.trip, PLOT);
   return {
-    heading: `${tripMessages[language].graph}, ${format.kmh}`,
+    heading: `${catalogues[language].trip.graph}, ${format.kmh}`,
     viewBox: `-32 -8 ${PLOT.width + 60} ${PLOT.height + 36}`,
     paths,
     labels: [
@@ -49,9 +46,9 @@ function graphOf(record: TripRecord, language: Language): object {
 export function recordHtml(record: TripRecord, language: Language, now: Timestamp): string {
   const { trip, samples } = record;
   const format = tripFormats[language];
-  const common = commonMessages[language];
-  const words = recordMessages[language];
-  const { howAverage, details } = tripMessages[language];
+  const common = catalogues[language].common;
+  const words = catalogues[language].record;
+  const { howAverage, details } = catalogues[language].trip;
   const working = workingOf(trip);
   const offsets = [trip.entryAt, trip.exitAt].map((at) => inBulgaria(at).toFormat("'UTC'Z"));
 

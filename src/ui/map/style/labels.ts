@@ -1,6 +1,6 @@
 import type { LayerSpecification, SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 
-import type { Language } from '@/i18n/language';
+import { catalogues, type Language, type Script } from '@/i18n/language';
 
 import type { MapColours } from './colours';
 import { byZoom, fromTiles, type TileSelection } from './expressions';
@@ -10,6 +10,8 @@ type Layout = SymbolLayerSpecification['layout'];
 
 /** Zones are drawn just below this layer, so that they cover no name. */
 export const LOWEST_LABEL_LAYER = 'street-name';
+
+const NAME_KEYS: Record<Script, string> = { latin: 'name:en', cyrillic: 'name:bg' };
 
 /** Closer in, a town is wider than a dot. */
 const DOT_MAX_ZOOM = 10;
@@ -39,7 +41,7 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
     type: 'symbol',
     ...selection,
     layout: {
-      'text-field': ['get', `name:${language}`],
+      'text-field': ['get', NAME_KEYS[catalogues[language].language.script]],
       'text-font': ['medium'],
       'text-size': 11,
       'text-max-width': 8,

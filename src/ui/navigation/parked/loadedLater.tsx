@@ -1,6 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
 
-import { webAppMessages } from '@/i18n/messages/webApp';
 import { Banner } from '@/ui/components/Banner';
 import { useMessages } from '@/ui/hooks/useMessages';
 
@@ -16,7 +15,7 @@ export const loadScreens = async (): Promise<Screens> =>
 export const loadedLater = (name: keyof Screens): ComponentType =>
   function LoadedLater(props) {
     const [screens, setScreens] = useState<Screens | 'failed' | undefined>(loaded);
-    const { missing } = useMessages(webAppMessages).offlineCopy;
+    const { missing } = useMessages('webApp').offlineCopy;
     useEffect(() => {
       loadScreens().then(setScreens, () => setScreens('failed'));
     }, []);

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SECOND_MS } from '@/engine';
-import { driveMessages } from '@/i18n/messages/drive';
 import { Button } from '@/ui/components/Button';
 import { ControlRow } from '@/ui/dashboard/ControlRow';
 import { useLayout } from '@/ui/dashboard/layout';
@@ -26,7 +25,7 @@ interface Props {
 export function Controls({ canStart, onStart, onOpen }: Props): ReactElement {
   const { drive } = useRuntime();
   const hasRoom = useLayout().map !== 'none';
-  const words = useMessages(driveMessages);
+  const words = useMessages('drive');
   const isRunning = useIsRunning(drive.session);
   const [isAsking, setIsAsking] = useState(false);
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
 import { Icon } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
@@ -21,7 +20,7 @@ export type Destination = (typeof DESTINATIONS)[number]['name'];
 const WIDTH_WITH_NAMES = 356;
 
 export function Destinations({ onOpen }: { onOpen: (name: Destination) => void }): ReactElement {
-  const { screens } = useMessages(commonMessages);
+  const { screens } = useMessages('common');
   const { fontScale } = useWindowDimensions();
   const hasNames = useLayout().controlsWidth >= WIDTH_WITH_NAMES * fontScale;
   return (

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/engine';
-import { driveMessages } from '@/i18n/messages/drive';
 import { Banner } from '@/ui/components/Banner';
 import { Dashboard } from '@/ui/dashboard/Dashboard';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -18,7 +17,7 @@ import { OffPanel } from './OffPanel';
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement {
   const { drive, permissions } = useRuntime();
-  const { trackingRefused } = useMessages(driveMessages);
+  const { trackingRefused } = useMessages('drive');
   const [hasTappedStart, setHasTappedStart] = useState(false);
   const location = useStore(permissions.state, (status) => status?.problem ?? null);
   // A permission that was never asked for, Start asks for.

@@ -2,14 +2,10 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { driveMessages } from '@/i18n/messages/drive';
-import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
 import { isOld, OLD_AFTER_DAYS } from '@/runtime/zones/age';
 import { Icon } from '@/ui/components/Icon';
 import { Readout } from '@/ui/dashboard/Readout';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useDeferredZones } from '@/ui/hooks/useZones';
 import { space } from '@/ui/theme';
@@ -18,10 +14,10 @@ import { space } from '@/ui/theme';
 export function ListFacts(): ReactElement | null {
   const { device } = useRuntime();
   const list = useDeferredZones();
-  const { dataFrom } = useMessages(commonMessages);
-  const { zoneCount } = useMessages(driveMessages);
-  const { old } = useMessages(zoneUpdateMessages);
-  const format = useMessages(formats);
+  const { dataFrom } = useMessages('common');
+  const { zoneCount } = useMessages('drive');
+  const { old } = useMessages('zoneUpdates');
+  const format = useFormat();
   if (!list) return null;
 
   return (

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { driveMessages } from '@/i18n/messages/drive';
 import type { LocationProblem } from '@/runtime/permissions/port';
 import { Banner } from '@/ui/components/Banner';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -9,8 +7,8 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 
 export function LocationBanner({ problem }: { problem: LocationProblem }): ReactElement {
   const { permissions, device } = useRuntime();
-  const words = useMessages(driveMessages);
-  const { tryAgain } = useMessages(commonMessages);
+  const words = useMessages('drive');
+  const { tryAgain } = useMessages('common');
   const [hasRetried, setHasRetried] = useState(false);
   const banner = { tone: 'watch', icon: 'location-off', ...words.problems[problem] } as const;
 

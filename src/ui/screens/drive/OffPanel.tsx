@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { driveMessages } from '@/i18n/messages/drive';
 import { Button } from '@/ui/components/Button';
 import { VEHICLE_ICONS } from '@/ui/components/Icon';
 import { Headline } from '@/ui/dashboard/Headline';
@@ -25,8 +23,8 @@ export function OffPanel({ onPractise, onChangeVehicle }: Props): ReactElement {
   const { drive } = useRuntime();
   const view = useDriveView(drive.session);
   const [vehicleClass] = useSetting('vehicleClass');
-  const { screens, vehicles } = useMessages(commonMessages);
-  const words = useMessages(driveMessages);
+  const { screens, vehicles } = useMessages('common');
+  const words = useMessages('drive');
   const wasAutoStopped = view.state === 'off' && view.wasAutoStopped;
 
   return (

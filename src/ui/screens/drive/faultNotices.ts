@@ -1,30 +1,28 @@
 import { useStore } from 'zustand';
 
-import { driveMessages } from '@/i18n/messages/drive';
-import { storageMessages } from '@/i18n/messages/storage';
 import type { Notice } from '@/ui/components/NoticeQueue';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 export function useSlowRateNotice(): Notice | null {
   const { problem } = useStore(useRuntime().drive.state);
-  const { slowRate } = useMessages(driveMessages).notices;
+  const { slowRate } = useMessages('drive').notices;
   return problem === 'slowRate' ? { icon: 'error', text: slowRate } : null;
 }
 
 export function useStorageNotice(): Notice | null {
   const { problem } = useStore(useRuntime().storage.state);
-  const { problems } = useMessages(storageMessages);
+  const { problems } = useMessages('storage');
   return problem && { icon: 'sd-card-alert', text: problems[problem] };
 }
 
 export function useSetAsideNotice(): Notice | null {
   const { wasSetAside } = useStore(useRuntime().storage.state);
-  const { setAside } = useMessages(storageMessages);
+  const { setAside } = useMessages('storage');
   return wasSetAside ? { icon: 'sd-card-alert', text: setAside } : null;
 }
 
-function useVoiceProblem(): 'none' | 'failing' | 'noBulgarian' | null {
+function useVoiceProblem(): 'none' | 'failing' | 'inEnglish' | null {
   const { settings, voice } = useRuntime();
   const chosen = useStore(settings.state, ({ voiceOn }) =>
     voiceOn ? settings.voiceLanguage : null,
@@ -33,18 +31,18 @@ function useVoiceProblem(): 'none' | 'failing' | 'noBulgarian' | null {
   if (!chosen) return null;
   if (missing.includes(chosen) && missing.includes('en')) return 'none';
   if (isFailing) return 'failing';
-  return missing.includes(chosen) ? 'noBulgarian' : null;
+  return missing.includes(chosen) ? 'inEnglish' : null;
 }
 
 /** Why the driver does not hear what they chose to. */
 export function useVoiceNotice(): Notice | null {
   const problem = useVoiceProblem();
-  const { voice } = useMessages(driveMessages).notices;
+  const { voice } = useMessages('drive').notices;
   return problem && { icon: 'voice-over-off', text: voice[problem] };
 }
 
 export function useLiveDisplayNotice(): Notice | null {
   const { problem } = useStore(useRuntime().liveDisplay.state);
-  const { liveDisplay } = useMessages(driveMessages).notices;
+  const { liveDisplay } = useMessages('drive').notices;
   return problem && { icon: 'screen-lock-portrait', text: liveDisplay[problem] };
 }

@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import { phoneMessages } from '@/i18n/messages/phone';
 import type { Notice } from '@/ui/components/NoticeQueue';
 import { useBadge } from '@/ui/hooks/useBadge';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
@@ -13,7 +12,7 @@ const useMayOffer = (): boolean => !useIsRunning(useRuntime().drive.session);
 
 export function useSaverNotice(): Notice | null {
   const { permissions, device } = useRuntime();
-  const { offer, action } = useMessages(phoneMessages).saver;
+  const { offer, action } = useMessages('phone').saver;
   if (!useStore(permissions.state, (status) => status?.doesSaverStopGps)) return null;
 
   const onPress = (): void => void permissions.request('saver').catch(device.log);
@@ -23,7 +22,7 @@ export function useSaverNotice(): Notice | null {
 /** Until it is answered, and again if the badge is on but the system does not allow it. */
 export function useBadgeOffer(): Notice | null {
   const badge = useBadge();
-  const words = useMessages(phoneMessages).badge;
+  const words = useMessages('phone').badge;
   if (!useMayOffer() || !badge || badge.isOn === false || (badge.isOn && badge.isAllowed))
     return null;
 
@@ -38,7 +37,7 @@ export function useBadgeOffer(): Notice | null {
 /** Only once, since most phones optimise every app and yet leave its location service alone. */
 export function useBatteryOffer(): Notice | null {
   const { permissions, device } = useRuntime();
-  const { offer, action } = useMessages(phoneMessages).battery;
+  const { offer, action } = useMessages('phone').battery;
   const isOptimised = useStore(permissions.state, (status) => status?.isBatteryOptimised);
   const [wasOffered, setWasOffered] = useSetting('wasBatteryOffered');
   if (!useMayOffer() || !isOptimised || wasOffered) return null;

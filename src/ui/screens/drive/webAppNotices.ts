@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { webAppMessages } from '@/i18n/messages/webApp';
 import type { Notice } from '@/ui/components/NoticeQueue';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -10,7 +9,7 @@ import { useWebAppState } from '@/ui/hooks/useWebAppState';
 import type { ScreenProps } from '@/ui/navigation/routes';
 
 export function useHiddenNotice(): Notice | null {
-  const { wasHidden } = useMessages(webAppMessages);
+  const { wasHidden } = useMessages('webApp');
   return useWebAppState()?.wasHidden ? { icon: 'visibility-off', text: wasHidden } : null;
 }
 
@@ -20,7 +19,7 @@ export function useOfflineNotice(): Notice | null {
   const state = useWebAppState();
   const isRunning = useIsRunning(drive.session);
   const { problem } = useStore(storage.state);
-  const words = useMessages(webAppMessages);
+  const words = useMessages('webApp');
   const navigation = useNavigation<ScreenProps<'Drive'>['navigation']>();
   if (!webApp || !state || isRunning || problem) return null;
 

@@ -3,19 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import type { Timestamp } from '@/engine';
 import { inBulgaria } from '@/i18n/bulgarianTime';
-import { historyMessages } from '@/i18n/messages/history';
-import { tripFormats } from '@/i18n/tripFormat';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { space } from '@/ui/theme';
 
 /** `at` is the start of the day. */
 export function DayHeading({ at }: { at: Timestamp }): ReactElement {
-  const { today, yesterday } = useMessages(historyMessages);
-  const format = useMessages(tripFormats);
+  const { today, yesterday } = useMessages('history');
+  const format = useTripFormat();
   const daysAgo = Math.floor(
     inBulgaria(useRuntime().device.now()).diff(inBulgaria(at), 'days').days,
   );

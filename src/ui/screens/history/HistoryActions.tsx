@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { historyMessages } from '@/i18n/messages/history';
 import { Button } from '@/ui/components/Button';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { useGutters } from '@/ui/hooks/useGutters';
@@ -20,7 +19,7 @@ interface Props extends Omit<Attempts, 'failed'> {
 export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Props): ReactElement {
   const { history } = useRuntime();
   const language = useLanguage();
-  const words = useMessages(historyMessages);
+  const words = useMessages('history');
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View style={[styles.actions, useGutters()]}>

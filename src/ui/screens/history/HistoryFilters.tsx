@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Timestamp } from '@/engine';
-import { historyMessages } from '@/i18n/messages/history';
-import { typingMessages } from '@/i18n/messages/typing';
 import { parseDay } from '@/i18n/typed';
 import type { TripFilter } from '@/runtime/history/tripTable';
 import { Button } from '@/ui/components/Button';
@@ -22,7 +20,7 @@ interface Props {
 }
 
 export function HistoryFilters({ filter, onFilter, onJump }: Props): ReactElement {
-  const words = useMessages(historyMessages);
+  const words = useMessages('history');
   const [isJumping, setIsJumping] = useState(false);
   return (
     <View style={[styles.block, useGutters()]}>
@@ -60,8 +58,8 @@ export function HistoryFilters({ filter, onFilter, onJump }: Props): ReactElemen
 
 /** Jumps as soon as the text is a date. */
 function DateJump({ onJump }: Pick<Props, 'onJump'>): ReactElement {
-  const { upToDate } = useMessages(historyMessages);
-  const { dayPattern, notADay } = useMessages(typingMessages);
+  const { upToDate } = useMessages('history');
+  const { dayPattern, notADay } = useMessages('typing');
   const [text, setText] = useState('');
   const [isWrong, setIsWrong] = useState(false);
   return (

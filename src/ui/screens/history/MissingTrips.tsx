@@ -1,9 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { historyMessages } from '@/i18n/messages/history';
-import { storageMessages } from '@/i18n/messages/storage';
 import type { Loss } from '@/runtime/storage/loss';
 import { Banner } from '@/ui/components/Banner';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -13,8 +10,8 @@ import { useHistoryEffect } from './useHistoryEffect';
 
 export function LostTrips(): ReactElement | null {
   const { history, device } = useRuntime();
-  const { lost } = useMessages(historyMessages);
-  const { dismiss } = useMessages(commonMessages);
+  const { lost } = useMessages('history');
+  const { dismiss } = useMessages('common');
   const [loss, setLoss] = useState<Loss | null>(null);
   useHistoryEffect(
     useCallback(() => history.readLoss().then(setLoss, device.log), [history, device]),
@@ -34,8 +31,8 @@ export function LostTrips(): ReactElement | null {
 /** A trip that cannot be saved can still be opened, and so printed or exported. */
 export function WaitingTrips({ onOpen }: { onOpen: (id: string) => void }): ReactElement | null {
   const { history, storage } = useRuntime();
-  const { waiting, openWaiting } = useMessages(historyMessages);
-  const { problems } = useMessages(storageMessages);
+  const { waiting, openWaiting } = useMessages('history');
+  const { problems } = useMessages('storage');
   const { problem } = useStore(storage.state);
   // Every trip waits for a moment, which is no news and must not draw a screen in the background.
   const unsaved = useStore(history.state, (state) => (state.hasFailedSave ? state.unsaved : null));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { historyMessages } from '@/i18n/messages/history';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
@@ -12,7 +11,7 @@ interface Props {
 
 export function NoTrips({ isFiltered, onOpenSettings }: Props): ReactElement {
   const [retentionMonths] = useSetting('retentionMonths');
-  const { empty, noMatch, off, openSettings } = useMessages(historyMessages);
+  const { empty, noMatch, off, openSettings } = useMessages('history');
   const action = { label: openSettings, onPress: onOpenSettings };
   return retentionMonths === 0 ? (
     <EmptyState icon="history-toggle-off" {...off} action={action} />

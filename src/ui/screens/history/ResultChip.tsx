@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TripResult } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
 import { Field } from '@/ui/components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
@@ -14,7 +13,7 @@ export function ResultChip({ result }: { result: TripResult }): ReactElement {
   return (
     <Field tone={status} style={styles.chip}>
       <Icon name={STATUS_ICONS[status]} size={space.l} />
-      <Text variant="tag">{useMessages(commonMessages).result[result]}</Text>
+      <Text variant="tag">{useMessages('common').result[result]}</Text>
     </Field>
   );
 }

@@ -1,10 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { historyMessages } from '@/i18n/messages/history';
-import { tripMessages } from '@/i18n/messages/trip';
-import { tripFormats } from '@/i18n/tripFormat';
 import type { ListedTrip } from '@/runtime/history/tripTable';
 import { usePalette } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
@@ -12,7 +8,7 @@ import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 import { ResultChip } from './ResultChip';
@@ -25,10 +21,10 @@ interface Props {
 }
 
 export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props): ReactElement {
-  const format = useMessages(tripFormats);
-  const common = useMessages(commonMessages);
-  const deleteLabel = useMessages(historyMessages).delete;
-  const { kept } = useMessages(tripMessages).keep;
+  const format = useTripFormat();
+  const common = useMessages('common');
+  const deleteLabel = useMessages('history').delete;
+  const { kept } = useMessages('trip').keep;
   const { line } = usePalette();
   const gutters = useGutters();
   const name = format.name(trip.zoneNameSnapshot);

@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { historyMessages } from '@/i18n/messages/history';
-import { storageMessages } from '@/i18n/messages/storage';
 import { Banner } from '@/ui/components/Banner';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { usePalette } from '@/ui/components/Field';
@@ -16,9 +13,9 @@ import type { Action } from './useAttempt';
 
 /** Stands in for trips that are still being read, or that could not be. */
 export function Unread(props: { hasFailed: boolean; onRetry: () => void }): ReactElement {
-  const { loading, unreadable } = useMessages(historyMessages);
-  const { problems } = useMessages(storageMessages);
-  const { tryAgain } = useMessages(commonMessages);
+  const { loading, unreadable } = useMessages('history');
+  const { problems } = useMessages('storage');
+  const { tryAgain } = useMessages('common');
   const { problem } = useStore(useRuntime().storage.state);
   const { softInk } = usePalette();
   return props.hasFailed ? (
@@ -36,7 +33,7 @@ export function Unread(props: { hasFailed: boolean; onRetry: () => void }): Reac
 }
 
 export function FailedAction({ action }: { action: Action | null }): ReactElement | null {
-  const { failed, failedDetail } = useMessages(historyMessages);
+  const { failed, failedDetail } = useMessages('history');
   return (
     action && <Banner tone="watch" icon="warning" title={failed[action]} detail={failedDetail} />
   );

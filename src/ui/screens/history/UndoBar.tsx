@@ -3,15 +3,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { historyMessages } from '@/i18n/messages/history';
-import { tripFormats } from '@/i18n/tripFormat';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
 import { IconButton } from '@/ui/components/IconButton';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { size, space } from '@/ui/theme';
 
 interface Props {
@@ -22,9 +19,9 @@ interface Props {
 
 /** Has no time limit, which a driver who has looked back at the road would miss. */
 export function UndoBar({ trip, onUndo, onDismiss }: Props): ReactElement {
-  const { deleted, undo } = useMessages(historyMessages);
-  const { dismiss } = useMessages(commonMessages);
-  const format = useMessages(tripFormats);
+  const { deleted, undo } = useMessages('history');
+  const { dismiss } = useMessages('common');
+  const format = useTripFormat();
   const name = format.name(trip.zoneNameSnapshot);
   const when = `${format.shortDate(trip.entryAt)}, ${format.time(trip.entryAt)}`;
   const paddingBottom = useSafeAreaInsets().bottom + space.s;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { journeyMessages } from '@/i18n/messages/journey';
 import { Banner } from '@/ui/components/Banner';
 import { Icon } from '@/ui/components/Icon';
 import { Page, Section } from '@/ui/components/Page';
@@ -23,7 +22,7 @@ export function JourneyScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Journey'>): ReactElement {
-  const words = useMessages(journeyMessages);
+  const words = useMessages('journey');
   const gutters = useGutters();
   const { stops, journey } = useJourney(params);
 
@@ -71,7 +70,7 @@ export function JourneyScreen({
 }
 
 export function JourneyMapScreen({ route }: ScreenProps<'JourneyMap'>): ReactElement {
-  const { intro } = useMessages(journeyMessages);
+  const { intro } = useMessages('journey');
   const { journey } = useJourney(route.params);
   const { bottom } = useSafeAreaInsets();
   return journey ? (

@@ -2,15 +2,13 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formats } from '@/i18n/format';
-import { journeyMessages } from '@/i18n/messages/journey';
 import { nameOf, nearestPlaces, suggestPlaces, type Place } from '@/runtime/journey/places';
 import { usePalette } from '@/ui/components/Field';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
 
@@ -20,8 +18,8 @@ import { SearchField } from '../zones/SearchField';
 export function PlaceScreen({ navigation, route }: ScreenProps<'JourneyPlace'>): ReactElement {
   const { stop, ...others } = route.params;
   const [query, setQuery] = useState('');
-  const words = useMessages(journeyMessages);
-  const format = useMessages(formats);
+  const words = useMessages('journey');
+  const format = useFormat();
   const gutters = useGutters();
   const { line } = usePalette();
 

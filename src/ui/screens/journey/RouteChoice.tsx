@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { journeyMessages } from '@/i18n/messages/journey';
 import type { RouteSummary } from '@/runtime/journey/summary';
 import { Icon } from '@/ui/components/Icon';
 import { Section } from '@/ui/components/Page';
@@ -28,7 +27,7 @@ const Summary = ({ zones, length, roads }: RouteSummary): ReactElement => (
 
 /** The route in two lines or, where two are usual, the choice between them. */
 export function RouteChoice({ summaries, chosenIndex, onChoose }: Props): ReactElement {
-  const { routes } = useMessages(journeyMessages);
+  const { routes } = useMessages('journey');
   const [first, second] = summaries;
   if (first && !second) {
     return (

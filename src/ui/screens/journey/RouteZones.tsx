@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { journeyMessages } from '@/i18n/messages/journey';
-import { zoneMessages } from '@/i18n/messages/zones';
 import { partOf, type Passage } from '@/runtime/journey/placement';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
@@ -22,9 +19,9 @@ export function RouteZones({
   chosenIndex,
   unplaced,
 }: Journey): ReactElement {
-  const words = useMessages(journeyMessages);
-  const { limitsFor } = useMessages(zoneMessages);
-  const { vehicles } = useMessages(commonMessages);
+  const words = useMessages('journey');
+  const { limitsFor } = useMessages('zones');
+  const { vehicles } = useMessages('common');
   const [vehicleClass] = useSetting('vehicleClass');
   const { zones } = useRuntime();
 

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { journeyMessages } from '@/i18n/messages/journey';
 import { nameOf } from '@/runtime/journey/places';
 import type { Stop, Stops } from '@/runtime/journey/plan';
 import { Button } from '@/ui/components/Button';
@@ -10,7 +8,7 @@ import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { size, space } from '@/ui/theme';
 
 interface Props {
@@ -20,8 +18,8 @@ interface Props {
 }
 
 export function StopsForm({ stops, onChoose, onChange }: Props): ReactElement {
-  const words = useMessages(journeyMessages);
-  const format = useMessages(formats);
+  const words = useMessages('journey');
+  const format = useFormat();
   const { from, via, to } = stops;
 
   const field = (stop: Stop): ReactElement => {

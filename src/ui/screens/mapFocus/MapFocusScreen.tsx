@@ -3,8 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { mapMessages } from '@/i18n/messages/map';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { RESULT_STATUS } from '@/ui/components/Icon';
 import { Page } from '@/ui/components/Page';
@@ -27,8 +25,8 @@ export const TripMapScreen = ({ route }: ScreenProps<'TripMap'>): ReactElement =
 );
 
 function MapFocus({ zoneId, trip }: { zoneId: string; trip?: Trip }): ReactElement {
-  const { zoneGone } = useMessages(commonMessages);
-  const { zoneGoneDetail } = useMessages(mapMessages);
+  const { zoneGone } = useMessages('common');
+  const { zoneGoneDetail } = useMessages('map');
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const zone = useZones().zones.find(({ id }) => id === zoneId);

@@ -4,9 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Trip, Zone } from '@/engine';
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { mapMessages } from '@/i18n/messages/map';
 import { leastTimeOf } from '@/runtime/history/analysis';
 import { differingStatedLengthM } from '@/runtime/zones/statedLength';
 import { Button } from '@/ui/components/Button';
@@ -14,7 +11,7 @@ import { Field } from '@/ui/components/Field';
 import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
@@ -29,9 +26,9 @@ interface Props {
 
 export function ZoneDetails({ zone, trip }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'MapFocus'>['navigation']>();
-  const common = useMessages(commonMessages);
-  const words = useMessages(mapMessages);
-  const format = useMessages(formats);
+  const common = useMessages('common');
+  const words = useMessages('map');
+  const format = useFormat();
   const [chosenClass] = useSetting('vehicleClass');
   const insets = useSafeAreaInsets();
 
@@ -85,7 +82,7 @@ export function ZoneDetails({ zone, trip }: Props): ReactElement {
 
 /** What today's list says of the zone, which need not have held for an earlier trip. */
 function ListNotes({ zone }: { zone: Zone }): ReactElement {
-  const words = useMessages(mapMessages);
+  const words = useMessages('map');
   const statedM = differingStatedLengthM(zone);
   return (
     <>

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Trip } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { practiceMessages } from '@/i18n/messages/practice';
 import { Practice } from '@/runtime/practice/practice';
 import type { Route } from '@/runtime/practice/route';
 import { Button } from '@/ui/components/Button';
@@ -30,8 +28,8 @@ interface Props {
 /** One run through the route. It pauses while another screen is in front. */
 export function PracticeDrive({ route, onOpenTrip, onAgain, onClose }: Props): ReactElement {
   const runtime = useRuntime();
-  const { again, hints, simulated } = useMessages(practiceMessages);
-  const { done } = useMessages(commonMessages);
+  const { again, hints, simulated } = useMessages('practice');
+  const { done } = useMessages('common');
   const [practice] = useState(() => new Practice(runtime, route));
   const { summary, passes, hint, isMuted } = useStore(practice.state);
   const isRunning = useIsRunning(practice.session);

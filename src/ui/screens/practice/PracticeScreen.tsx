@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { practiceMessages } from '@/i18n/messages/practice';
 import { chooseRoute } from '@/runtime/practice/route';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Page } from '@/ui/components/Page';
@@ -18,9 +16,9 @@ export function PracticeScreen({
   route: { params },
 }: ScreenProps<'Practice'>): ReactElement {
   const { drive, zones } = useRuntime();
-  const words = useMessages(practiceMessages);
+  const words = useMessages('practice');
 
-  const { back, zoneGone } = useMessages(commonMessages);
+  const { back, zoneGone } = useMessages('common');
   const isTracking = useIsRunning(drive.session);
   const [attempt, setAttempt] = useState(0);
   const [route] = useState(() => chooseRoute(zones.current.zones, zones.index, params?.zoneId));

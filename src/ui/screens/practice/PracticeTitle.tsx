@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { practiceMessages } from '@/i18n/messages/practice';
 import { IconButton } from '@/ui/components/IconButton';
 import { Text } from '@/ui/components/Text';
 import { TITLE_BAR_HEIGHT } from '@/ui/dashboard/layout';
@@ -16,8 +14,8 @@ interface Props {
 
 /** Says at all times that the figures are not real, and what they mean just now. */
 export function PracticeTitle({ hint, onClose }: Props): ReactElement {
-  const { screens } = useMessages(commonMessages);
-  const { close } = useMessages(practiceMessages);
+  const { screens } = useMessages('common');
+  const { close } = useMessages('practice');
   return (
     <View style={styles.bar}>
       <View style={styles.words}>

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trip } from '@/engine';
-import { formats } from '@/i18n/format';
-import { practiceMessages } from '@/i18n/messages/practice';
 import { Headline } from '@/ui/dashboard/Headline';
 import { PANEL, useScale } from '@/ui/dashboard/layout';
 import { Readout } from '@/ui/dashboard/Readout';
 import { SummaryBand } from '@/ui/dashboard/SummaryBand';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 interface Props {
@@ -17,9 +15,9 @@ interface Props {
 }
 
 export function Results({ trips, onOpenTrip }: Props): ReactElement {
-  const { finished, moral, openHint } = useMessages(practiceMessages);
+  const { finished, moral, openHint } = useMessages('practice');
   const scale = useScale();
-  const format = useMessages(formats);
+  const format = useFormat();
   const result = trips.some((trip) => trip.result === 'over') ? 'over' : 'under';
   return (
     <View style={styles.results}>

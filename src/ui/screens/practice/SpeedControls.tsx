@@ -2,20 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formats } from '@/i18n/format';
-import { practiceMessages } from '@/i18n/messages/practice';
 import { FAST_FORWARD, SPEED_KMH, type Practice } from '@/runtime/practice/practice';
 import { Button } from '@/ui/components/Button';
 import { Text } from '@/ui/components/Text';
 import { ControlRow } from '@/ui/dashboard/ControlRow';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { size } from '@/ui/theme';
 
 /** The simulated car's cruise control, and fast-forward. */
 export function SpeedControls({ practice }: { practice: Practice }): ReactElement {
   const { speedKmh, isFast } = useStore(practice.state);
-  const words = useMessages(practiceMessages);
-  const { kmh } = useMessages(formats);
+  const words = useMessages('practice');
+  const { kmh } = useFormat();
   return (
     <ControlRow>
       <View style={styles.stepper}>

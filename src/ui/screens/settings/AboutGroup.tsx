@@ -1,8 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { settingsMessages } from '@/i18n/messages/settings';
 import { Button } from '@/ui/components/Button';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -15,8 +13,8 @@ export function AboutGroup({
 }: {
   onOpen: (screen: 'Privacy' | 'Licences') => void;
 }): ReactElement {
-  const { appName, disclaimer, screens } = useMessages(commonMessages);
-  const words = useMessages(settingsMessages).about;
+  const { appName, disclaimer, screens } = useMessages('common');
+  const words = useMessages('settings').about;
   return (
     <Group title={words.title}>
       <Note icon="info-outline" text={disclaimer} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { settingsMessages } from '@/i18n/messages/settings';
 import { AUTO_STOP_HOURS } from '@/runtime/settings/schema';
 import { Choice } from '@/ui/components/Choice';
 import { Text } from '@/ui/components/Text';
@@ -11,7 +10,7 @@ import { Group } from './Group';
 
 export function AutoStopGroup(): ReactElement {
   const [hours, setHours] = useSetting('autoStopHours');
-  const words = useMessages(settingsMessages).autoStop;
+  const words = useMessages('settings').autoStop;
 
   return (
     <Group title={words.title}>

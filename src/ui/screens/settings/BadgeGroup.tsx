@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { phoneMessages } from '@/i18n/messages/phone';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
 import { Text } from '@/ui/components/Text';
@@ -12,7 +11,7 @@ import { Note } from './Note';
 
 export function BadgeGroup(): ReactElement | null {
   const badge = useBadge();
-  const words = useMessages(phoneMessages).badge;
+  const words = useMessages('phone').badge;
   if (!badge) return null;
 
   const { isOn, isAllowed, setIsOn } = badge;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
-import { settingsMessages } from '@/i18n/messages/settings';
 import { Choice } from '@/ui/components/Choice';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
@@ -10,7 +9,7 @@ import { Group } from './Group';
 
 export function LanguageGroup(): ReactElement {
   const [language, setLanguage] = useSetting('uiLang');
-  const { title, system } = useMessages(settingsMessages).language;
+  const { title, system } = useMessages('settings').language;
   const options = [{ value: 'system', label: system } as const, ...LANGUAGE_OPTIONS];
   return (
     <Group title={title}>

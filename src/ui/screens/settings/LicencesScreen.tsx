@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { licenceMessages } from '@/i18n/messages/licences';
 import { Button } from '@/ui/components/Button';
 import { Page } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
@@ -12,25 +10,27 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import { Group } from './Group';
 import { LIBRARIES_BY_LICENCE, MIT_LICENCE } from './licenceTexts';
 
+const OSM_COPYRIGHT = 'openstreetmap.org/copyright';
+
 export function LicencesScreen(): ReactElement {
   const { device } = useRuntime();
-  const { appName } = useMessages(commonMessages);
-  const { credits, libraries } = useMessages(licenceMessages);
+  const { appName } = useMessages('common');
+  const { credits, libraries } = useMessages('licences');
 
   return (
     <Page>
-      {credits.map(({ title, paragraphs, site }) => (
-        <Group key={title} title={title}>
+      {Object.entries(credits).map(([subject, { title, paragraphs }]) => (
+        <Group key={subject} title={title}>
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} selectable>
               {paragraph}
             </Text>
           ))}
-          {site !== undefined && (
+          {subject === 'map' && (
             <Button
               role="link"
-              label={site}
-              onPress={() => void Linking.openURL(`https://${site}`).catch(device.log)}
+              label={OSM_COPYRIGHT}
+              onPress={() => void Linking.openURL(`https://${OSM_COPYRIGHT}`).catch(device.log)}
             />
           )}
         </Group>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { settingsMessages } from '@/i18n/messages/settings';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 
@@ -9,7 +8,7 @@ import { Group } from './Group';
 const LINKS = ['averagespeed://start', 'averagespeed://stop'];
 
 export function LinksGroup(): ReactElement {
-  const { title, detail } = useMessages(settingsMessages).links;
+  const { title, detail } = useMessages('settings').links;
   return (
     <Group title={title}>
       <Text isSoft>{detail}</Text>

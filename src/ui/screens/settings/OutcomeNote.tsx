@@ -3,9 +3,7 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formats } from '@/i18n/format';
-import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Note, type NoteProps } from './Note';
@@ -13,7 +11,7 @@ import { Note, type NoteProps } from './Note';
 /** What came of the last check, and whether another list is waiting for a pass to end. */
 export function OutcomeNote(): ReactElement {
   const { zones } = useRuntime();
-  const { waiting } = useMessages(zoneUpdateMessages);
+  const { waiting } = useMessages('zoneUpdates');
   const isWaiting = useSyncExternalStore(zones.subscribe, () => zones.isWaiting);
   const note = useWording(isWaiting);
   const title = note?.title;
@@ -34,8 +32,8 @@ export function OutcomeNote(): ReactElement {
 function useWording(isWaiting: boolean): NoteProps | null {
   const { zones, zoneUpdates } = useRuntime();
   const { outcome } = useStore(zoneUpdates.state);
-  const words = useMessages(zoneUpdateMessages);
-  const format = useMessages(formats);
+  const words = useMessages('zoneUpdates');
+  const format = useFormat();
   const day = (dataDate: string): string => format.date(parseISO(dataDate));
   const failure = { icon: 'error-outline', text: words.kept } as const;
   if (!outcome) return null;

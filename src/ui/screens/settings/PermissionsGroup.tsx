@@ -2,9 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { phoneMessages } from '@/i18n/messages/phone';
-import { settingsMessages } from '@/i18n/messages/settings';
-import { welcomeMessages } from '@/i18n/messages/welcome';
 import type { Permission } from '@/runtime/permissions/port';
 import { Button } from '@/ui/components/Button';
 import { Text } from '@/ui/components/Text';
@@ -18,8 +15,8 @@ import { MUST_LEAD_TO_PROMPT } from '../welcome/PermissionStep';
 export function PermissionsGroup(): ReactElement | null {
   const { permissions, device } = useRuntime();
   const status = useStore(permissions.state);
-  const { battery } = useMessages(phoneMessages);
-  const { title } = useMessages(settingsMessages).permissions;
+  const { battery } = useMessages('phone');
+  const { title } = useMessages('settings').permissions;
   // Neither system grants "always" before "while using".
   const lacksAlways = status?.hasAlways === false && status.problem === null;
   const lacksNotifications = status?.hasNotifications === false;
@@ -39,9 +36,9 @@ export function PermissionsGroup(): ReactElement | null {
 /** A system that was refused before shows no dialog, so the second tap leads to its settings. */
 function PermissionOffer({ permission }: { permission: Permission }): ReactElement {
   const { permissions, device } = useRuntime();
-  const words = useMessages(welcomeMessages);
+  const words = useMessages('welcome');
   const { title, detail, allow } = words.permissions[permission];
-  const { openSettings } = useMessages(settingsMessages).permissions;
+  const { openSettings } = useMessages('settings').permissions;
   const [wasAsked, setWasAsked] = useState(false);
 
   const ask = async (): Promise<void> => {

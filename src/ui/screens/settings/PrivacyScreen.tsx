@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { privacyMessages } from '@/i18n/messages/privacy';
 import { Page, Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -8,7 +7,7 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { Group } from './Group';
 
 export function PrivacyScreen(): ReactElement {
-  const { summary, sections } = useMessages(privacyMessages);
+  const { summary, sections } = useMessages('privacy');
   return (
     <Page tabIndex={0}>
       <Section>

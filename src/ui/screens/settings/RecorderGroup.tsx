@@ -1,12 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { formats } from '@/i18n/format';
-import { recorderMessages } from '@/i18n/messages/recorder';
 import { Button } from '@/ui/components/Button';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
@@ -23,8 +21,8 @@ export function RecorderGroup(): ReactElement {
   const { span } = useStore(recorder.state);
   const { isBusy, failed, attempt } = useAttempt();
   const [isAsking, setIsAsking] = useState(false);
-  const words = useMessages(recorderMessages);
-  const { date, time } = useMessages(formats);
+  const words = useMessages('recorder');
+  const { date, time } = useFormat();
   const finished = status === 'off' && span;
 
   useEffect(() => void recorder.load().catch(device.log), [recorder, device, status]);

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { retentionMessages } from '@/i18n/messages/retention';
 import { RETENTION_MONTHS } from '@/runtime/settings/schema';
 import { Choice } from '@/ui/components/Choice';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
@@ -18,7 +17,7 @@ export function RetentionGroup(): ReactElement {
   const [months, setMonths] = useSetting('retentionMonths');
   /** The count is null if the history could not be read. */
   const [asked, setAsked] = useState<{ next: Months; count: number | null } | null>(null);
-  const words = useMessages(retentionMessages);
+  const words = useMessages('retention');
 
   async function choose(next: Months): Promise<void> {
     if (next === months) return;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { vehicleMessages } from '@/i18n/messages/vehicles';
 import { Page, Section } from '@/ui/components/Page';
 import { VehiclePicker } from '@/ui/components/VehiclePicker';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -26,7 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <>
       <SyncBanner />
       <Page>
-        <Section title={useMessages(vehicleMessages).title}>
+        <Section title={useMessages('vehicles').title}>
           <VehiclePicker />
         </Section>
         <LanguageGroup />

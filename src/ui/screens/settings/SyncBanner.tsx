@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { settingsMessages } from '@/i18n/messages/settings';
 import { Banner } from '@/ui/components/Banner';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -11,8 +9,8 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 export function SyncBanner(): ReactElement | null {
   const { settings } = useRuntime();
   const { isLoaded, hasFailedSave } = useStore(settings.state);
-  const { notRead, notSaved } = useMessages(settingsMessages);
-  const { tryAgain } = useMessages(commonMessages);
+  const { notRead, notSaved } = useMessages('settings');
+  const { tryAgain } = useMessages('common');
 
   if (isLoaded && !hasFailedSave) return null;
   return (

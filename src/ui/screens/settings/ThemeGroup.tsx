@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { settingsMessages } from '@/i18n/messages/settings';
 import { THEMES } from '@/runtime/settings/schema';
 import { Choice } from '@/ui/components/Choice';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -10,7 +9,7 @@ import { Group } from './Group';
 
 export function ThemeGroup(): ReactElement {
   const [theme, setTheme] = useSetting('theme');
-  const words = useMessages(settingsMessages).theme;
+  const words = useMessages('settings').theme;
   const options = THEMES.map((value) => ({ value, label: words[value] }));
   return (
     <Group title={words.title}>

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
-import { settingsMessages } from '@/i18n/messages/settings';
 import { VOICE_AMOUNTS } from '@/runtime/settings/schema';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
@@ -17,7 +16,7 @@ import { VoiceHelp } from './VoiceHelp';
 
 export function VoiceGroup(): ReactElement {
   const { voice, settings, device } = useRuntime();
-  const words = useMessages(settingsMessages).voice;
+  const words = useMessages('settings').voice;
   const [isOn, setIsOn] = useSetting('voiceOn');
   const [amount, setAmount] = useSetting('voiceAmount');
   const [, setLanguage] = useSetting('voiceLang');
@@ -62,7 +61,7 @@ export function VoiceGroup(): ReactElement {
         onChange={setLanguage}
       />
       {missing.includes(language) && (
-        <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.noBulgarian} />
+        <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.inEnglish} />
       )}
       <Button icon="volume-up" label={words.soundCheck} onPress={checkSound} />
       {hasFailed && <Note icon="error-outline" text={words.soundCheckFailed} />}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { phoneMessages } from '@/i18n/messages/phone';
 import { Button } from '@/ui/components/Button';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -11,7 +10,7 @@ import { Note } from './Note';
 /** What to do when the sound check is not heard. */
 export function VoiceHelp(): ReactElement {
   const { voice, installVoice, settings, device } = useRuntime();
-  const words = useMessages(phoneMessages);
+  const words = useMessages('phone');
   const language = useStore(settings.state, () => settings.voiceLanguage);
   const isMissing = useStore(voice.state, ({ missing }) => missing.includes(language));
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { webAppMessages } from '@/i18n/messages/webApp';
 import { Button } from '@/ui/components/Button';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -15,7 +14,7 @@ const ICONS = { saving: 'downloading', saved: 'offline-pin', missing: 'cloud-off
 export function WebAppGroup(): ReactElement | null {
   const { webApp } = useRuntime();
   const state = useWebAppState();
-  const words = useMessages(webAppMessages);
+  const words = useMessages('webApp');
   if (!webApp || !state) return null;
 
   const { offlineCopy, isPersistent, installWay } = state;

@@ -3,14 +3,10 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { zoneMessages } from '@/i18n/messages/zones';
-import { zoneUpdateMessages } from '@/i18n/messages/zoneUpdates';
 import { isOld, OLD_AFTER_DAYS } from '@/runtime/zones/age';
 import { Button } from '@/ui/components/Button';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 import { useZones } from '@/ui/hooks/useZones';
@@ -26,10 +22,10 @@ export function ZoneDataGroup(): ReactElement {
   const canRevert = useSyncExternalStore(list.subscribe, () => list.latest.source !== 'bundled');
   const { isChecking } = useStore(zoneUpdates.state);
   const [lastCheck] = useSetting('lastUpdateCheck');
-  const words = useMessages(zoneUpdateMessages);
-  const { dataFrom } = useMessages(commonMessages);
-  const { count } = useMessages(zoneMessages);
-  const format = useMessages(formats);
+  const words = useMessages('zoneUpdates');
+  const { dataFrom } = useMessages('common');
+  const { count } = useMessages('zones');
+  const format = useFormat();
   // Unlike `new Date`, it reads a bare date as local midnight, so no time zone shifts the day.
   const date = format.date(parseISO(dataDate));
 

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ticketMessages } from '@/i18n/messages/ticket';
-import { tripFormats } from '@/i18n/tripFormat';
 import { DEADLINE_DAYS, lastDayOf } from '@/runtime/ticket/law';
 import type { Ticket } from '@/runtime/ticket/ticket';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 
 export function Deadlines({ receivedOn }: Pick<Ticket, 'receivedOn'>): ReactElement {
-  const words = useMessages(ticketMessages).deadlines;
-  const { date } = useMessages(tripFormats);
+  const words = useMessages('ticket').deadlines;
+  const { date } = useTripFormat();
   const when = (days: number): string =>
     receivedOn === null ? words.within(days) : words.by(date(lastDayOf(receivedOn, days)));
   return (

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { toKmh, toMps } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { ticketMessages } from '@/i18n/messages/ticket';
-import { tripFormats } from '@/i18n/tripFormat';
 import type { Assessment, Charge } from '@/runtime/ticket/assess';
 import type { Claim, Ticket } from '@/runtime/ticket/ticket';
 import { usePalette } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useZones } from '@/ui/hooks/useZones';
 import { space } from '@/ui/theme';
 
@@ -25,8 +22,8 @@ interface Props {
 }
 
 export function Findings(props: Props): ReactElement {
-  const words = useMessages(ticketMessages);
-  const listDate = useMessages(tripFormats).date(Date.parse(useZones().dataDate));
+  const words = useMessages('ticket');
+  const listDate = useTripFormat().date(Date.parse(useZones().dataDate));
   return (
     <Section title={words.figures}>
       <View testID="findings">
@@ -40,9 +37,9 @@ export function Findings(props: Props): ReactElement {
 }
 
 function LimitFinding(props: Props & { listDate: string }): ReactElement {
-  const words = useMessages(ticketMessages).limit;
-  const { vehicles } = useMessages(commonMessages);
-  const { speed } = useMessages(tripFormats);
+  const words = useMessages('ticket').limit;
+  const { vehicles } = useMessages('common');
+  const { speed } = useTripFormat();
   const { vehicleClass, statesLimit } = props.ticket;
   const { zone } = props.claim;
   const charge = props.assessment.onListedLimit;
@@ -59,8 +56,8 @@ function LimitFinding(props: Props & { listDate: string }): ReactElement {
 }
 
 function SumFinding({ ticket, claim, assessment }: Props): ReactElement {
-  const words = useMessages(ticketMessages).sum;
-  const format = useMessages(tripFormats);
+  const words = useMessages('ticket').sum;
+  const format = useTripFormat();
   const { durationS, statesSpeed } = ticket;
   const { lengthM, measuredKmh } = claim;
   if (!lengthM || !durationS) {
@@ -82,8 +79,8 @@ function SumFinding({ ticket, claim, assessment }: Props): ReactElement {
 }
 
 function LengthFinding({ claim: { zone, lengthM }, assessment }: Props): ReactElement | null {
-  const words = useMessages(ticketMessages).length;
-  const { metres, exactSpeed } = useMessages(tripFormats);
+  const words = useMessages('ticket').length;
+  const { metres, exactSpeed } = useTripFormat();
   const charge = assessment.onRoadLength;
   if (!charge || !zone || !lengthM) return null;
   const detail = words.detail(
@@ -103,8 +100,8 @@ interface FindingProps {
 }
 
 function Finding({ kind, title, detail, charge }: FindingProps): ReactElement {
-  const words = useMessages(ticketMessages);
-  const { euro } = useMessages(tripFormats);
+  const words = useMessages('ticket');
+  const { euro } = useTripFormat();
   const [lower, higher] =
     charge?.fines.map((fine) => (fine ? euro(fine.euro) : words.fine.none)) ?? [];
   return (

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { ticketMessages } from '@/i18n/messages/ticket';
-import { tripFormats } from '@/i18n/tripFormat';
 import type { Charge } from '@/runtime/ticket/assess';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 
 import { Facts } from '../trip/Facts';
 
 export function FineSection({ charge }: { charge: Charge }): ReactElement {
-  const words = useMessages(ticketMessages).fine;
-  const { limit } = useMessages(commonMessages);
-  const { speed, exactSpeed, euro } = useMessages(tripFormats);
+  const words = useMessages('ticket').fine;
+  const { limit } = useMessages('common');
+  const { speed, exactSpeed, euro } = useTripFormat();
   const { measuredKmh, chargedKmh, limitKmh } = charge;
   const fines = charge.fines.filter((fine) => fine !== null);
   return (

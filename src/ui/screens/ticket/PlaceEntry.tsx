@@ -3,10 +3,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Zone } from '@/engine';
-import { formats } from '@/i18n/format';
 import type { TicketFields } from '@/runtime/ticket/form';
 import { zonesMeantBy, zonesMentioning } from '@/runtime/ticket/places';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat } from '@/ui/hooks/useMessages';
 
 import { Entry, Option } from './fields';
 
@@ -14,7 +13,7 @@ const MAX_SUGGESTIONS = 4;
 
 /** Suggests sections as the driver types, first those that end at the place. */
 export function PlaceEntry({ zones }: { zones: readonly Zone[] }): ReactElement {
-  const { name } = useMessages(formats);
+  const { name } = useFormat();
   const { setValue, setFocus, clearErrors } = useFormContext<TicketFields>();
   const text = useWatch<TicketFields, 'place'>({ name: 'place' });
   const found = [...zonesMeantBy(text, zones), ...zonesMentioning(text, zones)];

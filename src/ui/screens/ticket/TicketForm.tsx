@@ -4,8 +4,6 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Zone } from '@/engine';
-import { ticketFormMessages } from '@/i18n/messages/ticketForm';
-import { typingMessages } from '@/i18n/messages/typing';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
@@ -20,8 +18,8 @@ interface Props {
 }
 
 export function TicketForm({ zones, onCheck }: Props): ReactElement {
-  const { intro, hints, optional, check } = useMessages(ticketFormMessages);
-  const { dayPattern, timePattern } = useMessages(typingMessages);
+  const { intro, hints, optional, check } = useMessages('ticketForm');
+  const { dayPattern, timePattern } = useMessages('typing');
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
     <KeyboardAvoidingView

@@ -1,8 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import type { Trip } from '@/engine';
-import { ticketMessages } from '@/i18n/messages/ticket';
-import { tripFormats } from '@/i18n/tripFormat';
 import { assess, findTrips, tripsOf } from '@/runtime/ticket/assess';
 import { LAW_DATE } from '@/runtime/ticket/law';
 import type { Ticket } from '@/runtime/ticket/ticket';
@@ -11,7 +9,7 @@ import { Choice } from '@/ui/components/Choice';
 import { Field } from '@/ui/components/Field';
 import { Page, Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Deadlines } from './Deadlines';
@@ -29,8 +27,8 @@ interface Props {
 
 export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElement {
   const { history, device } = useRuntime();
-  const words = useMessages(ticketMessages);
-  const format = useMessages(tripFormats);
+  const words = useMessages('ticket');
+  const format = useTripFormat();
   const { claims, exits } = ticket;
 
   const [lookup, setLookup] = useState<Trip[] | 'loading' | 'failed'>('loading');

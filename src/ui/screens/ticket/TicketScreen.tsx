@@ -3,7 +3,6 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useMemo, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { ticketFormMessages } from '@/i18n/messages/ticketForm';
 import { EMPTY_FIELDS, ticketSchema } from '@/runtime/ticket/form';
 import type { Ticket } from '@/runtime/ticket/ticket';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
@@ -18,12 +17,13 @@ import { TicketResult } from './TicketResult';
 /** The ticket lives in this screen's state alone: not in the database, nor in the address. */
 export function TicketScreen({ navigation }: ScreenProps<'Ticket'>): ReactElement {
   const { device, settings } = useRuntime();
-  const { errors, leave } = useMessages(ticketFormMessages);
+  const { errors, leave } = useMessages('ticketForm');
+  const typing = useMessages('typing');
   const edition = useZones();
   const zones = useMemo(() => [...edition.zones, ...edition.withdrawn], [edition]);
   const form = useForm({
     defaultValues: { ...EMPTY_FIELDS, vehicleClass: settings.values.vehicleClass },
-    resolver: zodResolver(ticketSchema(zones, device.now, errors)),
+    resolver: zodResolver(ticketSchema(zones, device.now, { ...typing, ...errors })),
   });
   const [ticket, setTicket] = useState<Ticket | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { toKmh, type Trip } from '@/engine';
-import { ticketMessages } from '@/i18n/messages/ticket';
-import { tripFormats } from '@/i18n/tripFormat';
 import { workingOf } from '@/runtime/history/working';
 import { isOtherLength, tripsOf } from '@/runtime/ticket/assess';
 import type { Claim } from '@/runtime/ticket/ticket';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 interface Props {
@@ -20,8 +18,8 @@ interface Props {
 
 /** With no trip in the ticket's zone, one in another at that time may be the one that it means. */
 export function YourTrips({ trips, ...props }: Props & { trips: Trip[] }): ReactElement {
-  const words = useMessages(ticketMessages).trip;
-  const { name } = useMessages(tripFormats);
+  const words = useMessages('ticket').trip;
+  const { name } = useTripFormat();
   const matching = tripsOf(props.claim, trips);
   const others = matching.length === 0 ? trips : [];
   return (
@@ -41,8 +39,8 @@ export function YourTrips({ trips, ...props }: Props & { trips: Trip[] }): React
 /** Both averages are before the tolerance. */
 function MatchingTrip({ trip, claim, onOpen }: Props & { trip: Trip }): ReactElement {
   const { zone, measuredKmh } = claim;
-  const words = useMessages(ticketMessages).trip;
-  const format = useMessages(tripFormats);
+  const words = useMessages('ticket').trip;
+  const format = useTripFormat();
   const working = workingOf(trip);
   const average = (caption: string, kmh: number): ReactElement => (
     <View accessible style={styles.side}>

@@ -3,8 +3,6 @@ import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { VEHICLE_CLASSES } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { ticketFormMessages } from '@/i18n/messages/ticketForm';
 import type { TicketFields } from '@/runtime/ticket/form';
 import { Icon, type IconName } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
@@ -26,7 +24,7 @@ interface EntryProps extends Omit<TextFieldProps, 'label'> {
 }
 
 export function Entry({ name, next, ...props }: EntryProps): ReactElement {
-  const { labels } = useMessages(ticketFormMessages);
+  const { labels } = useMessages('ticketForm');
   const { setFocus } = useFormContext<TicketFields>();
   const {
     field: { ref, value, onChange, onBlur },
@@ -65,7 +63,7 @@ export function Option({
 }
 
 export function Tick({ name }: { name: TickName }): ReactElement {
-  const { labels } = useMessages(ticketFormMessages);
+  const { labels } = useMessages('ticketForm');
   const { value, onChange } = useController<TicketFields, TickName>({ name }).field;
   return (
     <Option
@@ -79,8 +77,8 @@ export function Tick({ name }: { name: TickName }): ReactElement {
 }
 
 export function VehicleChoice(): ReactElement {
-  const label = useMessages(ticketFormMessages).labels.vehicleClass;
-  const { vehicles } = useMessages(commonMessages);
+  const label = useMessages('ticketForm').labels.vehicleClass;
+  const { vehicles } = useMessages('common');
   const { value, onChange } = useController<TicketFields>({ name: 'vehicleClass' }).field;
   return (
     <View role="radiogroup" aria-label={label}>

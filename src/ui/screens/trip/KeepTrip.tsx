@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { tripMessages } from '@/i18n/messages/trip';
-import { tripFormats } from '@/i18n/tripFormat';
 import { expiryOf } from '@/runtime/history/retention';
 import type { ListedTrip } from '@/runtime/history/tripTable';
 import { Button } from '@/ui/components/Button';
@@ -9,7 +7,7 @@ import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { Field } from '@/ui/components/Field';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
@@ -19,8 +17,8 @@ import { useAttempt } from '../history/useAttempt';
 /** Says when a trip will expire, and lets the driver keep it for good. */
 export function KeepTrip({ trip }: { trip: ListedTrip }): ReactElement {
   const { history, retention, device } = useRuntime();
-  const words = useMessages(tripMessages).keep;
-  const { date } = useMessages(tripFormats);
+  const words = useMessages('trip').keep;
+  const { date } = useTripFormat();
   const [months] = useSetting('retentionMonths');
   const [isAsking, setIsAsking] = useState(false);
   const { failed, attempt } = useAttempt();

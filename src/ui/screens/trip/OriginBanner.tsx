@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { storageMessages } from '@/i18n/messages/storage';
-import { tripMessages } from '@/i18n/messages/trip';
 import type { FoundTrip } from '@/runtime/history/history';
 import { Banner } from '@/ui/components/Banner';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -11,8 +9,8 @@ import { useSetting } from '@/ui/hooks/useSetting';
 
 /** Says why a trip is not in the history. */
 export function OriginBanner({ origin }: Pick<FoundTrip, 'origin'>): ReactElement | null {
-  const words = useMessages(tripMessages);
-  const { problems } = useMessages(storageMessages);
+  const words = useMessages('trip');
+  const { problems } = useMessages('storage');
   const { problem } = useStore(useRuntime().storage.state);
   const [retentionMonths] = useSetting('retentionMonths');
 

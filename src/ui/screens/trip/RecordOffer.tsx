@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { Language } from '@/i18n/language';
-import { recordMessages } from '@/i18n/messages/record';
 import { OFFICIAL_LANGUAGE } from '@/runtime/history/record/record';
 import type { TripRecord } from '@/runtime/history/tripTable';
 import { Button } from '@/ui/components/Button';
@@ -16,7 +15,7 @@ import { useAttempt } from '../history/useAttempt';
 export function RecordOffer({ record }: { record: TripRecord }): ReactElement {
   const { history } = useRuntime();
   const uiLanguage = useLanguage();
-  const words = useMessages(recordMessages);
+  const words = useMessages('record');
   const { isBusy, failed, attempt } = useAttempt();
   const buttonFor = (language: Language, label: string): ReactElement => (
     <Button

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { historyMessages } from '@/i18n/messages/history';
 import type { FoundTrip } from '@/runtime/history/history';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
@@ -22,8 +20,8 @@ interface Props {
 export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElement {
   const { history } = useRuntime();
   const language = useLanguage();
-  const words = useMessages(historyMessages);
-  const { showOnMap, zoneGone } = useMessages(commonMessages);
+  const words = useMessages('history');
+  const { showOnMap, zoneGone } = useMessages('common');
   const { trip, origin } = found;
   const isListed = useZones().zones.some(({ id }) => id === trip.zoneId);
   const { isBusy, failed, attempt } = useAttempt();

@@ -1,15 +1,13 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 
 import type { Trip } from '@/engine';
-import { tripMessages } from '@/i18n/messages/trip';
-import { tripFormats } from '@/i18n/tripFormat';
 import { otherFactsOf, storyOf, workingFactsOf } from '@/runtime/history/account';
 import { marginOf, readingsOf } from '@/runtime/history/analysis';
 import type { TripRecord } from '@/runtime/history/tripTable';
 import { workingOf } from '@/runtime/history/working';
 import { Page, Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useLanguage, useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size } from '@/ui/theme';
 
@@ -60,7 +58,7 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
 function SecondBySecond({ record }: { record: TripRecord }): ReactElement {
   const { trip } = record;
   const language = useLanguage();
-  const words = useMessages(tripMessages);
+  const words = useMessages('trip');
   const readings = useMemo(() => readingsOf(record), [record]);
   const margin = useMemo(() => marginOf(readings, trip), [readings, trip]);
   return (
@@ -80,12 +78,12 @@ function SecondBySecond({ record }: { record: TripRecord }): ReactElement {
 
 function Figures({ trip }: { trip: Trip }): ReactElement {
   const language = useLanguage();
-  const words = useMessages(tripMessages);
+  const words = useMessages('trip');
   return (
     <>
       <Section title={words.howAverage}>
         <Text testID="sum" variant="label">
-          {useMessages(tripFormats).sum(workingOf(trip))}
+          {useTripFormat().sum(workingOf(trip))}
         </Text>
         <Facts testID="working" facts={workingFactsOf(trip, language)} />
         <Text variant="caption" isSoft>

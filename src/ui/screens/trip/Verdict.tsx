@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Trip } from '@/engine';
-import { commonMessages } from '@/i18n/messages/common';
-import { tripFormats } from '@/i18n/tripFormat';
 import { verdictOf } from '@/runtime/history/account';
 import { workingOf } from '@/runtime/history/working';
 import { Field } from '@/ui/components/Field';
@@ -11,13 +9,13 @@ import { Icon, RESULT_STATUS, STATUS_ICONS } from '@/ui/components/Icon';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
-import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useLanguage, useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 /** Where and when the pass was, and how it ended, on the colour of its result. */
 export function Verdict({ trip }: { trip: Trip }): ReactElement {
-  const format = useMessages(tripFormats);
-  const common = useMessages(commonMessages);
+  const format = useTripFormat();
+  const common = useMessages('common');
   const language = useLanguage();
   const status = RESULT_STATUS[trip.result];
   const { entryAt, exitAt } = workingOf(trip);

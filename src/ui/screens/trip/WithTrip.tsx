@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
-import { tripMessages } from '@/i18n/messages/trip';
 import type { FoundTrip } from '@/runtime/history/history';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Page } from '@/ui/components/Page';
@@ -37,7 +36,7 @@ interface Props {
 /** Draws a trip once it is found, and until then says why it is not. */
 export function WithTrip({ id, children }: Props): ReactElement {
   const [lookup, retry] = useTrip(id);
-  const { gone } = useMessages(tripMessages);
+  const { gone } = useMessages('trip');
   if (typeof lookup === 'object') return children(lookup);
   return (
     <Page>

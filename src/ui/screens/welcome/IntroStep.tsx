@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
-import { commonMessages } from '@/i18n/messages/common';
-import { webAppMessages } from '@/i18n/messages/webApp';
-import { welcomeMessages } from '@/i18n/messages/welcome';
 import { Button } from '@/ui/components/Button';
 import { Choice } from '@/ui/components/Choice';
 import { Field } from '@/ui/components/Field';
@@ -28,11 +25,9 @@ interface Props {
 
 /** The language, what the app is for, what its colours mean, and what it does not promise. */
 export function IntroStep({ onNext, onPractise }: Props): ReactElement {
-  const common = useMessages(commonMessages);
-  const words = useMessages(welcomeMessages);
-  const { purpose } = useMessages<{ purpose: string }>(
-    useRuntime().webApp ? webAppMessages : welcomeMessages,
-  );
+  const common = useMessages('common');
+  const words = useMessages('welcome');
+  const { purpose } = useMessages(useRuntime().webApp ? 'webApp' : 'welcome');
   const language = useLanguage();
   const [, setLanguage] = useSetting('uiLang');
   const gutters = useGutters();

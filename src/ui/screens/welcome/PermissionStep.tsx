@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { welcomeMessages } from '@/i18n/messages/welcome';
 import type { Permission } from '@/runtime/permissions/port';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';
@@ -35,7 +34,7 @@ interface Props {
 /** Gives the reason before the system asks. Any answer, or none, leads on. */
 export function PermissionStep({ permission, isGranted, onNext }: Props): ReactElement {
   const { permissions, device } = useRuntime();
-  const words = useMessages(welcomeMessages);
+  const words = useMessages('welcome');
   const { title, detail, note, allow } = words.permissions[permission];
   const [wasAsked, setWasAsked] = useState(false);
   const iconSize = useWindowDimensions().height * ICON_SHARE;

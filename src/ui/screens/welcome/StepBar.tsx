@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { welcomeMessages } from '@/i18n/messages/welcome';
 import { IconButton } from '@/ui/components/IconButton';
 import { ProgressBar } from '@/ui/components/ProgressBar';
 import { useGutters } from '@/ui/hooks/useGutters';
@@ -17,8 +15,8 @@ interface Props {
 }
 
 export function StepBar({ done, left, onBack }: Props): ReactElement {
-  const { back } = useMessages(commonMessages);
-  const { step } = useMessages(welcomeMessages);
+  const { back } = useMessages('common');
+  const { step } = useMessages('welcome');
   const number = done + 1;
   const count = number + left;
   return (

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { commonMessages } from '@/i18n/messages/common';
-import { welcomeMessages } from '@/i18n/messages/welcome';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
@@ -11,8 +9,8 @@ import { useMessages } from '@/ui/hooks/useMessages';
 import { stepButtonStyle, StepPage } from './StepPage';
 
 export function VehicleStep({ onNext }: { onNext: () => void }): ReactElement {
-  const { done } = useMessages(commonMessages);
-  const { vehicle } = useMessages(welcomeMessages);
+  const { done } = useMessages('common');
+  const { vehicle } = useMessages('welcome');
   return (
     <StepPage
       buttons={

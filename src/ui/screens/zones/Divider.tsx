@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { zoneMessages } from '@/i18n/messages/zones';
 import { usePalette } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
@@ -10,7 +9,7 @@ import { size, space } from '@/ui/theme';
 
 /** The hairline under a zone. Screen readers hear of a shared camera in the zone's own label. */
 export function Divider({ isSharedCamera }: { isSharedCamera: boolean }): ReactElement {
-  const { sharedCamera } = useMessages(zoneMessages);
+  const { sharedCamera } = useMessages('zones');
   const { line } = usePalette();
   return (
     <View aria-hidden style={styles.row}>

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { journeyMessages } from '@/i18n/messages/journey';
 import { nameOf } from '@/runtime/journey/places';
 import { isJourney, type Stops } from '@/runtime/journey/plan';
 import { titleOf } from '@/runtime/journey/summary';
@@ -10,7 +8,7 @@ import { Icon } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { size, space } from '@/ui/theme';
 
 import { paramsOf, useJourney } from '../journey/useJourney';
@@ -22,8 +20,8 @@ interface Props {
 
 /** The way to Journey, with the places that the search names and what lies between them. */
 export function JourneyLink({ stops, onPress }: Props): ReactElement {
-  const words = useMessages(journeyMessages);
-  const format = useMessages(formats);
+  const words = useMessages('journey');
+  const format = useFormat();
   const language = useLanguage();
   const { journey } = useJourney(paramsOf(stops));
 

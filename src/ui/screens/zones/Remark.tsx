@@ -2,11 +2,9 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { zoneMessages } from '@/i18n/messages/zones';
 import { Icon, type IconName } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useZones } from '@/ui/hooks/useZones';
 import { space, textStyles } from '@/ui/theme';
 
@@ -22,8 +20,8 @@ export function Remark({ icon, text }: { icon: IconName; text: string }): ReactE
 
 /** A suspension may have ended since, so it is never told without the list's date. */
 export function useSuspendedText(): string {
-  const date = useMessages(formats).date(parseISO(useZones().dataDate));
-  return useMessages(zoneMessages).suspended(date);
+  const date = useFormat().date(parseISO(useZones().dataDate));
+  return useMessages('zones').suspended(date);
 }
 
 export const SuspendedRemark = (): ReactElement => (

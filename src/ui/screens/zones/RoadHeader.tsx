@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
 import { placesAlong, type Carriageway } from '@/runtime/zones/roads';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 export function RoadHeader(carriageway: Carriageway): ReactElement {
   const { road, direction, zones } = carriageway;
-  const format = useMessages(formats);
+  const format = useFormat();
   const name = format.name({
     nameBg: zones[0]?.roadNameBg ?? road,
     nameEn: zones[0]?.roadNameEn ?? road,

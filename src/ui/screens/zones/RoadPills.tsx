@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { zoneMessages } from '@/i18n/messages/zones';
 import { Button } from '@/ui/components/Button';
 import { useGutters, useIsRoomy } from '@/ui/hooks/useGutters';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -21,7 +20,7 @@ export function RoadPills({ roads, query, onChange }: Props): ReactElement {
     <ScrollView
       horizontal
       role="group"
-      aria-label={useMessages(zoneMessages).roads}
+      aria-label={useMessages('zones').roads}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={[styles.row, useGutters(), isRoomy && { width, flexWrap: 'wrap' }]}

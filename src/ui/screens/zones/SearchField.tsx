@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { zoneMessages } from '@/i18n/messages/zones';
 import { Field } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { Touchable } from '@/ui/components/Touchable';
@@ -20,7 +19,7 @@ interface Props extends Pick<
 const MAX_QUERY_LENGTH = 120;
 
 export function SearchField({ query, onChange, ...input }: Props): ReactElement {
-  const words = useMessages(zoneMessages);
+  const words = useMessages('zones');
   const { ground, ink, softInk } = useTheme().tones.quiet;
   const [hasFocus, setHasFocus] = useState(false);
 

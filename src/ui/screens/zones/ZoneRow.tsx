@@ -3,16 +3,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Zone } from '@/engine';
-import { formats } from '@/i18n/format';
-import { commonMessages } from '@/i18n/messages/common';
-import { zoneMessages } from '@/i18n/messages/zones';
 import { leastTimeOf } from '@/runtime/history/analysis';
 import { usePalette } from '@/ui/components/Field';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
@@ -41,9 +38,9 @@ export const ZoneRow = memo(function ZoneRow({
 }: Props) {
   const navigation = useNavigation<ScreenProps<'Zones'>['navigation']>();
   const [vehicleClass] = useSetting('vehicleClass');
-  const words = useMessages(zoneMessages);
-  const common = useMessages(commonMessages);
-  const format = useMessages(formats);
+  const words = useMessages('zones');
+  const common = useMessages('common');
+  const format = useFormat();
   const { ink } = usePalette();
   const suspended = useSuspendedText();
 

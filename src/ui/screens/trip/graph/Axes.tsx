@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 
-import { tripFormats } from '@/i18n/tripFormat';
 import type { GraphLayout } from '@/runtime/history/graph/layout';
 import { inksOf } from '@/runtime/history/graph/legend';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useTripFormat } from '@/ui/hooks/useMessages';
 import { space, textStyles, useTheme } from '@/ui/theme';
 
 /** Around the plot, for the labels. */
@@ -19,7 +18,7 @@ export function Axes({
   layout: GraphLayout;
   limitKmh: number;
 }): ReactElement {
-  const format = useMessages(tripFormats);
+  const format = useTripFormat();
   const { limit } = inksOf(useTheme());
   const { yAt, limitY, height } = layout;
   const beside = (y: number): TextStyle[] => [styles.speed, { top: y - LABEL.height / 2 }];

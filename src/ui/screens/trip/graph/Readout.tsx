@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formats } from '@/i18n/format';
-import { tripMessages } from '@/i18n/messages/trip';
 import type { Reading } from '@/runtime/history/analysis';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 type Cell = [caption: string, value: string];
 
 export function useReadoutCells(reading: Reading | undefined): Cell[] {
-  const format = useMessages(formats);
-  const words = useMessages(tripMessages);
+  const format = useFormat();
+  const words = useMessages('trip');
   if (!reading) return [];
   const { tOffsetS, distanceM, speedKmh, avgKmh, isGap } = reading;
   return [
@@ -24,7 +22,7 @@ export function useReadoutCells(reading: Reading | undefined): Cell[] {
 
 /** Stands above the graph, clear of the finger. It keeps its height while it shows the hint. */
 export function Readout({ cells, isShown }: { cells: Cell[]; isShown: boolean }): ReactElement {
-  const { graphHint } = useMessages(tripMessages);
+  const { graphHint } = useMessages('trip');
   return (
     <View aria-hidden testID="readout" style={styles.row}>
       {cells.map(([caption, value], index) => (

@@ -4,12 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp, type Trip } from '@/engine';
-import { formats } from '@/i18n/format';
-import { tripMessages } from '@/i18n/messages/trip';
 import type { Reading } from '@/runtime/history/analysis';
 import { layOutGraph } from '@/runtime/history/graph/layout';
 import { Text } from '@/ui/components/Text';
-import { useMessages } from '@/ui/hooks/useMessages';
+import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
 import { Axes, AXIS_MARGINS } from './Axes';
@@ -30,8 +28,8 @@ const STEPS: Partial<Record<string, number>> = {
 
 export function SpeedGraph({ trip, readings }: { trip: Trip; readings: Reading[] }): ReactElement {
   const { device } = useRuntime();
-  const words = useMessages(tripMessages);
-  const { speed } = useMessages(formats);
+  const words = useMessages('trip');
+  const { speed } = useFormat();
   const [width, setWidth] = useState(0);
   const height = Math.round(clamp(useWindowDimensions().height * 0.28, 160, 280));
   const layout = useMemo(

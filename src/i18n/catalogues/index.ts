@@ -1,0 +1,3 @@
+// A language is one file here, and one line below under its ISO 639-1 code.
+export { bg } from './bg';
+export { en } from './en';
