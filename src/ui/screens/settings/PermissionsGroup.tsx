@@ -26,7 +26,7 @@ export function PermissionsGroup(): ReactElement | null {
     <Group title={title}>
       {lacksAlways && <PermissionOffer permission="always" />}
       {lacksNotifications && <PermissionOffer permission="notifications" />}
-      {status?.isBatteryOptimised && (
+      {status.isBatteryOptimised && (
         <Offer {...battery} onPress={() => void permissions.request('battery').catch(device.log)} />
       )}
     </Group>
