@@ -69,6 +69,15 @@ test('a night’s stop is folded, so that the driving keeps most of the width', 
   expect(marginOf(readingsOf(record), record.trip).standingS).toBe(36_000);
 });
 
+test.each([
+  ['a petrol station', 8, 299],
+  ['a tunnel', 80, 0],
+])('five minutes unseen in %s, at a mean of %s km/h, are a stop of %s s', (_place, kmh, stopS) => {
+  const isGap = (s) => s >= 60 && s < 360;
+  const record = madeUpTrip({ zone, isGap, speedKmh: (s) => (isGap(s) ? kmh : 90) });
+  expect(marginOf(readingsOf(record), record.trip).standingS).toBe(stopS);
+});
+
 test('a minute’s stop and a crawl are drawn to scale', () => {
   const speedKmh = (s) => (s < 60 ? 0 : s < 1060 ? 9 : 90);
   // 60 s, then 2,500 m in 1,000 s, then 7,500 m in 300 s.
