@@ -490,7 +490,7 @@ export const en = {
       `From ${from} to ${to} you drove at up to ${top}, which used ${cost} of margin.`,
     worstGap: (from: string, to: string, mean: string, cost: string) =>
       `From ${from} to ${to}, with no GPS, you averaged ${mean}, which used ${cost} of margin.`,
-    stood: (time: string) => `You stood still for ${time}. That counts towards the average.`,
+    stood: (time: string) => `You stopped for about ${time}. That counts towards the average.`,
     gaps: (time: string) =>
       `There was no GPS position on the road for ${time}. The average holds, as it depends only on the times at the two cameras.`,
     howAverage: 'From camera to camera',

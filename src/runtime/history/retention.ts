@@ -41,7 +41,7 @@ export class Retention {
   }
 
   /** A trip that began before this has expired, unless it is kept. */
-  cutoffFor(months: number): Timestamp {
+  private cutoffFor(months: number): Timestamp {
     return subMonths(this.device.now(), months).getTime();
   }
 
