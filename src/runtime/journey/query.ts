@@ -2,8 +2,8 @@
 
 import { catalogues } from '@/i18n/language';
 
-import { wordsOf } from '../words';
 import { once } from '../once';
+import { wordsOf } from '../words';
 import { findPlace, suggestPlaces, type Place } from './places';
 import type { Stop, Stops } from './plan';
 

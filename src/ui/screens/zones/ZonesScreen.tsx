@@ -13,13 +13,13 @@ import { useZones } from '@/ui/hooks/useZones';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { space } from '@/ui/theme';
 
-import { paramsOf } from '../journey/useJourney';
 import { JourneyLink } from './JourneyLink';
 import { RoadHeader } from './RoadHeader';
 import { RoadPills } from './RoadPills';
 import { SearchField } from './SearchField';
 import { useZoneSections, type ListedZone, type RoadSection } from './useZoneSections';
 import { ZoneRow } from './ZoneRow';
+import { paramsOf } from '../journey/useJourney';
 
 const renderZone: SectionListRenderItem<ListedZone, RoadSection> = ({ item, index, section }) => (
   <ZoneRow
