@@ -60,7 +60,9 @@ export function believe(
   askedIntervalS: number,
 ): Believed {
   const { run, reading, rival, clockMs } = belief;
-  if (isOldNews(run, fix) || isOldNews(rival, fix)) return { belief, moves: [] };
+  // A car at speed cannot stop on the spot. Otherwise only a logger's extra rows are sure to be repeats.
+  const frozenS = run && isAtSpeed(run) ? PATIENCE_S.most : 1;
+  if (isOldNews(run, fix, frozenS) || isOldNews(rival, fix, 1)) return { belief, moves: [] };
 
   if (run && follows(run, fix, askedIntervalS)) {
     return adopt(extendRun(run, fix), reading, clockMs);
@@ -76,13 +78,16 @@ export function believe(
     : { belief: { run, reading, rival: challenger, clockMs }, moves: [] };
 }
 
-/** A fix that jitter has put out of order, or the very same position from a car that cannot have stopped. */
-function isOldNews(run: Run | null, { lat, lon, at }: CleanFix): boolean {
+/** A fix that jitter has put out of order, or the very same position again within `frozenS`. */
+function isOldNews(run: Run | null, { lat, lon, at }: CleanFix, frozenS: number): boolean {
   if (!run) return false;
   const stepS = secondsBetween(run.last.at, at);
   if (lat !== run.last.lat || lon !== run.last.lon) return stepS <= 0 && stepS >= -2 * JITTER_S;
-  return Math.abs(stepS) < (run.odometer.speedMps > GRIP_MPS2 ? PATIENCE_S.most : 1);
+  return Math.abs(stepS) < frozenS;
 }
+
+/** Too fast to stop within a second. */
+const isAtSpeed = ({ odometer }: Run): boolean => odometer.speedMps > GRIP_MPS2;
 
 const follows = (run: Run, fix: CleanFix, askedIntervalS: number): boolean =>
   secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * Math.max(run.stepS, askedIntervalS) &&
@@ -97,7 +102,7 @@ const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>
 /** The stranger a rival is, the longer it must last. */
 function patienceFor({ first, courseDeg }: Run, run: Run | null): number {
   if (!run || !isInCoverage(run.last)) return PATIENCE_S.gap;
-  const isStop = courseDeg === null && run.odometer.speedMps > GRIP_MPS2;
+  const isStop = courseDeg === null && isAtSpeed(run);
   if (canReach(run, first)) return isStop ? PATIENCE_S.stop : PATIENCE_S.gap;
   if (!isInCoverage(first)) return PATIENCE_S.most;
 

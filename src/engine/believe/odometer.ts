@@ -1,5 +1,5 @@
 import { clamp, lerp } from '../math';
-import { CRAWL_MPS, GRIP_MPS2, JITTER_S, MAX_SPEED_MPS, SIDEWAYS_ERROR_M } from '../physics';
+import { CRAWL_MPS, GRIP_MPS2, JITTER_S, MAX_SPEED_MPS } from '../physics';
 
 /**
  * A Kalman filter of the distance driven and the speed. It takes the jitter out of the timestamps,
@@ -33,7 +33,6 @@ const DRIFT_M2 = 2 ** 2;
 const UNKNOWN_SCATTER_M2 = 10 ** 2;
 /** Measured: errors drift over about this long. */
 const DRIFT_S = 18;
-const MOST_DRIFT_M = 2 * SIDEWAYS_ERROR_M;
 /** A step shows the receiver's scatter only if the car's own motion is known this well. */
 const PREDICTABLE_M2 = 10 ** 2;
 
@@ -124,7 +123,8 @@ export function advanceOdometer(
   }
 
   speedMps = clamp(speedMps, 0, MAX_SPEED_MPS);
-  const mostM = MOST_DRIFT_M + JITTER_S * speedMps;
+  // Any more than drift and jitter explain is the filter's own lag.
+  const mostM = Math.sqrt(DRIFT_M2) + JITTER_S * speedMps;
   errorM = clamp(errorM, -mostM, mostM);
   return { errorM, speedMps, measuredMps, dd, dv, vv, scatterM2, steps };
 }

@@ -5,7 +5,7 @@ import { angleBetween, distanceBetween } from '../geometry/plane';
 import { lerp } from '../math';
 import { CRAWL_MPS, SIDEWAYS_ERROR_M } from '../physics';
 import { secondsBetween } from '../units';
-import { CAMERA_RADIUS_M } from '../zones/cameras';
+import { ALONG_ROAD_DEG, CAMERA_RADIUS_M, CORRIDOR_M } from '../zones/cameras';
 import type { Course, ZoneIndex } from '../zones/zoneIndex';
 
 /** The car at one point of a zone's line. */
@@ -23,10 +23,7 @@ export const isUnseen = ({ from, to }: Move): boolean => secondsBetween(from.at,
 /** The zone whose entry camera the move crossed. */
 export function findEntry(zones: ZoneIndex, move: Move): { course: Course; spot: Spot } | null {
   for (const course of zones.entriesAround(move.to, reachOf(move))) {
-    // A car that waits under a camera drifts across it both ways.
-    const isOncoming =
-      angleBetween(move.to.headingDeg ?? course.entryBearingDeg, course.entryBearingDeg) > 90;
-    const spot = !isOncoming && findCrossing(course.line, 'entry', move);
+    const spot = findCrossing(course.line, 'entry', move);
     if (spot) return { course, spot };
   }
   return null;
@@ -41,18 +38,22 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
   const end = line.locate(to, alongM - reachM, alongM + reachM);
   if (isUnseen(move) || start.alongM > alongM || end.alongM <= alongM) return null;
 
-  const gainM = end.alongM - start.alongM;
-  const isWithin45Deg = Math.abs(end.offsetM - start.offsetM) <= Math.max(gainM, SIDEWAYS_ERROR_M);
-  const share = (alongM - start.alongM) / gainM;
-  // In a long move the road may bend any way, so it is enough for one end to be on it.
-  const asideM = Math.min(
-    Math.abs(lerp(start.offsetM, end.offsetM, share)),
-    gainM > STRAIGHT_M ? Math.min(Math.abs(start.offsetM), Math.abs(end.offsetM)) : Infinity,
-  );
-  if (!isWithin45Deg || asideM > CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM / 2))
-    return null;
+  const radiusM = CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM / 2);
+  const [inner, outer] = camera === 'entry' ? [end, start] : [start, end];
+  const innerM = Math.abs(inner.alongM - alongM);
+  let outerM = Math.abs(outer.alongM - alongM);
+  if (innerM + outerM <= STRAIGHT_M) {
+    const offsetM = lerp(inner.offsetM, outer.offsetM, innerM / (innerM + outerM));
+    if (Math.abs(offsetM) > radiusM || !headsAlong(move, line.bearingAt(alongM))) return null;
+  } else {
+    // Beyond its camera a road may bend any way, but seldom by more than 60°.
+    const bendM = Math.max(0, Math.abs(outer.offsetM) - radiusM);
+    if (inner.distanceM > CORRIDOR_M || bendM > (inner.distanceM <= radiusM ? 2 * outerM : 0))
+      return null;
+    outerM = Math.hypot(outerM, bendM);
+  }
 
-  const timeShare = timeShareOf(share, move);
+  const timeShare = timeShareOf((camera === 'entry' ? outerM : innerM) / (innerM + outerM), move);
   return {
     at: Math.round(lerp(from.at, to.at, timeShare)),
     alongM,
@@ -61,6 +62,14 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
     isSpeedMeasured: false,
   };
 }
+
+/** Either end will do, since one stray fix turns a heading. At a crawl, drift turns it too. */
+const headsAlong = ({ from, to }: Move, bearingDeg: number): boolean =>
+  [from, to].some(
+    ({ headingDeg, speedMps }) =>
+      angleBetween(headingDeg ?? bearingDeg, bearingDeg) <=
+      (speedMps < CRAWL_MPS ? 90 : ALONG_ROAD_DEG),
+  );
 
 /** How far into its time a move covers a share of its way, if its speed changes evenly. */
 function timeShareOf(share: number, { from, to }: Move): number {

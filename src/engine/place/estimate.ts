@@ -1,11 +1,12 @@
 /** A poor fix times no camera. It keeps the figures moving, and shows what is being missed. */
 
 import { MAX_GAP_S } from './crossing';
-import { CORRIDOR_M, endVisit, isConfirmed, isTimed, type Place, type Placed } from './place';
+import { endVisit, isConfirmed, isTimed, type Place, type Placed } from './place';
 import type { CleanFix } from '../believe/fix';
 import { clamp } from '../math';
 import { MAX_SPEED_MPS } from '../physics';
 import { secondsBetween } from '../units';
+import { CORRIDOR_M } from '../zones/cameras';
 import type { ZoneIndex } from '../zones/zoneIndex';
 
 export function estimate(

@@ -11,7 +11,6 @@ import {
   weigh,
 } from './evidence';
 import {
-  CORRIDOR_M,
   endVisit,
   isConfirmed,
   isTimed,
@@ -26,7 +25,7 @@ import type { Reading } from '../believe/run';
 import type { LinePosition } from '../geometry/line';
 import { CRAWL_MPS, MAX_SPEED_MPS } from '../physics';
 import { HOUR_MS, SECOND_MS, secondsBetween } from '../units';
-import { CAMERA_RADIUS_M, findSuccessor, pastEntryM } from '../zones/cameras';
+import { CAMERA_RADIUS_M, CORRIDOR_M, findSuccessor, pastEntryM } from '../zones/cameras';
 import type { Course, ZoneIndex } from '../zones/zoneIndex';
 
 /** A place on a line, and that line's zone. */

@@ -38,9 +38,6 @@ export interface Placed {
 
 export const NOWHERE: Place = { entry: null, visit: null };
 
-/** Real roads stray up to 112 m from the agency's line. */
-export const CORRIDOR_M = 150;
-
 /** The car is on the line of the zone whose entry camera saw it. */
 export const isTimed = ({ entry, visit }: Place): boolean =>
   visit !== null && visit.zoneKey === entry?.zoneKey;

@@ -3,6 +3,8 @@ import { angleBetween, type Point } from '../geometry/plane';
 
 /** A camera's gantry spans both carriageways. */
 export const CAMERA_RADIUS_M = 30;
+/** Real roads stray up to 112 m from the agency's line. */
+export const CORRIDOR_M = 150;
 /** Further from a road's bearing, a course crosses the road more than it follows it. */
 export const ALONG_ROAD_DEG = 45;
 /** Two ends this nearly level are one gantry, though their lines may follow different lanes. */
