@@ -65,9 +65,9 @@ describe.each(
     expect(JSON.stringify(style)).not.toMatch(/https?:/);
   });
 
-  test('labels in its own language only', () => {
+  test('labels in its own script only', () => {
     expect(new Set(JSON.stringify(style).match(/name:\w+/g))).toEqual(
-      new Set([`name:${language}`]),
+      new Set([language === 'bg' ? 'name:bg' : 'name:en']),
     );
   });
 });

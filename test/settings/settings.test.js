@@ -46,7 +46,7 @@ test('a stored value that makes no sense gives its default and spoils no other',
   const app = await launch();
   await app.database.sqlite.execAsync(`REPLACE INTO settings VALUES
     ('vehicleClass', '"truck"'), ('autoStopHours', '4'), ('voiceOn', '{broken'),
-    ('uiLang', '"de"'), ('lastUpdateCheck', '"yesterday"'), ('systemLanguage', '"de"')`);
+    ('uiLang', '"xx"'), ('lastUpdateCheck', '"yesterday"'), ('systemLanguage', '"de"')`);
 
   expect(await stored(app)).toMatchObject({
     vehicleClass: 'truck',

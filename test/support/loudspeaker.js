@@ -10,11 +10,17 @@ const VOICES = {
     { engine: GOOGLE, identifier: 'bg-bg-x-ifk-local', language: 'bg-BG' },
     { engine: GOOGLE, identifier: 'en-us-x-iob-local', language: 'en-US' },
     { engine: GOOGLE, identifier: 'en-gb-x-gba-local', language: 'en-GB' },
+    { engine: GOOGLE, identifier: 'de-de-x-deb-local', language: 'de-DE' },
+    { engine: GOOGLE, identifier: 'ro-ro-x-vfv-local', language: 'ro-RO' },
+    { engine: GOOGLE, identifier: 'tr-tr-x-mfm-local', language: 'tr-TR' },
   ],
   ios: [
     { identifier: 'com.apple.voice.compact.bg-BG.Daria', language: 'bg-BG' },
     { identifier: 'com.apple.speech.synthesis.voice.Bubbles', language: 'en-US' },
     { identifier: 'com.apple.voice.compact.en-GB.Daniel', language: 'en-GB' },
+    { identifier: 'com.apple.voice.compact.de-DE.Anna', language: 'de-DE' },
+    { identifier: 'com.apple.voice.compact.ro-RO.Ioana', language: 'ro-RO' },
+    { identifier: 'com.apple.voice.compact.tr-TR.Yelda', language: 'tr-TR' },
   ],
 };
 

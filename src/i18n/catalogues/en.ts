@@ -107,6 +107,7 @@ export const en = {
       over: (avg: number) => `Previous zone: average ${avg}, over the limit.`,
     },
     zoneEnd: 'Zone ended.',
+    /** It is the app that cannot measure. Nothing may sound as if the cameras were off. */
     notMeasured: {
       entryUnseen: 'In a zone. Your average is unknown.',
       left: 'You have left the zone.',
@@ -362,15 +363,22 @@ export const en = {
     between: (from: string, to: string, via?: string) =>
       via ? `From ${from} to ${to} via ${via}` : `From ${from} to ${to}`,
     stops: { from: 'From', via: 'Via', to: 'To' },
-    /**
-     * What a search may have before a place's name, and words to pass over wherever they stand, such
-     * as an ending after an apostrophe. Every language's are understood, whichever the app is in.
-     */
+    /** A search understands those of every language, whichever the app is in. */
     searchWords: {
       from: ['from'],
       via: ['via', 'through', 'by way of'],
       to: ['to'],
+      /** Whether those follow the place's name, as words or as endings after an apostrophe. */
+      areAfterName: false,
       ignored: ['zones', 'route', 'between', 'and', 'border'],
+      motorway: ['motorway', 'highway'],
+      countries: {
+        RO: ['Romania'],
+        RS: ['Serbia', 'Srbija'],
+        TR: ['Turkey'],
+        GR: ['Greece'],
+        MK: ['North Macedonia', 'Macedonia'],
+      },
     },
     choose: 'Choose a place',
     addVia: 'Add a place on the way',
@@ -838,6 +846,7 @@ export const en = {
   webApp: {
     purpose:
       'For Bulgaria’s average-speed zones. This web app measures and speaks only while it stays on screen.',
+    needsJavaScript: 'This app needs JavaScript.',
     wasHidden: 'The app was off screen, and could not measure or warn. Keep it on screen.',
     title: 'Web app',
     onScreenOnly:

@@ -4,6 +4,8 @@ import { LANGUAGES, type Language } from '@/i18n/language';
 import type { SpeechPort } from '@/runtime/voice/port';
 import { Guidance, type OfflineVoice, type PhraseOutcome } from '@modules/in-car';
 
+import { countryOf } from './languageTag';
+
 interface Voice extends OfflineVoice {
   engine: string;
 }
@@ -14,9 +16,9 @@ let search: Promise<void> | null = null;
 /** Rises with each phrase and each stop. */
 let latestTurn = 0;
 
-/** Google marks its own on-device voices "-local". Our English is British. */
-const rankOf = ({ name, country }: OfflineVoice): number =>
-  (name.endsWith('-local') ? 2 : 0) + (country.startsWith('GB') ? 1 : 0);
+/** Google marks its own on-device voices "-local". */
+const rankOf = ({ name, language, country }: OfflineVoice): number =>
+  (name.endsWith('-local') ? 2 : 0) + (country.startsWith(countryOf(language as Language)) ? 1 : 0);
 
 const voicesOf = async (engine: string): Promise<Voice[]> =>
   (await Guidance.listVoices(engine, LANGUAGES))

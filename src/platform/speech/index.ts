@@ -5,17 +5,17 @@ import type { SpeechPort } from '@/runtime/voice/port';
 
 import { device } from '../device';
 import { closeAudio, openAudio } from './audioSession';
-import { isTagOf } from './languageTag';
+import { countryOf, isTagOf } from './languageTag';
 
 /** Rises with each phrase and each stop. Only the latest of them may touch the audio. */
 let latestTurn = 0;
 
-/** A tag alone gives the driver's own choice of voice, never a novelty. Our English is British. */
+/** A tag alone gives the driver's own choice of voice, never a novelty. */
 async function findTag(language: Language): Promise<string | undefined> {
   const tags = (await Speech.getAvailableVoicesAsync())
     .map((voice) => voice.language)
     .filter((tag) => isTagOf(language, tag));
-  return tags.find((tag) => tag.endsWith('-GB')) ?? tags[0];
+  return tags.find((tag) => tag.endsWith(countryOf(language))) ?? tags[0];
 }
 
 const utter = (text: string, language: string): Promise<void> =>

@@ -2,10 +2,11 @@ import { distance as editsBetween } from 'fastest-levenshtein';
 
 import type { Point } from '@/engine';
 import type { Format } from '@/i18n/format';
+import { SEARCH_WORDS } from '@/i18n/searchWords';
 
 import { once } from '../once';
 import { wordsOf } from '../words';
-import { COUNTRY_NAMES, CROSSINGS, type Country } from './atlas/crossings';
+import { CROSSINGS, type Country } from './atlas/crossings';
 import { CAPITALS, TOWNS } from './atlas/towns';
 
 interface Named {
@@ -36,6 +37,7 @@ const towns = [...CAPITALS, ...TOWNS].map(([nameEn, nameBg, lat, lon, ...aliases
 const crossings = CROSSINGS.map(([country, bothEn, bothBg, lat, lon, ...aliases]): Place => {
   const [nameEn = '', farEn = ''] = bothEn.split('/');
   const [nameBg = '', farBg = ''] = bothBg.split('/');
+  const countryNames = SEARCH_WORDS.flatMap(({ countries }) => countries[country]);
   return {
     id: `${nameEn} border`,
     nameEn,
@@ -43,7 +45,7 @@ const crossings = CROSSINGS.map(([country, bothEn, bothBg, lat, lon, ...aliases]
     lat,
     lon,
     abroad: { country, nameEn: farEn, nameBg: farBg },
-    aliases: [farEn, farBg, bothEn, bothBg, ...aliases, ...COUNTRY_NAMES[country]],
+    aliases: [farEn, farBg, bothEn, bothBg, ...aliases, ...countryNames],
   };
 });
 

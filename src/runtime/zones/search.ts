@@ -1,4 +1,5 @@
 import { distanceBetween, isMotorway, type Zone } from '@/engine';
+import { SEARCH_WORDS } from '@/i18n/searchWords';
 
 import { E_ROADS } from '../journey/atlas/roads';
 import { bestWay, turnRound } from '../journey/network';
@@ -9,8 +10,7 @@ import { readStops } from '../journey/query';
 import { once } from '../once';
 import { beginAll, wordsOf } from '../words';
 
-/** The list says „АМ“, where drivers write these. */
-const MOTORWAY_WORDS = 'автомагистрала магистрала magistrala AM';
+const MOTORWAY_WORDS = SEARCH_WORDS.flatMap(({ motorway }) => motorway).join(' ');
 /** Takes in a town's own motorway exits. */
 const NEAR_M = 25_000;
 
