@@ -4,7 +4,7 @@ import path from 'node:path';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { PbfReader } from 'pbf';
 
-import { LANGUAGES } from '@/i18n/language';
+import { catalogues, LANGUAGES } from '@/i18n/language';
 import { themes } from '@/look/colors';
 import { checkArchive } from '@/ui/map/archive';
 import {
@@ -18,6 +18,7 @@ import { drawable, GLYPH_RANGES } from '@/ui/map/style/glyphs';
 
 import { contentsOf, openArchive, tileAt } from './tiles';
 import { bundledZones } from '../../dev/bundledZones';
+import landmarks from '../../tools/map/base/landmarks.json';
 import { BASE_MAP_FILE, GLYPHS_FOLDER } from '../../tools/map/files';
 import { labelsFor } from '../../tools/map/labels';
 import { visibleTiles } from '../../tools/map/tiles';
@@ -66,7 +67,8 @@ describe.each(
   });
 
   test('labels in its own script only', () => {
-    expect(new Set(JSON.stringify(style).match(/name:\w+/g))).toEqual(
+    const local = style.layers.filter((layer) => layer['source-layer'] !== 'landmark');
+    expect(new Set(JSON.stringify(local).match(/name:\w+/g))).toEqual(
       new Set([language === 'bg' ? 'name:bg' : 'name:en']),
     );
   });
@@ -86,6 +88,13 @@ describe('glyphs', () => {
     );
     expect(labels.length).toBeGreaterThan(10);
     expect(missing).toEqual([]);
+  });
+
+  test.each(LANGUAGES)('each landmark has a name in %s that can be drawn', (language) => {
+    const names = catalogues[language].map.landmarks;
+    const inTiles = [...landmarks.areas, ...landmarks.cities].map(({ en }) => labelsFor(en));
+    expect(Object.keys(names)).toEqual(inTiles.map((labels) => labels['name:en']));
+    expect(missingFrom('medium', Object.values(names).join(''))).toEqual([]);
   });
 
   test('a downloaded zone may have any name', () => {

@@ -15,11 +15,13 @@ interface Fontnik {
 }
 
 const isLetter = (character: string): boolean => drawable(`a${character}a`) === `a${character}a`;
+const mayBeInLandmark = (character: string): boolean =>
+  isLetter(character) || /[\u0100-\u017F\u0218-\u021B]/.test(character);
 const isIcon = (character: string): boolean => Object.values<string>(ICONS).includes(character);
 
 /** The interface's own fonts, and which of their characters the map uses. */
 const FONTS = {
-  medium: ['@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf', isLetter],
+  medium: ['@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf', mayBeInLandmark],
   bold: ['@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf', isLetter],
   icons: [
     '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf',

@@ -346,6 +346,24 @@ export const bg: Catalogue = {
       `Обявената дължина е ${statedM}\u00A0м. Приложението смята с дължината по пътя, ${roadM}\u00A0м.`,
     stillMeasured: 'Контролът може вече да е възобновен, затова приложението я измерва.',
     zoneGoneDetail: 'Не може да се покаже на картата. Преминаванията ви са запазени.',
+    landmarks: {
+      'Black Sea': 'Черно море',
+      'Aegean Sea': 'Егейско море',
+      Romania: 'РУМЪНИЯ',
+      Serbia: 'СЪРБИЯ',
+      'North Macedonia': 'СЕВЕРНА МАКЕДОНИЯ',
+      Greece: 'ГЪРЦИЯ',
+      Türkiye: 'ТУРЦИЯ',
+      Bucharest: 'Букурещ',
+      Craiova: 'Крайова',
+      Constanta: 'Констанца',
+      Belgrade: 'Белград',
+      Nis: 'Ниш',
+      Skopje: 'Скопие',
+      Thessaloniki: 'Солун',
+      Edirne: 'Одрин',
+      Istanbul: 'Истанбул',
+    },
   },
 
   journey: {
@@ -686,6 +704,7 @@ export const bg: Catalogue = {
         },
       },
       language: 'Език на гласа',
+      sameLanguage: 'Като менюто',
       soundCheck: 'Проба на звука',
       soundCheckFailed:
         'Фразата не можа да се изговори. Проверете настройките за реч на устройството.',

@@ -343,6 +343,24 @@ export const de: Catalogue = {
       `Die Behörde nennt ${statedM}\u00A0m. Die App rechnet mit der Länge der Straße, ${roadM}\u00A0m.`,
     stillMeasured: 'Die Kontrolle kann wieder aktiv sein, daher misst die App hier weiter.',
     zoneGoneDetail: 'Er lässt sich nicht auf der Karte zeigen. Ihre Durchfahrten bleiben erhalten.',
+    landmarks: {
+      'Black Sea': 'Schwarzes Meer',
+      'Aegean Sea': 'Ägäis',
+      Romania: 'RUMÄNIEN',
+      Serbia: 'SERBIEN',
+      'North Macedonia': 'NORDMAZEDONIEN',
+      Greece: 'GRIECHENLAND',
+      Türkiye: 'TÜRKEI',
+      Bucharest: 'Bukarest',
+      Craiova: 'Craiova',
+      Constanta: 'Constanța',
+      Belgrade: 'Belgrad',
+      Nis: 'Niš',
+      Skopje: 'Skopje',
+      Thessaloniki: 'Thessaloniki',
+      Edirne: 'Edirne',
+      Istanbul: 'Istanbul',
+    },
   },
 
   journey: {
@@ -689,6 +707,7 @@ export const de: Catalogue = {
         },
       },
       language: 'Sprache der Ansagen',
+      sameLanguage: 'Wie die App',
       soundCheck: 'Tonprobe',
       soundCheckFailed: 'Die Ansage ist ausgefallen. Prüfen Sie die Sprachausgabe dieses Geräts.',
       inEnglish:

@@ -354,6 +354,25 @@ export const en = {
       `The agency states ${statedM}\u00A0m. The app uses the road’s own length, ${roadM}\u00A0m.`,
     stillMeasured: 'It may be back in force by now, so the app still measures it.',
     zoneGoneDetail: 'It cannot be drawn on the map. Your trips are kept.',
+    /** What lies around Bulgaria, by its name in the tiles. Countries are in capitals. */
+    landmarks: {
+      'Black Sea': 'Black Sea',
+      'Aegean Sea': 'Aegean Sea',
+      Romania: 'ROMANIA',
+      Serbia: 'SERBIA',
+      'North Macedonia': 'NORTH MACEDONIA',
+      Greece: 'GREECE',
+      Türkiye: 'TÜRKIYE',
+      Bucharest: 'Bucharest',
+      Craiova: 'Craiova',
+      Constanta: 'Constanța',
+      Belgrade: 'Belgrade',
+      Nis: 'Niš',
+      Skopje: 'Skopje',
+      Thessaloniki: 'Thessaloniki',
+      Edirne: 'Edirne',
+      Istanbul: 'Istanbul',
+    },
   },
 
   journey: {
@@ -695,6 +714,7 @@ export const en = {
         },
       },
       language: 'Voice language',
+      sameLanguage: 'Same as app',
       soundCheck: 'Sound check',
       soundCheckFailed: 'The phrase could not be spoken. Check this device’s speech settings.',
       inEnglish:

@@ -351,6 +351,24 @@ export const ro: Catalogue = {
       `Lungimea oficială este ${statedM}\u00A0m. Aplicația folosește lungimea drumului, ${roadM}\u00A0m.`,
     stillMeasured: 'Controlul poate fi din nou activ, așa că aplicația îl măsoară în continuare.',
     zoneGoneDetail: 'Nu poate fi arătat pe hartă. Trecerile rămân salvate.',
+    landmarks: {
+      'Black Sea': 'Marea Neagră',
+      'Aegean Sea': 'Marea Egee',
+      Romania: 'ROMÂNIA',
+      Serbia: 'SERBIA',
+      'North Macedonia': 'MACEDONIA DE NORD',
+      Greece: 'GRECIA',
+      Türkiye: 'TURCIA',
+      Bucharest: 'București',
+      Craiova: 'Craiova',
+      Constanta: 'Constanța',
+      Belgrade: 'Belgrad',
+      Nis: 'Niš',
+      Skopje: 'Skopje',
+      Thessaloniki: 'Salonic',
+      Edirne: 'Edirne',
+      Istanbul: 'Istanbul',
+    },
   },
 
   journey: {
@@ -692,6 +710,7 @@ export const ro: Catalogue = {
         },
       },
       language: 'Limba vocii',
+      sameLanguage: 'Ca aplicația',
       soundCheck: 'Probă de sunet',
       soundCheckFailed:
         'Fraza nu a putut fi rostită. Verificați setările de vorbire ale dispozitivului.',

@@ -339,6 +339,24 @@ export const tr: Catalogue = {
       `İdarenin verdiği uzunluk ${statedM}\u00A0m. Uygulama yolun kendi uzunluğunu kullanır: ${roadM}\u00A0m.`,
     stillMeasured: 'Denetim yeniden başlamış olabilir, bu yüzden uygulama ölçmeyi sürdürür.',
     zoneGoneDetail: 'Haritada gösterilemiyor. Geçişleriniz silinmedi.',
+    landmarks: {
+      'Black Sea': 'Karadeniz',
+      'Aegean Sea': 'Ege Denizi',
+      Romania: 'ROMANYA',
+      Serbia: 'SIRBİSTAN',
+      'North Macedonia': 'KUZEY MAKEDONYA',
+      Greece: 'YUNANİSTAN',
+      Türkiye: 'TÜRKİYE',
+      Bucharest: 'Bükreş',
+      Craiova: 'Craiova',
+      Constanta: 'Köstence',
+      Belgrade: 'Belgrad',
+      Nis: 'Niş',
+      Skopje: 'Üsküp',
+      Thessaloniki: 'Selanik',
+      Edirne: 'Edirne',
+      Istanbul: 'İstanbul',
+    },
   },
 
   journey: {
@@ -667,6 +685,7 @@ export const tr: Catalogue = {
         },
       },
       language: 'Ses dili',
+      sameLanguage: 'Uygulama dili',
       soundCheck: 'Ses denemesi',
       soundCheckFailed: 'Cümle seslendirilemedi. Cihazın konuşma ayarlarını kontrol edin.',
       inEnglish:

@@ -23,7 +23,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
           kind={option.value === value ? 'primary' : 'secondary'}
           label={option.label}
           onPress={() => onChange(option.value)}
-          style={[styles.option, options.length === 4 && styles.half]}
+          style={[styles.option, options.length > 3 && styles.half]}
         />
       ))}
     </View>
@@ -33,6 +33,6 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   option: { flexGrow: 1, minHeight: size.minControl },
-  // Four options stand two by two, not three and one.
+  // More than fit on a line stand two by two, not in ragged rows.
   half: { minWidth: '48%' },
 });

@@ -3,9 +3,14 @@
 /** Characters of the Material Icons font. Drawn as text, they need no sprite sheet. */
 export const ICONS = { camera: '\uE04B', arrow: '\uE55D' } as const;
 
-/** Named `font-first-last`: Latin-1 and Cyrillic in two weights, and the icons. */
+/**
+ * Named `font-first-last`: Latin-1 and Cyrillic in two weights, the other Latin letters that the
+ * catalogues' landmarks may have, and the icons.
+ */
 export const GLYPH_RANGES = [
   'medium-0-255',
+  'medium-256-511',
+  'medium-512-767',
   'medium-1024-1279',
   'bold-0-255',
   'bold-1024-1279',

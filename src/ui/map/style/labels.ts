@@ -59,6 +59,10 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
     paint: { 'circle-color': colours.border, 'circle-radius': byZoom({ 4: 1.8, 9: 3 }) },
   });
 
+  const { landmarks } = catalogues[language].map;
+  const landmarkName: Layout = {
+    'text-field': ['get', ['get', NAME_KEYS.latin], ['literal', landmarks]],
+  };
   const roads = fromTiles('transportation_name');
   const towns = fromTiles('place', 'town');
   const cities = fromTiles('place', 'city');
@@ -99,14 +103,14 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
     label(
       'foreign-city',
       { ...fromTiles('landmark', 'city'), minzoom: ALL_CITIES_ZOOM },
-      { 'text-size': byZoom({ 5: 10, 12: 17 }) },
+      { ...landmarkName, 'text-size': byZoom({ 5: 10, 12: 17 }) },
       abroad,
     ),
     label(
       'country',
       { ...fromTiles('landmark', 'country'), maxzoom: 9 },
       {
-        'text-transform': 'uppercase',
+        ...landmarkName,
         'text-letter-spacing': 0.15,
         'text-size': byZoom({ 4: 9, 8: 14 }),
       },
@@ -116,6 +120,7 @@ export function labelLayers(colours: MapColours, language: Language): LayerSpeci
       'sea-name',
       { ...fromTiles('landmark', 'sea'), minzoom: 6 },
       {
+        ...landmarkName,
         'text-letter-spacing': 0.15,
         'text-max-width': 4,
         'text-size': 13,

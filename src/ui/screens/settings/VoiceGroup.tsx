@@ -19,7 +19,7 @@ export function VoiceGroup(): ReactElement {
   const words = useMessages('settings').voice;
   const [isOn, setIsOn] = useSetting('voiceOn');
   const [amount, setAmount] = useSetting('voiceAmount');
-  const [, setLanguage] = useSetting('voiceLang');
+  const [chosenLanguage, setLanguage] = useSetting('voiceLang');
   const language = useStore(settings.state, () => settings.voiceLanguage);
   const { missing } = useStore(voice.state);
   const [hasFailed, setHasFailed] = useState(false);
@@ -56,8 +56,8 @@ export function VoiceGroup(): ReactElement {
       <Text variant="label">{words.language}</Text>
       <Choice
         label={words.language}
-        options={LANGUAGE_OPTIONS}
-        value={language}
+        options={[{ value: null, label: words.sameLanguage }, ...LANGUAGE_OPTIONS]}
+        value={chosenLanguage}
         onChange={setLanguage}
       />
       {missing.includes(language) && (
