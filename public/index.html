@@ -7,6 +7,8 @@
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0b0c0e" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <!-- Until the real one is named, so that the browser does not ask the root of the host. -->
+    <link rel="icon" href="data:," />
     <template>
       <link rel="manifest" href="manifest.json" />
       <link rel="apple-touch-icon" href="icons/web-192.png" />
@@ -19,7 +21,7 @@
 
       async function holdsApp(folder) {
         const file = new URL(scripts[0].getAttribute('src'), folder);
-        const response = await fetch(file, { method: 'HEAD' }).catch(() => null);
+        const response = await fetch(file).catch(() => null);
         return response?.ok && !response.headers.get('content-type')?.includes('html');
       }
 

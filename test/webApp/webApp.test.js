@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/engine';
 import { createRuntime } from '@/runtime/runtime';
+import { StorageError } from '@/runtime/storage/problem';
 
 import { zoneById } from '../../dev/bundledZones';
 import { createFakeDevice } from '../../dev/fakePorts';
@@ -11,9 +12,8 @@ const PASS = simulate({ zones: [zoneById('a3-balgarchevo-pokrovnik')], speedKmh:
 const OFF_SCREEN = expect.stringContaining('Keep the app on screen');
 
 /** The app in a make-believe page, which notes how many trips were stored at each reload. */
-async function openPage({ wasUsed = false } = {}) {
+async function openPage({ wasUsed = false, database = flakyDatabase() } = {}) {
   freezeTimers();
-  const database = flakyDatabase();
   const page = { tripsAtReload: [] };
   const port = {
     onStatus: (listener) => (page.report = listener),
@@ -70,6 +70,13 @@ describe('an update', () => {
     await webApp.update();
     await settle();
     expect(page.tripsAtReload).toEqual([]);
+  });
+
+  test('is left to the tab that has the database, where a drive may be running', async () => {
+    const open = () => Promise.reject(new StorageError('otherTab', 'In use.'));
+    const { webApp, port } = await openPage({ database: { ...flakyDatabase(), open } });
+    await webApp.update();
+    expect(port.activateUpdate).not.toHaveBeenCalled();
   });
 
   test('does not reload a drive that began while it was taking over', async () => {
