@@ -1,5 +1,6 @@
-import { goBack, openDrive, startDrive } from './support/app';
-import { expect, test } from './support/fixtures';
+import { finishWelcome, goBack, openDrive, startDrive } from './support/app';
+import { expect } from './support/fixtures';
+import { test } from './support/hosted';
 import { bundledDataset, bundledZones } from '../../dev/bundledZones';
 
 const DAY_MS = 86_400_000;
@@ -56,3 +57,15 @@ for (const [days, count] of [
     await expect(notice).toHaveCount(0);
   });
 }
+
+test.describe('under a sub-path', () => {
+  test.use({ hostPath: '/someone/tracker/' });
+  test('the page finds the list beside itself', async ({ host, restartBrowser }) => {
+    const page = await restartBrowser();
+    await page.goto(host.url);
+    await finishWelcome(page);
+    await page.getByTestId('open-Settings').click();
+    await button(page, 'Check for updates').click();
+    await expect(shown(page, 'The zone list is up to date.')).toBeVisible();
+  });
+});
