@@ -83,7 +83,7 @@ test('a recorded drive survives a reload, replays to the same trips and goes wit
 
   await page.getByTestId('delete-all').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete all' }).click();
-  await expect(page.getByTestId('delete-all')).toBeHidden();
+  await expect(page.getByTestId('trip-row')).toHaveCount(0);
   await goBack(page);
   await page.getByTestId('open-Settings').click();
   await expect(button(page, 'Record my next drive')).toBeVisible();

@@ -31,7 +31,16 @@ test('choices take effect at once and outlive a reload', async ({ page }) => {
   await option(page, 'Interface language', 'Български').click();
 
   const chosen = page.getByRole('radio', { checked: true });
-  const expected = [/Камион/, 'Български', 'Изключени', 'English', '6 месеца', 'Никога'];
+  const expected = [
+    /Камион/,
+    'Български',
+    'Изключени',
+    'Нормално',
+    'English',
+    'Системна',
+    '6 месеца',
+    'Никога',
+  ];
   await expect(chosen).toHaveText(expected);
 
   // History is read after whatever was waiting to be stored.
@@ -89,6 +98,6 @@ test('the version, the disclaimer and the credits are shown', async ({ page }) =
   await button(page, 'Licences').click();
 
   for (const credit of ['© OpenStreetMap', 'OpenMapTiles', 'GeoNames', 'BG TOLL', 'MIT License']) {
-    await expect(shown(page, credit)).toBeVisible();
+    await expect(shown(page, credit).first()).toBeVisible();
   }
 });

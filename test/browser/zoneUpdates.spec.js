@@ -9,6 +9,8 @@ const DATA_AT = Date.parse(`${bundledDataset.dataDate}T12:00Z`);
 const button = (page, name) => page.getByRole('button', { name });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
+test.use({ serviceWorkers: 'block' });
+
 test('the page asks its own origin for a newer list, and can go back to its own', async ({
   page,
   context,
