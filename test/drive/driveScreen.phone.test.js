@@ -204,3 +204,23 @@ test('a chosen theme reaches the system’s bars, and System hands them back', a
   expect(inks()).toEqual(['dark-content', 'dark']);
   expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
+
+test('a double tap is told by the touches’ own times, however late the second is handled', async () => {
+  const phone = createPhone();
+  const { screen, act } = await renderApp(phone);
+  const { fireEvent } = require('@testing-library/react-native/pure');
+  const touch = (testID, timestamp) =>
+    act(() =>
+      fireEvent.press(screen.getByTestId(testID), {
+        timeStamp: Date.now(),
+        nativeEvent: { pageX: 80, pageY: 700, timestamp },
+      }),
+    );
+
+  await touch('start', 5000);
+  await act(() => phone.wait(2 * SECOND_MS));
+  await touch('stop', 5200);
+  expect(screen.queryByText('Tracking is off')).toBeNull();
+  await touch('stop', 6000);
+  expect(screen.getByText('Tracking is off')).toBeTruthy();
+});
