@@ -18,6 +18,10 @@ export const run = (script, args, { cwd = projectPath(), env } = {}) =>
 
 export const expo = (args, options) => run('expo/bin/cli', args, options);
 
+/** What Gradle and CocoaPods are told: Expo's modules by `resolve`, others by `react-native-config`. */
+export const linked = (command, platform = 'android') =>
+  JSON.parse(run('expo/bin/autolinking', [command, '--platform', platform, '--json']));
+
 export function exportBundle(platform, folder, ...flags) {
   expo(['export', '--platform', platform, '--output-dir', folder, ...flags]);
   const { fileMetadata } = JSON.parse(readFileSync(path.join(folder, 'metadata.json'), 'utf8'));
