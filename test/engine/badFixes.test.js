@@ -125,6 +125,19 @@ test('timestamps that jitter, with no speed, bring no warning and no wild top sp
   expect(trips[0].maxKmh).toBeLessThan(135);
 });
 
+test('a position that froze on the way is left out of a log with a fix every 30 s', () => {
+  const sparse = fixesOf({ speedKmh: 126, fromM: -4000, toM: 12_000 }).filter(
+    (_, index) => index % 30 === 0,
+  );
+  const spoilt = sparse.with(8, {
+    ...sparse[8],
+    ...onTestRoad(sparse[8].alongM - 600),
+    speedMps: 0,
+  });
+
+  expect(play(spoilt).trips).toMatchObject([{ maxKmh: expect.closeTo(126, 0) }]);
+});
+
 test('a measured speed takes the jitter out of the time at a camera', () => {
   const late = atCamerasAndMiddle(36, (fix) => ({ ...fix, at: fix.at + 600 }));
 

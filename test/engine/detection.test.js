@@ -218,6 +218,13 @@ describe('a gap in the fixes', () => {
     expect(viewAt(10_700).summary).toMatchObject({ kind: 'exitUnseen' });
   });
 
+  test('in which the car turned off makes no trip, though it comes out level with the exit', () => {
+    const offsetM = (alongM) => Math.max(0, alongM - 9000) * 0.7;
+    const { trips, kinds } = play(without(fixesOf({ speedKmh: 108, offsetM }), 8800, 10_100));
+
+    expect({ trips, last: kinds.at(-1) }).toEqual({ trips: [], last: 'left' });
+  });
+
   test('that swallows a whole zone, once announced, is spoken', () => {
     const zones = [straightZone('short', 0, 2000)];
 

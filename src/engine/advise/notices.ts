@@ -1,6 +1,7 @@
 /** What should the driver be told about the zones, and about what the app can see? */
 
 import { PATIENCE_S, type Belief } from '../believe/belief';
+import { ageOf } from '../believe/run';
 import { CRAWL_MPS } from '../physics';
 import { isConfirmed, isTimed, type Place, type RoadEvent } from '../place/place';
 import { APPROACH_M, type Surroundings } from '../place/surroundings';
@@ -100,7 +101,8 @@ export function noticeBlindness(
   const car = belief.reading;
   const mayMeetZone = !car || (car.speedMps >= CRAWL_MPS && isInCoverage(car));
   // Fixes that have just come back get their chance to be believed.
-  const waitedMs = blindForMs - (belief.rival ? (PATIENCE_S.gap + 1) * SECOND_MS : 0);
+  const areBack = belief.rival && ageOf(belief.rival) < PATIENCE_S.gap;
+  const waitedMs = blindForMs - (areBack ? PATIENCE_S.jump * SECOND_MS : 0);
   const isDue =
     (hasMissedCamera && waitedMs >= BLIND_MS.atCamera) ||
     (isNearZone && waitedMs >= BLIND_MS.nearZone) ||

@@ -41,8 +41,8 @@ const CACHED_AFTER_S = 10;
 
 /** How long a rival must last to be believed. */
 export const PATIENCE_S = {
-  /** At least two more fixes, however they jitter. */
-  gap: 2.5,
+  /** Two more fixes. */
+  gap: 1.9,
   /** Reflections displace a receiver for a few seconds on end. */
   jump: 10,
   /** In a tunnel a phone falls back on a mast's position, which stands still. */
@@ -89,9 +89,15 @@ function isOldNews(run: Run | null, { lat, lon, at }: CleanFix, frozenS: number)
 /** Too fast to stop within a second. */
 const isAtSpeed = ({ odometer }: Run): boolean => odometer.speedMps > GRIP_MPS2;
 
-const follows = (run: Run, fix: CleanFix, askedIntervalS: number): boolean =>
-  secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * Math.max(run.stepS, askedIntervalS) &&
-  canReach(run, fix, Math.max(run.stepS - JITTER_S, askedIntervalS));
+function follows(run: Run, fix: CleanFix, askedIntervalS: number): boolean {
+  // In a sparse log, a speed that vanishes is the only sign of a position that froze on the way.
+  const hasLostSpeed = isAtSpeed(run) && run.odometer.measuredMps !== null && !fix.speedMps;
+  const usualS = hasLostSpeed ? 0 : run.stepS;
+  return (
+    secondsBetween(run.last.at, fix.at) <= PROMPT_STEPS * Math.max(usualS, askedIntervalS) &&
+    canReach(run, fix, Math.max(usualS - JITTER_S, askedIntervalS))
+  );
+}
 
 /** A lone fix that nothing speaks against may be the first of a receiver that has slowed down. */
 const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>

@@ -122,9 +122,10 @@ export function advanceOdometer(
     vv *= DOPPLER_M2PS2 / totalM2ps2;
   }
 
+  // What drift and jitter cannot explain is the filter's own lag, which it makes up at once.
+  const mostM = Math.sqrt(DRIFT_M2) + JITTER_S * Math.abs(speedMps);
+  const lagM = errorM - clamp(errorM, -mostM, mostM);
+  if (measuredMps === null) speedMps += lagM / (stepS + 2 * JITTER_S);
   speedMps = clamp(speedMps, 0, MAX_SPEED_MPS);
-  // Any more than drift and jitter explain is the filter's own lag.
-  const mostM = Math.sqrt(DRIFT_M2) + JITTER_S * speedMps;
-  errorM = clamp(errorM, -mostM, mostM);
-  return { errorM, speedMps, measuredMps, dd, dv, vv, scatterM2, steps };
+  return { errorM: errorM - lagM, speedMps, measuredMps, dd, dv, vv, scatterM2, steps };
 }

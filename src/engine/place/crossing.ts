@@ -2,7 +2,7 @@ import type { Move } from '../believe/belief';
 import type { Reading } from '../believe/run';
 import type { Line } from '../geometry/line';
 import { angleBetween, distanceBetween } from '../geometry/plane';
-import { lerp } from '../math';
+import { clamp, lerp } from '../math';
 import { CRAWL_MPS, SIDEWAYS_ERROR_M } from '../physics';
 import { secondsBetween } from '../units';
 import { ALONG_ROAD_DEG, CAMERA_RADIUS_M, CORRIDOR_M } from '../zones/cameras';
@@ -38,7 +38,7 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
   const end = line.locate(to, alongM - reachM, alongM + reachM);
   if (isUnseen(move) || start.alongM > alongM || end.alongM <= alongM) return null;
 
-  const radiusM = CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM / 2);
+  const radiusM = CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM - SIDEWAYS_ERROR_M);
   const [inner, outer] = camera === 'entry' ? [end, start] : [start, end];
   const innerM = Math.abs(inner.alongM - alongM);
   let outerM = Math.abs(outer.alongM - alongM);
@@ -53,7 +53,7 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
     outerM = Math.hypot(outerM, bendM);
   }
 
-  const timeShare = timeShareOf((camera === 'entry' ? outerM : innerM) / (innerM + outerM), move);
+  const timeShare = timeShareOf(move, camera === 'entry' ? outerM : innerM, innerM + outerM);
   return {
     at: Math.round(lerp(from.at, to.at, timeShare)),
     alongM,
@@ -71,11 +71,16 @@ const headsAlong = ({ from, to }: Move, bearingDeg: number): boolean =>
       (speedMps < CRAWL_MPS ? 90 : ALONG_ROAD_DEG),
   );
 
-/** How far into its time a move covers a share of its way, if its speed changes evenly. */
-function timeShareOf(share: number, { from, to }: Move): number {
+/** How far into its time a move covers the first part of its way, if its speed changes evenly. */
+function timeShareOf({ from, to }: Move, partM: number, wholeM: number): number {
+  const share = partM / wholeM;
   if (!from.isSpeedMeasured || !to.isSpeedMeasured) return share;
-  const fromMps = Math.max(from.speedMps, CRAWL_MPS);
-  const toMps = Math.max(to.speedMps, CRAWL_MPS);
+
+  // A car that spent most of the time in a queue was not at its higher speed for long.
+  const lowMps = Math.max(Math.min(from.speedMps, to.speedMps), CRAWL_MPS);
+  const highMps = Math.max(lowMps, (3 * wholeM) / secondsBetween(from.at, to.at) - 2 * lowMps);
+  const fromMps = clamp(from.speedMps, lowMps, highMps);
+  const toMps = clamp(to.speedMps, lowMps, highMps);
   const thereMps = Math.sqrt(lerp(fromMps ** 2, toMps ** 2, share));
   return (share * (fromMps + toMps)) / (fromMps + thereMps);
 }
