@@ -25,7 +25,6 @@ import { believe, type Move } from './believe/belief';
 import { clean, isPoor, type CleanFix } from './believe/fix';
 import { measure, termsOf } from './measure/pass';
 import { tripOf } from './measure/trip';
-import { isUnseen } from './place/crossing';
 import { estimate } from './place/estimate';
 import { follow } from './place/follow';
 import { isConfirmed, isTimed, type Placed, type RoadEvent } from './place/place';
@@ -98,7 +97,7 @@ function takeFix(draft: Draft, fix: CleanFix): void {
   context.blindForMs = 0;
   context.freshMs = FRESH_MS[gpsIntervalOf(context)];
 
-  tell(draft, noticeSight(context, moves.some(isUnseen)));
+  tell(draft, noticeSight(context));
   adviseSpeed(draft);
 }
 

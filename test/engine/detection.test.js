@@ -225,7 +225,7 @@ describe('a gap in the fixes', () => {
     expect({ trips, last: kinds.at(-1) }).toEqual({ trips: [], last: 'left' });
   });
 
-  test('that swallows a whole zone, once announced, is spoken', () => {
+  test('that swallows a whole zone is spoken', () => {
     const zones = [straightZone('short', 0, 2000)];
 
     expect(play(without(fixesOf({ zones, speedKmh: 108 }), -100, 2100), zones).kinds).toEqual([
@@ -294,6 +294,18 @@ describe('away from the line', () => {
     expect(kinds.slice(2)).toEqual(
       count ? ['left', 'resumed', 'exit'] : ['left', 'entryUnseen', 'zoneEnd'],
     );
+  });
+
+  test('a stop soon after the entry keeps the pass of a log with a fix every 30 s', () => {
+    const fixes = fixesOf({
+      speedKmh: 54,
+      offsetM: bulge(300, 450, 3000),
+      stop: { atM: 1700, forS: 120 },
+    });
+
+    expect(play(fixes.filter((_, index) => index % 30 === 0)).trips).toMatchObject([
+      { avgKmh: expect.closeTo(36_000 / (10_000 / 15 + 126.25), 1) },
+    ]);
   });
 
   test('an old road that brushes the line for 400 m is not in the zone', () => {

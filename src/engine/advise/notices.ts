@@ -67,16 +67,12 @@ export function announce({ kind, course }: RoadEvent, vehicle: VehicleClass): Al
   }
 }
 
-/** After a believed fix that brought no news of a zone. `wasUnseen`: it ended a long gap. */
-export function noticeSight(scene: Scene, wasUnseen: boolean): Noticed {
+/** After a believed fix. */
+export function noticeSight(scene: Scene): Noticed {
   const { told, belief, place, surroundings } = scene;
   const speedMps = belief.reading?.speedMps ?? 0;
   const ahead = surroundings?.ahead;
 
-  if (told.zoneKey && wasUnseen && !place.visit && ahead?.zoneKey !== told.zoneKey) {
-    // The whole zone went by in the gap.
-    return { told: NOTHING_TOLD, alert: { kind: 'notMeasured', cause: 'exitUnseen' } };
-  }
   const canMeasure = !place.visit || (isTimed(place) && isConfirmed(place));
   if (told.isBlind && canMeasure && speedMps >= CRAWL_MPS) {
     return { told: { ...told, isBlind: false }, alert: { kind: 'resumed' } };

@@ -29,14 +29,14 @@ export function findEntry(zones: ZoneIndex, move: Move): { course: Course; spot:
   return null;
 }
 
-/** The car as it passed a camera in the line's direction, if the move did. */
+/** The car as it passed a camera in the line's direction, if the move did. An unseen move times nothing. */
 export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): Spot | null {
   const { from, to } = move;
   const alongM = camera === 'entry' ? 0 : line.lengthM;
   const reachM = reachOf(move);
   const start = line.locate(from, alongM - reachM, alongM + reachM);
   const end = line.locate(to, alongM - reachM, alongM + reachM);
-  if (isUnseen(move) || start.alongM > alongM || end.alongM <= alongM) return null;
+  if (start.alongM > alongM || end.alongM <= alongM) return null;
 
   const radiusM = CAMERA_RADIUS_M + Math.max(SIDEWAYS_ERROR_M, to.accuracyM - SIDEWAYS_ERROR_M);
   const [inner, outer] = camera === 'entry' ? [end, start] : [start, end];

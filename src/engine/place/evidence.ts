@@ -10,7 +10,7 @@ import { isMotorway } from '../zones/limits';
 import type { Course, Sighting, ZoneIndex } from '../zones/zoneIndex';
 
 export interface Evidence {
-  /** How far along the line the car must come, and where it has had its chance. */
+  /** How far along the line the car must still come, or 0, and where it has had its chance. */
   dueM: number;
   lastChanceM: number;
   /** How much road was watched, and the area between it and the car's path. */
@@ -64,12 +64,17 @@ export function weigh(
   { alongM, distanceM }: LinePosition,
   gainM: number,
 ): Evidence | 'onRoad' | 'beside' {
+  const isOnRoad = distanceM <= bandOf(course);
+  // A car that has come far enough, and lacks only fixes, may turn off like any other.
+  if (before.dueM === 0 && !isOnRoad) return before;
+
   const weightM = Math.min(gainM, MOST_PER_FIX_M);
   const watchedM = before.watchedM + weightM;
   const evidence = { ...before, watchedM, areaM2: before.areaM2 + weightM * distanceM };
 
-  const isOnRoad = distanceM <= bandOf(course);
-  if (watchedM < ENTRY_M || isOnRoad !== keptToRoad(evidence, course)) return evidence;
-  if (isOnRoad) return alongM >= evidence.dueM ? 'onRoad' : evidence;
-  return alongM >= evidence.lastChanceM ? 'beside' : evidence;
+  const hasFixes = watchedM >= ENTRY_M;
+  if (isOnRoad !== keptToRoad(evidence, course)) return evidence;
+  if (!isOnRoad) return hasFixes && alongM >= evidence.lastChanceM ? 'beside' : evidence;
+  if (alongM < evidence.dueM) return evidence;
+  return hasFixes ? 'onRoad' : { ...evidence, dueM: 0 };
 }

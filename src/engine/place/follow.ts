@@ -48,7 +48,11 @@ export function follow(before: Place, move: Move, zones: ZoneIndex): Placed {
   if (hasEntered || (isTimed(place) && isConfirmed(place))) return stay;
 
   const camera = findEntry(zones, move);
-  if (camera) return after(events, enter(camera.course, camera.spot, false, move, zones));
+  if (camera && !isUnseen(move))
+    return after(events, enter(camera.course, camera.spot, false, move, zones));
+  if (camera && events.length === 0 && isPastExit(camera.course, move.to)) {
+    return { place, events: [{ kind: 'exitUnseen', course: camera.course }] };
+  }
 
   const road = !place.visit && findRoad(zones, move.to);
   if (!road) return stay;
@@ -70,13 +74,16 @@ function stayOrLeave(place: Place, move: Move, zones: ZoneIndex): Placed {
 
   const course = visit && zones.withKey(visit.zoneKey);
   if (course) return carryOn({ entry, visit, course }, move, zones);
-  if (!entered || entered.line.locate(move.to).alongM <= entered.line.lengthM) {
+  if (!entered || !isPastExit(entered, move.to)) {
     return { place: { entry, visit: null }, events: [] };
   }
   // It is past the exit, and may have come back to the line within this one move.
   const back = join(place, entered, entered.line.locate(move.from).alongM, move);
   return passEnd({ entry, visit: back, course: entered }, move, zones);
 }
+
+const isPastExit = ({ line }: Course, car: Reading): boolean =>
+  line.locate(car).alongM > line.lengthM;
 
 const join = ({ entry }: Place, { key }: Course, alongM: number, move: Move): Visit => ({
   zoneKey: key,
@@ -158,19 +165,21 @@ function passEnd(here: OnLine, move: Move, zones: ZoneIndex): Placed {
   const { entry, visit, course } = here;
   const { evidence } = visit;
   // A sparse log may reach the exit camera with too few fixes, but not with too little road.
-  const isOnRoad =
-    !evidence || (evidence.dueM <= course.line.lengthM && keptToRoad(evidence, course));
-  const spot = isOnRoad && findCrossing(course.line, 'exit', move);
-  const soonestAt = (entry?.at ?? 0) + (course.line.lengthM / MAX_SPEED_MPS) * SECOND_MS;
-  if (!spot || (isTimed(here) && spot.at < soonestAt)) {
-    const cause = spot || isUnseen(move) ? 'exitUnseen' : 'left';
-    return { ...endVisit(here, course, cause), place: NOWHERE };
+  if (evidence && !(evidence.dueM <= course.line.lengthM && keptToRoad(evidence, course))) {
+    return { place: isTimed(here) ? NOWHERE : { entry, visit: null }, events: [] };
   }
 
-  const events: RoadEvent[] = isTimed(here)
-    ? [{ kind: 'exited', course, spot }]
-    : endVisit(here, course, 'left').events;
-  const next = events.length > 0 && findSuccessor(zones, course);
+  const spot = findCrossing(course.line, 'exit', move);
+  if (!spot && !isUnseen(move)) return { ...endVisit(here, course, 'left'), place: NOWHERE };
+  const soonestAt = (entry?.at ?? 0) + (course.line.lengthM / MAX_SPEED_MPS) * SECOND_MS;
+  const wasToldUntimed = isConfirmed(here) && !isTimed(here);
+  const unmeasured: RoadEvent = { kind: wasToldUntimed ? 'parted' : 'exitUnseen', course };
+  if (!spot || isUnseen(move) || (isTimed(here) && spot.at < soonestAt)) {
+    return { place: NOWHERE, events: spot || isConfirmed(here) ? [unmeasured] : [] };
+  }
+
+  const events: RoadEvent[] = [isTimed(here) ? { kind: 'exited', course, spot } : unmeasured];
+  const next = findSuccessor(zones, course);
   if (!next) return { place: NOWHERE, events };
 
   // The car is known to be on this road, so the zone after a shared camera needs no evidence.
