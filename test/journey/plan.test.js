@@ -151,6 +151,30 @@ test('a route is named by its main roads', () => {
   ]);
 });
 
+test('two routes never go by the same roads', () => {
+  const namesakes = ['Sofia', 'Plovdiv', 'Ruse']
+    .flatMap((from) => PLACES.map(({ id }) => [from, id]))
+    .filter((ends) => {
+      const [first, second] = plan(...ends).map(({ roads }) => roads.toSorted().join());
+      return first === second;
+    });
+  expect(namesakes).toEqual([]);
+});
+
+// The published kilometre posts of the turn, and of the cameras on either side of it.
+test.each([
+  ['Sofia', 'Pazardzhik', 'a1-shtarkovo-tsalapitsa'], // 82 < 91 < 108
+  ['Sofia', 'Sliven', 'a1-polsko-padarevo-kabile'], // 245 < 276 < 281
+  ['Varna', 'Shumen', 'a2-kaspichan-belokopitovo'], // 362 > 350 > 340
+  ['Ruse', 'Gorna Oryahovitsa', 'i-5-polikraishte-samovodene'], // 90.0 < 90.9 < 96.5
+])('from %s to %s the way turns off inside %s', (from, to, id) => {
+  expect(plan(from, to)[0].partial).toEqual([`leaves ${id}`]);
+});
+
+test('Stara Zagora’s exit, at km 208, lies between the zones that end at 205 and 211', () => {
+  expect(['Sofia', 'Burgas'].flatMap((from) => plan(from, 'Stara Zagora')[0].partial)).toEqual([]);
+});
+
 test('a place on the way changes the route', () => {
   const [{ whole }] = plan('Ruse', 'Stara Zagora', { via: 'Gabrovo' });
   expect(whole.slice(-2)).toEqual(['i-5-shipka-kran', 'i-5-kazanlak-yagoda']);

@@ -49,7 +49,7 @@ export const carriageways = once(() =>
 
 const graph = once(() => {
   const roads = createGraph<undefined, Leg>();
-  // A shared stretch goes by the higher road, which the atlas lists first.
+  // A shared stretch goes by the road that the atlas lists first.
   for (const leg of carriageways().flat()) {
     if (!roads.hasLink(leg.from, leg.to)) roads.addLink(leg.from, leg.to, leg);
   }

@@ -38,27 +38,42 @@ export const isJourney = (stops: Partial<Stops>): stops is Stops =>
 
 const kmOf = (legs: readonly Leg[]): number => legs.reduce((sum, { km }) => sum + km, 0);
 
-function routeOf(way: readonly Leg[], placement: Placement): Route {
+const roadsOf = (way: readonly Leg[]): string[] =>
+  [...new Set(way.map(({ road }) => road))].filter((road) => road !== STREET);
+
+/** Beside a rival, a route is also named by the longest road that it alone takes. */
+function routeOf(way: readonly Leg[], placement: Placement, rival = way): Route {
   const km = kmOf(way);
   const passages = placement.along(way);
+  const kmOn = (road: string): number => kmOf(way.filter((leg) => leg.road === road));
+  const [ownRoad] = roadsOf(way)
+    .filter((road) => rival.every((leg) => leg.road !== road))
+    .sort((a, b) => kmOn(b) - kmOn(a));
   const isMain = (road: string): boolean =>
-    kmOf(way.filter((leg) => leg.road === road)) >= Math.min(MAIN_ROAD_KM, km / 4) ||
+    road === ownRoad ||
+    kmOn(road) >= Math.min(MAIN_ROAD_KM, km / 4) ||
     passages.some(({ zone }) => zone.road === road);
-  const roads = [...new Set(way.map(({ road }) => road))];
-  return { km, passages, roads: roads.filter((road) => road !== STREET && isMain(road)) };
+  return { km, passages, roads: roadsOf(way).filter(isMain) };
 }
 
 const zonesOf = ({ passages }: Route): string =>
   passages.map((passage) => `${passage.zone.id} ${String(isWhole(passage))}`).join();
 
-/** The fastest route, and a second one if it is usual too and meets other zones. */
+/** To a reader, the same roads in another order are the same name. */
+const nameOf = ({ roads }: Route): string => [...roads].sort().join();
+
+const areDistinct = ([a, b]: [Route, Route]): boolean =>
+  zonesOf(a) !== zonesOf(b) && nameOf(a) !== nameOf(b);
+
+/** The fastest route, and a second one if it is usual too and meets other zones by other roads. */
 export function planRoutes(stops: Stops, placement: Placement): [Route] | [Route, Route] {
   const names = placesOf(stops).map(({ id }) => id);
   const fastest = bestWay(names);
+  const other = bestWay(names, (leg) => leg.hours * (fastest.includes(leg) ? USUAL_DETOUR : 1));
   const first = routeOf(fastest, placement);
-  const second = routeOf(
-    bestWay(names, (leg) => leg.hours * (fastest.includes(leg) ? USUAL_DETOUR : 1)),
-    placement,
-  );
-  return zonesOf(first) === zonesOf(second) ? [first] : [first, second];
+  const shortNamesFirst: [Route, Route][] = [
+    [first, routeOf(other, placement)],
+    [routeOf(fastest, placement, other), routeOf(other, placement, fastest)],
+  ];
+  return shortNamesFirst.find(areDistinct) ?? [first];
 }
