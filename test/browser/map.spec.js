@@ -12,7 +12,7 @@ import { simulate } from '../../dev/simulator/journey';
 import { angleBetween, bearingOf, HOUR_MS, vectorAt, vectorBetween } from '../../src/engine';
 import { themes } from '../../src/look/colors';
 import { mapColours } from '../../src/ui/map/style/colours';
-import { DAMAGE } from '../map/damage';
+import { DAMAGE } from '../ui/map/damage';
 
 const { marks } = themes.light;
 const { water, ground, softInk } = mapColours(themes.light);

@@ -1,7 +1,7 @@
 import bundled from '@assets/zones.json';
 
 import { installCommand } from './support';
-import { newZone } from '../journey/support';
+import { newZone } from '../runtime/journey/support';
 
 const command = installCommand();
 const journey = (...args) => command.run(['journey', ...args]);

@@ -10,7 +10,7 @@ import { autoStopFrame } from '@/runtime/liveDisplay/frame';
 
 import { run } from './run';
 import { projectPath } from '../../tools/paths';
-import { frameFor, NOW, VIEWS } from '../liveDisplay/views';
+import { frameFor, NOW, VIEWS } from '../runtime/liveDisplay/views';
 
 const AS_OF = `at ${new Date(NOW).toTimeString().slice(0, 5)}`;
 const REGIONS = [
