@@ -58,15 +58,22 @@ describe('the speed to hold', () => {
     );
   });
 
-  test('is said again only when it no longer suffices, and four times at most', () => {
+  test('is said again only when it no longer suffices, and three times at most while it is ignored', () => {
     const { statuses, alerts, trips } = play(fixesOf({ speedKmh: 150 }));
 
     expect(statuses).toEqual(['watch', 'over']);
-    expect(holdsOf(alerts)).toEqual([125, 120, 115, 110]);
+    expect(holdsOf(alerts)).toEqual([125, 120, 115]);
     // Max-to-end falls below 30 at 385 m, or 9.2 s, before the exit.
     expect(
       ofKind(alerts, 'over').map(({ at }) => Math.round((trips[0].exitAt - at) / 1000)),
     ).toEqual([9]);
+  });
+
+  test('is corrected for a driver who takes up an old one late', () => {
+    const { alerts } = play(fixesOf({ speedKmh: (alongM) => (alongM < 6000 ? 150 : 115) }));
+
+    // After 6 km at 150, the rest must be driven at 108.
+    expect(holdsOf(alerts)).toEqual([125, 120, 115, 105]);
   });
 
   test('is said only twice to a driver who stays just over, and again if he then takes it up', () => {

@@ -24,12 +24,8 @@ const BUDGETS = [
   { name: '"over" on the exit phrase', counts: isOneOf('over', 'exit'), most: 1, inMs: 4500 },
 ];
 const JITTER_MS = 1500;
-/** A driver who has been warned, and stays this near the limit, is not nagged. */
-const JUST_OVER = {
-  fromKmh: -4,
-  toKmh: 8,
-  budget: { counts: isOneOf('watch'), most: 2, inMs: 10 * MINUTE_MS },
-};
+/** Phrases are kept back while a warned driver stays over the limit: two if just over, else one. */
+const JUST_OVER = { fromKmh: -4, toKmh: 8 };
 /** With fewer good fixes there may be no time to warn. */
 const FIXES_TO_WARN = 15;
 
@@ -79,12 +75,17 @@ function isFreeToWarn(
   limitKmh: number,
 ): boolean {
   const overKmh = speedKmh - limitKmh;
-  const isJustOver = overKmh >= JUST_OVER.fromKmh && overKmh <= JUST_OVER.toKmh;
+  const keptBack = overKmh < JUST_OVER.fromKmh ? 0 : overKmh <= JUST_OVER.toKmh ? 2 : 1;
+  const spendable = {
+    counts: isOneOf('watch', 'recovered'),
+    most: 4 - keptBack,
+    inMs: 10 * MINUTE_MS,
+  };
   const isWithin = (inMs: number) => (each: Phrase) =>
     each.at <= at && at - each.at < inMs + JITTER_MS;
   return (
     exitAt - at > REACTION_S * SECOND_MS + JITTER_MS &&
-    [...WARNING_BUDGETS, ...(isJustOver ? [JUST_OVER.budget] : [])].every(
+    [...WARNING_BUDGETS, spendable].every(
       ({ counts, most, inMs }) => phrases.filter(counts).filter(isWithin(inMs)).length < most,
     )
   );

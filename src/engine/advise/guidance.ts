@@ -74,12 +74,7 @@ function warn(before: Guidance, pass: Pass, terms: Terms): Guided {
     if (elapsedS - (guidance.overAtS ?? -Infinity) < OVER_EVERY_S) return { guidance };
     return { guidance: { ...guidance, overAtS: elapsedS }, alert: { kind: 'over' } };
   }
-  // A warned driver who stays just over the limit knows it, so half is kept for when that changes.
-  const excessKmh = toKmh(pass.mark.speedMps) - terms.limitKmh;
-  const keptBack =
-    before.warning && excessKmh > JUST_OVER_KMH.from && excessKmh < JUST_OVER_KMH.to
-      ? BUDGET.phrases / 2
-      : 0;
+  const keptBack = before.warning ? phrasesToKeep(pass, terms) : 0;
   if (warning.isSpoken || phrasesLeft(guidance, elapsedS) <= keptBack) return { guidance };
   return {
     guidance: spend(guidance, { ...warning, atS: elapsedS, isSpoken: true }, elapsedS),
@@ -106,6 +101,16 @@ function renew(
       ? fresh.holdKmh === null || suffices(standing.holdKmh, pass, terms, 0)
       : suffices(standing.holdKmh, pass, terms, REACTION_S);
   return holds ? standing : fresh;
+}
+
+/**
+ * A driver who has not acted on a warning may yet do so, and will then need a correction. One who
+ * stays just over the limit knows it, and is reminded even less.
+ */
+function phrasesToKeep({ mark }: Pass, { limitKmh }: Terms): number {
+  const excessKmh = toKmh(mark.speedMps) - limitKmh;
+  if (excessKmh < JUST_OVER_KMH.from) return 0;
+  return excessKmh < JUST_OVER_KMH.to ? 2 : 1;
 }
 
 const toExitS = ({ mark }: Pass, { lengthM }: Terms): number =>
