@@ -2,12 +2,15 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { require as requireTypeScript } from 'tsx/cjs/api';
+
 import { appConfig, buildSettingsDigest } from '../build-settings.js';
 import { expo, resolve } from '../expo.mjs';
 import { fitAnyPath } from './anyPath.mjs';
 import { filesIn } from '../files.mjs';
 import { writeFonts } from './fonts.mjs';
 import { writeManifest } from './manifest.mjs';
+import { writeNoScript } from './noScript.mjs';
 import { writeServiceWorker } from './serviceWorker.mjs';
 
 const OUTPUT = 'dist/web';
@@ -50,9 +53,11 @@ export async function buildWeb() {
   await writeFonts(VENDOR);
   expo('export', '--platform', 'web', '--output-dir', OUTPUT);
 
+  const { catalogues } = requireTypeScript('../../src/i18n/language.ts', import.meta.url);
+  writeNoScript(OUTPUT, catalogues);
   fitAnyPath(OUTPUT);
   cpSync('assets/zones.json', `${OUTPUT}/zones.json`);
-  writeManifest(OUTPUT, appConfig());
+  writeManifest(OUTPUT, appConfig(), catalogues);
   await writeServiceWorker(OUTPUT);
   writeFileSync(BUILT_FROM, digest);
 }

@@ -2,12 +2,13 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { setColorScheme } from './support/app';
 import { expect, test } from './support/fixtures';
+import { findBrokenWords, forEachLanguage } from './support/languages';
 import { TOURS } from './support/tours';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 test.describe.configure({ timeout: 360_000 });
-// The longest words on the smallest screen.
+// The smallest screen.
 test.use({ locale: 'bg-BG', viewport: { width: 320, height: 568 } });
 
 /** Runs in the page. Gives the words that run off the screen, and the controls too small to hit. */
@@ -38,7 +39,7 @@ function findMisfits() {
 }
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  test(`the ${name} tour passes axe, and fits`, ({ page }) =>
+  test(`the ${name} tour passes axe, and fits in every language`, ({ page }) =>
     tour(page, async (state) => {
       for (const colorScheme of ['dark', 'light']) {
         await setColorScheme(page, colorScheme);
@@ -46,6 +47,10 @@ for (const [name, tour] of Object.entries(TOURS)) {
         const faults = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
         expect.soft(faults, `${state}, ${colorScheme}`).toEqual([]);
       }
-      expect.soft(await page.evaluate(findMisfits), state).toEqual([]);
+      await forEachLanguage(page, async (language) => {
+        for (const find of [findMisfits, findBrokenWords]) {
+          expect.soft(await page.evaluate(find), `${state} in ${language}`).toEqual([]);
+        }
+      });
     }));
 }

@@ -1,9 +1,9 @@
 /** `npm run screenshots` shoots everything; `npm run screenshots -- -g "zone bg"` one tour. */
+import { catalogues, LANGUAGES } from '../../src/i18n/language';
 import { setColorScheme } from '../browser/support/app';
 import { test } from '../browser/support/fixtures';
 import { TOURS } from '../browser/support/tours';
 
-const LOCALES = { en: 'en-GB', bg: 'bg-BG' };
 const SIZES = [
   { width: 320, height: 568 },
   { width: 568, height: 320 },
@@ -15,9 +15,9 @@ const SIZES = [
 /** For the map, which gives no sign when it has drawn itself again. */
 const SETTLE_MS = 500;
 
-for (const [language, locale] of Object.entries(LOCALES)) {
+for (const language of LANGUAGES) {
   test.describe(() => {
-    test.use({ locale });
+    test.use({ locale: catalogues[language].language.locale });
     for (const [tourName, tour] of Object.entries(TOURS)) {
       test(`${tourName} ${language}`, ({ page }) =>
         tour(page, async (state) => {

@@ -34,7 +34,7 @@ export class Settings implements DriveObserver {
       systemLanguage: device.language(),
     }));
     device.onForeground(() => {
-      this.note('systemLanguage', device.language());
+      this.readSystemLanguage();
       void this.sync();
     });
   }
@@ -50,6 +50,10 @@ export class Settings implements DriveObserver {
 
   get voiceLanguage(): Language {
     return this.values.voiceLang ?? this.uiLanguage;
+  }
+
+  readSystemLanguage(): void {
+    this.note('systemLanguage', this.device.language());
   }
 
   update(changes: Partial<SettingsValues>): Promise<void> {

@@ -2,6 +2,7 @@ import Color from 'color';
 
 import { expect } from './fixtures';
 import { createReceiver } from './geolocation';
+import { inAnyLanguage } from './languages';
 import { themes } from '../../../src/look/colors';
 
 /** Opens the app for the first time and goes through the welcome to Drive, in any language. */
@@ -35,7 +36,8 @@ export async function stopDrive(page) {
 }
 
 /** Taps the arrow in the navigation bar. */
-export const goBack = (page) => page.getByRole('button', { name: /^(Back|Назад)$/ }).click();
+export const goBack = (page) =>
+  page.getByRole('button', { name: inAnyLanguage(({ common }) => common.back) }).click();
 
 /** Opens the app and starts a session at the beginning of a journey. */
 export async function setOff(page, journey) {

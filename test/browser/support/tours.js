@@ -1,5 +1,5 @@
 /**
- * Walks through every screen and state of the app, in either language. A tour calls `visit` with a
+ * Walks through every screen and state of the app, in any language. A tour calls `visit` with a
  * name at each, for an accessibility check or a screenshot.
  */
 import { openDrive, setOff, startDrive, stopDrive } from './app';
@@ -8,6 +8,7 @@ import { createReceiver, denyLocation } from './geolocation';
 import { history, ticket } from './historyTour';
 import { CHAIN, PLACES, SPEEDING, TURNING_OFF } from './journeys';
 import { journey } from './journeyTour';
+import { inAnyLanguage } from './languages';
 import { simulate } from '../../../dev/simulator/journey';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/engine';
 
@@ -121,23 +122,24 @@ async function mapFocus(page, visit) {
 }
 
 async function settings(page, visit) {
+  const press = (labelOf) => page.getByRole('button', { name: inAnyLanguage(labelOf) }).click();
   await openDrive(page);
   await page.getByTestId('open-Settings').click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await visit('vehicle');
   await page
-    .getByRole('radio', { name: /^(Off|Изключено)$/ })
+    .getByRole('radio', { name: inAnyLanguage(({ retention }) => retention.off) })
     .last()
     .click();
   await visit('history-off');
-  await page.getByRole('button', { name: /Cancel|Отказ/ }).click();
+  await press(({ common }) => common.cancel);
   await visit('choices');
-  await page.getByRole('button', { name: /updates|обновления/ }).click();
+  await press(({ zoneUpdates }) => zoneUpdates.check);
   await visit('zone-data');
-  await page.getByRole('button', { name: /Licences|Лицензи/ }).click();
+  await press(({ common }) => common.screens.Licences);
   await visit('licences');
   await page.goBack();
-  await page.getByRole('button', { name: /Privacy policy|Поверителност/ }).click();
+  await press(({ common }) => common.screens.Privacy);
   await visit('privacy');
 }
 
