@@ -20,8 +20,9 @@ let latestTurn = 0;
 const rankOf = ({ name, language, country }: OfflineVoice): number =>
   (name.endsWith('-local') ? 2 : 0) + (country.startsWith(countryOf(language as Language)) ? 1 : 0);
 
+/** An engine that will not be connected to has none, and must not hide the others'. */
 const voicesOf = async (engine: string): Promise<Voice[]> =>
-  (await Guidance.listVoices(engine, LANGUAGES))
+  (await Guidance.listVoices(engine, LANGUAGES).catch((): OfflineVoice[] => []))
     .sort((a, b) => rankOf(b) - rankOf(a))
     .map((voice) => ({ ...voice, engine }));
 

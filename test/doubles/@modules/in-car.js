@@ -10,6 +10,8 @@ const PHRASE_DEADLINE_MS = 20_000;
 /** For tests: Android's side. */
 export const system = onDevice('inCar', () => ({
   isInCall: false,
+  /** An engine that Android does not let the app connect to. */
+  forbiddenEngine: null,
   isOverlayAllowed: false,
   /** 'fails' or 'hangs'. */
   badgeFault: null,
@@ -59,12 +61,13 @@ function beginPhrase(text, engine, voice) {
 
 export const Guidance = {
   listEngines: native(() => [...new Set(speech.voices.map(({ engine }) => engine))]),
-  listVoices: native((engine, languages) =>
-    offlineVoicesOf(engine).flatMap((voice) => {
+  listVoices: native((engine, languages) => {
+    if (engine === system.forbiddenEngine) throw new Error('Not allowed to bind to service');
+    return offlineVoicesOf(engine).flatMap((voice) => {
       const [language, country] = voice.language.split('-');
       return languages.includes(language) ? { name: voice.identifier, language, country } : [];
-    }),
-  ),
+    });
+  }),
   speak: native(
     (...request) =>
       new Promise((resolve) => {
