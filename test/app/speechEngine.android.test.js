@@ -1,5 +1,6 @@
 import {
   APPROACH,
+  chain,
   driveInto,
   ENTRY,
   EXIT,
@@ -97,4 +98,27 @@ test('a phone call is not spoken over, and the live display says that the voice 
   phone.inCar.isInCall = false;
   await phone.drive(fixes.slice(MID_ZONE));
   expect(phone.heard).toEqual([EXIT]);
+});
+
+test('a warning that fell in a phone call is spoken within seconds of its end, and once', async () => {
+  const phone = await lockedPhone();
+  const fixes = journey({ zones: [chain[0]], speedKmh: 150 }).fixes();
+  phone.inCar.isInCall = true;
+  while (!/Slow to/.test(shown(phone))) await phone.drive([fixes.shift()]);
+  await phone.drive(fixes.splice(0, 12));
+
+  phone.inCar.isInCall = false;
+  await phone.drive(fixes.splice(0, 8));
+  expect(phone.heard).toEqual([expect.stringMatching(/^Slow to/)]);
+  await phone.drive(fixes.splice(0, 12));
+  expect(phone.heard).toHaveLength(1);
+});
+
+test('an engine that refuses to be asked hides no other', async () => {
+  const phone = createPhone();
+  phone.speech.voices = [SAMSUNG, ...phone.speech.voices];
+  phone.inCar.forbiddenEngine = SAMSUNG.engine;
+  const { voice } = await phone.launch();
+  await Promise.all([voice.soundCheck(), phone.wait(10_000)]);
+  expect(phone.speech.phrases).toMatchObject([{ voice: 'en-gb-x-gba-local', wasHeard: true }]);
 });

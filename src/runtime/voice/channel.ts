@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Alert, type DriveView, type Timestamp } from '@/engine';
+import { MINUTE_MS, SECOND_MS, type Alert, type DriveView, type Timestamp } from '@/engine';
 import { namesSpeed, type News, type Report } from '@/i18n/phrases';
 
 import { speedToHold, standingWarning, subjectOf, topicOf, worthSaying } from './relevance';
@@ -9,6 +9,7 @@ import type { SettingsValues } from '../settings/schema';
 const REPORT_AFTER_MS = 3 * MINUTE_MS;
 /** Nearer the exit than this, the result is about to be spoken anyway. */
 const MIN_REPORTED_M = 1000;
+const RETRY_MS = 5 * SECOND_MS;
 
 /** The average is too high, or the app cannot know it. No amount of speech leaves these out. */
 const isWarning = (alert: Alert): boolean =>
@@ -26,8 +27,9 @@ export class Channel {
   private muted = false;
   /** The driver has heard a warning, and not yet the end of its pass. */
   private hasWarned = false;
-  /** The time of a fix, since the device's clock may jump. */
+  /** Times of fixes, since the device's clock may jump. */
   private quietSince: Timestamp | null = null;
+  private retryAt: Timestamp | null = null;
 
   get isRunning(): boolean {
     return this.view.state !== 'off';
@@ -50,6 +52,7 @@ export class Channel {
     this.view = view;
     this.quietSince = 'zone' in view ? (this.quietSince ?? view.fixAt) : null;
     if (this.muted) return;
+    this.retry();
     for (const effect of effects) if (effect.type === 'alert') this.waiting.push(effect.alert);
   }
 
@@ -66,6 +69,7 @@ export class Channel {
     const alerts = worthSaying(this.waiting.splice(0), this.view);
     const isWanted = amount !== 'warnings' || this.hasWarned || alerts.some(isWarning);
     this.taken = isWanted ? alerts : [];
+    if (this.taken.some(isWarning)) this.retryAt = null;
     for (const alert of this.taken) {
       const lasts = this.hasWarned && 'zone' in this.view;
       this.hasWarned = topicOf(alert) !== 'end' && (lasts || isWarning(alert));
@@ -79,6 +83,20 @@ export class Channel {
   /** The phrase last taken was cut short, and is to be said again. */
   putBack(): void {
     this.waiting.unshift(...this.taken.splice(0));
+  }
+
+  /** A phrase went unheard, as in a phone call. A warning is tried again for as long as it stands. */
+  miss(): void {
+    const warning = standingWarning(this.view);
+    this.retryAt = warning && warning.at + RETRY_MS;
+  }
+
+  private retry(): void {
+    if (this.retryAt === null) return;
+    const warning = standingWarning(this.view);
+    if (warning && warning.at < this.retryAt) return;
+    this.retryAt = null;
+    if (warning) this.waiting.push(warning);
   }
 
   private dueReport(): Report[] {

@@ -5,7 +5,7 @@ import { phraseFor, type Announcement, type News } from '@/i18n/phrases';
 
 import { Channel } from './channel';
 import type { SpeechPort } from './port';
-import { Speaker, type VoiceState, type Wording } from './speaker';
+import { isSpeechless, Speaker, type VoiceState, type Wording } from './speaker';
 import type { DriveObserver, DriveUpdate } from '../drive/observer';
 import type { DevicePort } from '../ports';
 import type { Settings } from '../settings/settings';
@@ -130,7 +130,9 @@ export class Voice implements DriveObserver {
   }
 
   private say(phrase: Phrase): void {
-    const ended = this.speaker.say(phrase.wording, this.settings.voiceLanguage).then(() => {
+    const language = this.settings.voiceLanguage;
+    const ended = this.speaker.say(phrase.wording, language).then(() => {
+      if (isSpeechless(this.state.getState(), language)) phrase.channel?.miss();
       this.current = null;
       this.sayNext();
     });
