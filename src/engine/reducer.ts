@@ -92,7 +92,9 @@ function takeFix(draft: Draft, fix: CleanFix): void {
   }
 
   for (const move of moves) takeMove(draft, move);
-  context.surroundings = isConfirmed(context.place) ? null : survey(zones, belief.reading);
+  context.surroundings = isConfirmed(context.place)
+    ? null
+    : survey(context.surroundings, belief.reading, zones);
   context.fixAt = fix.at;
   context.blindForMs = 0;
   context.freshMs = FRESH_MS[gpsIntervalOf(context)];

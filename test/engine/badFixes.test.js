@@ -53,6 +53,10 @@ test.each(
       ),
     'a position frozen in a tunnel': (fixes) =>
       fixes.map((fix, index) => (index > 200 && index < 240 ? { ...fixes[200], at: fix.at } : fix)),
+    'a spike of speed in the first fix after a gap': (fixes) =>
+      without(fixes, 4880, 4980).map((fix) =>
+        isNear(fix, 5000, 18) ? { ...fix, speedMps: 68 } : fix,
+      ),
     'speed and heading of -1': (fixes) =>
       fixes.map((fix) => ({ ...fix, speedMps: -1, headingDeg: -1 })),
     'speed and heading of 0': (fixes) =>

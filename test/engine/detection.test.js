@@ -140,6 +140,13 @@ describe('a shared camera', () => {
     });
   });
 
+  test('brings a speeding driver the new warning with the entry, so that neither cuts the other short', () => {
+    const { alerts } = play(fixesOf({ zones, speedKmh: 140 }), zones);
+    const entry = alerts.findLastIndex(({ kind }) => kind === 'entry');
+
+    expect(alerts[entry + 1]).toMatchObject({ kind: 'watch', at: alerts[entry].at });
+  });
+
   test('hands over once to a car that waits right under it, however its receiver drifts', () => {
     const all = [...zones, OPPOSITE, straightZone('back', 15_000, 10_000)];
     const fixes = fixesOf({ zones, speedKmh: 108, fromM: 9000, stop: { atM: 9999, forS: 180 } });
@@ -382,6 +389,15 @@ describe('outside a zone', () => {
       limitKmh: 130,
       isNearby: true,
     });
+  });
+
+  test('it stays ahead while a hairpin leads away from it, but not once the car has turned back', () => {
+    const { views } = play(legs(-3000, [-1000, 36], [-2500, 36]));
+
+    expect(views.findLast(({ alongM }) => alongM > -1500).ahead).toMatchObject({
+      zone: { id: 'north' },
+    });
+    expect(views.at(-1).ahead).toBeNull();
   });
 
   test("the opposite carriageway's zone is never ahead", () => {

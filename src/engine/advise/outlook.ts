@@ -81,7 +81,9 @@ export function judge(previous: Status, pass: Pass, terms: Terms): Status {
 
 /** The less the speeds speak of speeding, the more the positions have to prove it. */
 function benefitOfDoubtM({ mark, speeds }: Pass, terms: Terms): number {
-  const excessKmh = toKmh(speeds.topMps ?? 0) - terms.limitKmh;
+  // In its first seconds a pass has no top speed yet.
+  const topMps = speeds.topMps ?? Math.min(...speeds.recentMps) - mark.doubtM / REACTION_S;
+  const excessKmh = toKmh(topMps) - terms.limitKmh;
   if (excessKmh > SPEED_NOISE_KMH) return 0;
   const errorM = excessKmh > 0 ? ALONG_ERROR_M.usual : ALONG_ERROR_M.worst;
   return Math.max(errorM, roundingM(mark.distanceM, terms));

@@ -53,14 +53,13 @@ export function restartOdometer(
   breakS: number,
   reportedMps: number | null,
 ): Odometer {
-  const doubtMps =
-    reportedMps && earlier.measuredMps
-      ? 0
-      : SURGE_MPS2 * Math.abs(breakS) + (reportedMps === 0 ? earlier.speedMps : 0);
+  const speedMps = reportedMps ?? earlier.speedMps;
+  const unseenMps = reportedMps && earlier.measuredMps ? 0 : SURGE_MPS2 * Math.abs(breakS);
+  const doubtMps = Math.abs(speedMps - earlier.speedMps) + unseenMps;
   return {
     ...earlier,
     errorM: 0,
-    speedMps: reportedMps ?? earlier.speedMps,
+    speedMps,
     measuredMps: null,
     dd: earlier.scatterM2 + DRIFT_M2,
     dv: 0,

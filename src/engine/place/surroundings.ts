@@ -1,7 +1,14 @@
 import { getPreciseDistance } from 'geolib';
 
 import type { Reading } from '../believe/run';
-import { angleBetween, bearingOf, lengthOf, seenFacing, vectorBetween } from '../geometry/plane';
+import {
+  angleBetween,
+  bearingOf,
+  lengthOf,
+  seenFacing,
+  vectorBetween,
+  type Vector,
+} from '../geometry/plane';
 import { ALONG_ROAD_DEG } from '../zones/cameras';
 import type { Course, ZoneIndex } from '../zones/zoneIndex';
 
@@ -9,7 +16,8 @@ import type { Course, ZoneIndex } from '../zones/zoneIndex';
 export interface Surroundings {
   /** To the nearest entry in any direction, or to the horizon. */
   nearestM: number;
-  ahead: { zoneKey: string; distanceM: number; isOnItsRoad: boolean } | null;
+  /** `leastM` is the nearest that the car has been to it. */
+  ahead: { zoneKey: string; distanceM: number; leastM: number; isOnItsRoad: boolean } | null;
 }
 
 export const APPROACH_M = 2000;
@@ -20,9 +28,11 @@ const HORIZON_M = 30_000;
 const AHEAD_DEG = 60;
 /** A motorway's far carriageway lies 23 m aside, and a degree of bearing adds 20 m in a kilometre. */
 const OWN_ROAD_M = 45;
+/** A hairpin leads away from the camera by less than this, before it turns back. */
+const HAIRPIN_M = 1000;
 
-export function survey(zones: ZoneIndex, car: Reading): Surroundings {
-  const { headingDeg } = car;
+export function survey(before: Surroundings | null, car: Reading, zones: ZoneIndex): Surroundings {
+  const known = before?.ahead;
   let nearestM = HORIZON_M;
   let aheadM = HORIZON_M;
   let ahead: Course | undefined;
@@ -31,23 +41,34 @@ export function survey(zones: ZoneIndex, car: Reading): Surroundings {
     const way = vectorBetween(car, course.entry);
     const wayM = lengthOf(way);
     nearestM = Math.min(nearestM, wayM);
-    // The entry is in front of the car, the car is before the entry, and both point the same way.
-    if (
-      wayM < aheadM &&
-      headingDeg !== null &&
-      angleBetween(headingDeg, course.entryBearingDeg) < 90 &&
-      angleBetween(bearingOf(way), headingDeg) <= AHEAD_DEG &&
-      seenFacing(way, course.entryBearingDeg).aheadM > 0
-    ) {
+    const isStillAhead = course.key === known?.zoneKey && wayM < known.leastM + HAIRPIN_M;
+    if (wayM < aheadM && (isStillAhead || faces(car, way, course, 90))) {
       ahead = course;
       aheadM = wayM;
     }
   }
-  if (!ahead || headingDeg === null) return { nearestM, ahead: null };
+  if (!ahead) return { nearestM, ahead: null };
 
   const { key: zoneKey, entry, entryBearingDeg } = ahead;
+  const way = vectorBetween(car, entry);
   const isOnItsRoad =
-    angleBetween(headingDeg, entryBearingDeg) <= ALONG_ROAD_DEG &&
-    Math.abs(seenFacing(vectorBetween(car, entry), entryBearingDeg).rightM) <= OWN_ROAD_M;
-  return { nearestM, ahead: { zoneKey, distanceM: getPreciseDistance(car, entry), isOnItsRoad } };
+    faces(car, way, ahead, ALONG_ROAD_DEG) &&
+    Math.abs(seenFacing(way, entryBearingDeg).rightM) <= OWN_ROAD_M;
+  const leastM = zoneKey === known?.zoneKey ? Math.min(known.leastM, aheadM) : aheadM;
+  return {
+    nearestM,
+    ahead: { zoneKey, distanceM: getPreciseDistance(car, entry), leastM, isOnItsRoad },
+  };
 }
+
+/** The entry is in front of the car, the car is before the entry, and both point the same way. */
+const faces = (
+  { headingDeg }: Reading,
+  way: Vector,
+  { entryBearingDeg }: Course,
+  withinDeg: number,
+): boolean =>
+  headingDeg !== null &&
+  angleBetween(headingDeg, entryBearingDeg) < withinDeg &&
+  angleBetween(bearingOf(way), headingDeg) <= AHEAD_DEG &&
+  seenFacing(way, entryBearingDeg).aheadM > 0;

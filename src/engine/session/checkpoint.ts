@@ -67,7 +67,7 @@ const checkpointSchema = z.object({
     }),
     surroundings: orNull({
       nearestM: number,
-      ahead: orNull({ zoneKey, distanceM: number, isOnItsRoad: flag }),
+      ahead: orNull({ zoneKey, distanceM: number, leastM: number, isOnItsRoad: flag }),
     }),
     pass: orNull({
       entryAt: number,
