@@ -62,10 +62,7 @@
     </style>
   </head>
   <body>
-    <noscript>
-      <p>This app needs JavaScript.</p>
-      <p lang="bg">Това приложение изисква JavaScript.</p>
-    </noscript>
+    <noscript></noscript>
     <main id="root"></main>
   </body>
 </html>

@@ -6,6 +6,8 @@ import { expect, test } from './support/fixtures';
 import { checkTicket } from './support/ticket';
 import { zoneById } from '../../dev/bundledZones';
 import { madeUpTrip } from '../../dev/madeUpTrip';
+import { LANGUAGES } from '../../src/i18n/language';
+import { recordHtml } from '../../src/runtime/history/record/record';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -65,7 +67,7 @@ test('a ticket is held against a trip that the first release stored', async ({ p
   await expect(page.getByTestId('ticket-place')).toHaveValue('');
 });
 
-test('the fullest record is printed on one page, and markup in a name stays text', async ({
+test('the fullest record is one page in any language, and markup in a name stays text', async ({
   page,
   context,
 }) => {
@@ -89,9 +91,10 @@ test('the fullest record is printed on one page, and markup in a name stays text
   await paper.setContent(html);
   await expect(paper.locator('h1')).toHaveText(nameBg);
   await expect(paper.getByText('българско време (UTC+3 → UTC+2)')).toBeVisible();
-  const pdf = await paper.pdf({
-    preferCSSPageSize: true,
-    path: test.info().outputPath('record.pdf'),
-  });
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  for (const language of LANGUAGES) {
+    await paper.setContent(recordHtml(record, language, record.trip.exitAt));
+    const path = test.info().outputPath(`record-${language}.pdf`);
+    const pdf = await paper.pdf({ preferCSSPageSize: true, path });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), language).toHaveLength(1);
+  }
 });

@@ -4,6 +4,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 
+import { catalogues, LANGUAGES } from '@/i18n/language';
 import { drawableOf, LOOKS } from '@/platform/liveDisplay/looks';
 
 import { ANDROID_COMPONENTS_EXPORTED, ANDROID_PERMISSIONS, INFO_PLIST_KEYS } from './allowed';
@@ -116,6 +117,11 @@ describe('Android', () => {
     }
   });
 
+  test('declares its languages, and keeps their letters', () => {
+    expect(readPlist(`${IOS}/Info.plist`).CFBundleLocalizations).toEqual(LANGUAGES);
+    expect(read(`${IOS}/Supporting/tr.lproj/InfoPlist.strings`)).toContain('dışına hiç çıkmaz');
+  });
+
   test('turns with the phone and answers its links', () => {
     const [activity] = app.activity;
     expect(activity.$['android:screenOrientation']).toBe('unspecified');
@@ -130,8 +136,11 @@ describe('Android', () => {
     );
   });
 
-  test('has its name in Bulgarian', () => {
-    expect(read(`${ANDROID}/res/values-b+bg/strings.xml`)).toContain('Средна скорост');
+  test.each(LANGUAGES)('declares %s, and has its name in it', (language) => {
+    expect(read(`${ANDROID}/res/xml/locale_config.xml`)).toContain(`android:name="${language}"`);
+    expect(read(`${ANDROID}/res/values-b+${language}/strings.xml`)).toContain(
+      catalogues[language].system.launcherName,
+    );
   });
 
   test.each(Object.keys(LOOKS))('has the status bar icon for %s', (status) => {
@@ -183,6 +192,9 @@ describe('iOS', () => {
   test.each([
     ['en', '[A-Z]'],
     ['bg', '[А-Я]'],
+    ['ro', '[A-Z]'],
+    ['tr', '[A-Z]'],
+    ['de', '[A-Z]'],
   ])('has its name and every permission text in %s', (language, capital) => {
     const strings = read(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`);
     for (const key of [
@@ -191,6 +203,11 @@ describe('iOS', () => {
     ]) {
       expect(strings).toMatch(new RegExp(`^${key} = "${capital}[^"]+";$`, 'm'));
     }
+  });
+
+  test('declares its languages, and keeps their letters', () => {
+    expect(readPlist(`${IOS}/Info.plist`).CFBundleLocalizations).toEqual(LANGUAGES);
+    expect(read(`${IOS}/Supporting/tr.lproj/InfoPlist.strings`)).toContain('dışına hiç çıkmaz');
   });
 
   test('turns with the phone and answers its links', () => {

@@ -13,6 +13,7 @@ interface Props<Value> {
 
 /** One of a few short options, as pills that wrap. */
 export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  const inRows = options.length % 2 === 0 ? styles.half : styles.third;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -23,7 +24,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
           kind={option.value === value ? 'primary' : 'secondary'}
           label={option.label}
           onPress={() => onChange(option.value)}
-          style={[styles.option, options.length > 3 && styles.half]}
+          style={[styles.option, options.length > 3 && inRows]}
         />
       ))}
     </View>
@@ -33,6 +34,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   option: { flexGrow: 1, minHeight: size.minControl },
-  // More than fit on a line stand two by two, not in ragged rows.
+  // Four options stand as two and two, and five as three and two: none is left alone.
   half: { minWidth: '48%' },
+  third: { minWidth: '27%', paddingHorizontal: space.xs },
 });

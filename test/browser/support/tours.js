@@ -127,6 +127,10 @@ async function settings(page, visit) {
   await page.getByTestId('open-Settings').click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await visit('vehicle');
+  for (const [index, name] of ['languages', 'more-languages'].entries()) {
+    await page.getByRole('radio', { name: 'English' }).nth(index).scrollIntoViewIfNeeded();
+    await visit(name);
+  }
   await page
     .getByRole('radio', { name: inAnyLanguage(({ retention }) => retention.off) })
     .last()
