@@ -1,4 +1,4 @@
-import { stateOf } from './support';
+import { isAndroid, stateOf } from './support';
 import { createPhone } from '../support/phone';
 import { renderApp } from '../support/renderApp';
 
@@ -55,17 +55,23 @@ test('before the welcome is finished it does nothing, then or later', async () =
   expect(phone.location.requests).toEqual([]);
 });
 
-test('the launch link does not act again when the screens are rebuilt', async () => {
+test.each([
+  ['the screens are rebuilt', 0, 'off'],
+  ['a new window reports it, which only on Android makes it new', 11, isAndroid ? 'idle' : 'off'],
+])('the launch link acts once when %s', async (_, rootTag, state) => {
   const { phone, runtime, act } = await openApp({ url: START });
   await act(() => runtime.drive.stop());
 
   const { cleanupAsync, render } = require('@testing-library/react-native/pure');
   await cleanupAsync();
-  const rebuilt = render(require('react').createElement(require('@/app/Root').Root));
+  const { createElement } = require('react');
+  const { Provider } = require('react-native').RootTagContext;
+  const root = createElement(require('@/app/Root').Root);
+  const rebuilt = render(createElement(Provider, { value: rootTag }, root));
   await act(() => {});
   await act(() => phone.toForeground());
   expect(rebuilt.getByTestId('drive-screen')).toBeTruthy();
-  expect(stateOf(phone)).toBe('off');
+  expect(stateOf(phone)).toBe(state);
 });
 
 test('other links do nothing', async () => {

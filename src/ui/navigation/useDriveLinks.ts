@@ -1,6 +1,6 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { AppState, Linking, RootTagContext, type RootTag } from 'react-native';
+import { AppState, Linking, Platform, RootTagContext, type RootTag } from 'react-native';
 
 import { MINUTE_MS, type Timestamp } from '@/engine';
 
@@ -13,6 +13,9 @@ const MAX_WAIT_MS = 2 * MINUTE_MS;
 
 /** The system goes on reporting the link that opened a window for as long as that window lives. */
 const windowsRead = new Set<RootTag>();
+/** iOS may drop a background app's window, and reports the first window's link to each later one. */
+const wasRead = (rootTag: RootTag): boolean =>
+  Platform.OS === 'ios' ? windowsRead.size > 0 : windowsRead.has(rootTag);
 
 /** Obeys averagespeed://start and averagespeed://stop, but only with Drive on screen. */
 export function useDriveLinks(navigation: NavigationContainerRef<Routes>): void {
@@ -37,7 +40,7 @@ export function useDriveLinks(navigation: NavigationContainerRef<Routes>): void 
       obey();
     };
 
-    if (!windowsRead.has(rootTag)) Linking.getInitialURL().then(receive).catch(device.log);
+    if (!wasRead(rootTag)) Linking.getInitialURL().then(receive).catch(device.log);
     windowsRead.add(rootTag);
     const links = Linking.addEventListener('url', ({ url }) => receive(url));
     const appStates = AppState.addEventListener('change', obey);
