@@ -27,10 +27,10 @@ function inLatin(name: string): string {
   return drawable(latin.replace(/\p{Script=Cyrillic}/gu, ''));
 }
 
-/** A name in both of the app's languages, under the keys that the style reads. */
-export const labelsFor = (bulgarian: string, english = bulgarian): Properties => ({
-  'name:bg': drawable(bulgarian),
-  'name:en': inLatin(english),
+/** A name in both scripts, under the keys that the style reads. */
+export const labelsFor = (name: string): Properties => ({
+  'name:bg': drawable(name),
+  'name:en': inLatin(name),
 });
 
 /** Where labels collide, the larger city's stays. */

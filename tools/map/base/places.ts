@@ -9,7 +9,7 @@ import { pointFeature } from '@/ui/map/features';
 import type { DetailClass } from '@/ui/map/style/tileLayers';
 
 import { toLatin } from '../../zones/spelling';
-import { labelsFor, placeLabels } from '../labels';
+import { placeLabels } from '../labels';
 import { range } from '../tiles';
 import landmarks from './landmarks.json';
 
@@ -90,13 +90,13 @@ export async function readPlaces(
   const towns = world
     .filter(({ countryCode }) => countryCode === 'BG')
     .sort((a, b) => b.population - a.population);
-  const foreignCities = landmarks.cities.map(({ country, bg, en }) => {
+  const foreignCities = landmarks.cities.map(({ country, en }) => {
     const city = world.find((each) => each.asciiName === en && each.countryCode === country);
     if (!city) throw new Error(`GeoNames has no ${en}.`);
-    return pointFeature(city, { class: 'city', ...labelsFor(bg, en) });
+    return pointFeature(city, { class: 'city', 'name:en': en });
   });
-  const areas = landmarks.areas.map(({ kind, bg, en, ...point }) =>
-    pointFeature(point, { class: kind, ...labelsFor(bg, en) }),
+  const areas = landmarks.areas.map(({ kind, en, ...point }) =>
+    pointFeature(point, { class: kind, 'name:en': en }),
   );
 
   return {
