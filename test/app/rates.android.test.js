@@ -59,7 +59,7 @@ test('a refusal to speed up is said once and shown, and the request is repeated'
   phone.location.refusal = new Error('No.');
   await follow(phone, way, () => way.alongAt(Date.now()) > -5000);
   expect(problem()).toBe('slowRate');
-  expect(phone.heard).toEqual([expect.stringContaining('may not be measured')]);
+  expect(phone.heard).toEqual([expect.stringContaining('may miss a zone')]);
 
   phone.location.refusal = null;
   await follow(phone, way);

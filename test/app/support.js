@@ -18,7 +18,7 @@ export const ENTRY = 'Zone started. Limit 140, for 2 kilometres.';
 export const EXIT = 'Zone ended. Average 120.';
 export const NOT_MEASURED = 'In a zone. Your average is unknown.';
 export const BLIND = 'No GPS signal. I cannot warn you.';
-export const INTERRUPTED = 'Average speed is not being measured. Open the app when it is safe.';
+export const INTERRUPTED = 'The average-speed app has stopped. Open it when it is safe.';
 
 /** Starting a second from now. Left as it is, it meets the cameras after 45 s and 115 s. */
 export const journey = (plan) =>

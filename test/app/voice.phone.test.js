@@ -21,7 +21,7 @@ test('acceptance 12: with the voice in Bulgarian, entering a zone speaks its lim
   await phone.toBackground();
   await phone.drive(journey().fixes());
 
-  expect(phone.heard[1]).toBe('Начало на отсечка. Ограничение 140, за 2 километра.');
+  expect(phone.heard[1]).toBe('Начало на отсечка. Ограничение 140, за два километра.');
   expect(phone.speech.phrases[1]).toMatchObject(
     isAndroid ? { voice: 'bg-bg-x-ifk-local' } : { language: 'bg-BG' },
   );

@@ -293,7 +293,7 @@ export const de: Catalogue = {
       slowDown: 'Gelb: Bremsen Sie mit − auf die große Zahl.',
       obeying: 'Mit diesem Tempo bleiben Sie am Ende im Limit.',
       tooLate: 'Zu spät, um den Schnitt zu retten. Limit einhalten.',
-      yourTurn: 'Grün: Alles gut. Geben Sie mit + Gas.',
+      yourTurn: 'Grün: Es passt. + zeigt eine Warnung.',
     },
     moral: {
       under: 'Fahren Sie unterwegs langsamer, wenn die App es sagt. Stille heißt: alles gut.',
@@ -616,7 +616,7 @@ export const de: Catalogue = {
     repeatedHour:
       'In jener Nacht wurde die Uhr zurückgestellt, diese Uhrzeit gab es also zweimal. Beide wurden geprüft.',
     withdrawn: (date) =>
-      `Laut Liste vom ${date} ist dieser Abschnitt aufgehoben. An Ihrem Datum kann er gegolten haben.`,
+      `Laut Liste vom ${date} ist dieser Abschnitt aufgehoben. Bei Ihrer Fahrt galt er womöglich.`,
     trip: {
       title: 'Ihre Durchfahrt',
       onTicket: 'Laut Kameras',
@@ -850,7 +850,7 @@ export const de: Catalogue = {
       action: 'App ausnehmen',
     },
     saver: {
-      offer: 'Der Energiesparmodus stoppt GPS bei dunklem Display.',
+      offer: 'Energiesparen stoppt GPS, wenn das Display aus ist.',
       action: 'Ausschalten',
     },
     installVoice: 'Stimme installieren',

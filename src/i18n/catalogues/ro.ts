@@ -118,7 +118,7 @@ export const ro: Catalogue = {
       exitUnseen: 'Sfârșit de tronson. Nu vă știu viteza medie.',
       blind: 'Fără semnal GPS. Nu vă pot avertiza.',
     },
-    resumed: 'Urmărirea continuă.',
+    resumed: 'Măsor din nou.',
     average: (avg) => `Media ${avg}.`,
     toGo: (km) => `Încă ${kilometres(km)} din tronson.`,
     autoStop: 'Aplicația nu mai urmărește viteza medie, pentru că vehiculul este parcat.',
@@ -153,7 +153,7 @@ export const ro: Catalogue = {
     stillTracking: 'Urmărirea continuă. Deschideți aplicația ca să revină afișarea.',
   },
 
-  tracking: { title: 'Caută tronsoane de viteză medie', body: 'Locația rămâne pe acest telefon.' },
+  tracking: { title: 'Se caută tronsoane cu radar', body: 'Locația rămâne pe acest telefon.' },
 
   system: {
     launcherName: 'Viteză medie',
@@ -301,7 +301,7 @@ export const ro: Catalogue = {
       slowDown: 'Galben: reduceți la numărul mare. Frânați cu −.',
       obeying: 'Cu viteza aceasta încheiați tronsonul în limită.',
       tooLate: 'Prea târziu ca să coborâți media. Respectați limita.',
-      yourTurn: 'Verde: totul e bine. Accelerați cu +.',
+      yourTurn: 'Verde: e bine. Cu + auziți o alertă.',
     },
     moral: {
       under: 'Pe drum, reduceți viteza când vi se spune. Liniștea înseamnă că totul e bine.',
@@ -534,7 +534,7 @@ export const ro: Catalogue = {
       label: 'Păstrează',
       kept: 'Păstrată',
       detail: (date) =>
-        `O amendă poate veni și după trei ani. Dacă nu o păstrați, trecerea se șterge pe ${date}.`,
+        `O amendă poate veni timp de trei ani. Dacă nu o păstrați, trecerea se șterge pe ${date}.`,
       keptDetail: 'Trecerea rămâne până o ștergeți.',
       confirm: {
         title: 'Nu mai păstrați trecerea?',
@@ -748,7 +748,7 @@ export const ro: Catalogue = {
     option: months,
     off: 'Oprit',
     detail:
-      'Trecerile mai vechi se șterg, în afară de cele marcate cu „Păstrează”. O amendă poate veni și după trei ani.',
+      'Trecerile mai vechi se șterg, în afară de cele marcate cu „Păstrează”. O amendă poate veni timp de trei ani.',
     offDetail: 'Trecerile nu se salvează.',
     leaving: (count) =>
       count === 1 ? 'Se va șterge o trecere.' : `Se vor șterge ${trips(count)}.`,
@@ -778,7 +778,7 @@ export const ro: Catalogue = {
       armed: 'Următorul drum va fi înregistrat.',
       on: 'Acest drum se înregistrează până la „Stop”.',
     },
-    mark: { armed: 'Va înregistra', on: 'Înregistrează' },
+    mark: { armed: 'Va înregistra', on: 'Înregistrare' },
     recorded: (date, from, to) => `Înregistrat pe ${date}, ${from}–${to}`,
     caution: 'Cine primește fișierul vede pe unde, când și cât de repede ați mers.',
     oneOnly: 'Ca să înregistrați alt drum, ștergeți-l pe acesta.',
@@ -956,7 +956,7 @@ export const ro: Catalogue = {
       {
         title: 'Codul altora',
         paragraphs: [
-          'Aplicația nu conține niciun SDK terț care colectează date. Este construită din biblioteci cu sursă deschisă, cu o excepție: pe Android, pozițiile vin prin serviciile Google Play, a căror bibliotecă are sursă închisă. Serviciile de localizare și de vorbire ale telefonului aparțin Apple, Google sau producătorului și respectă setările lui de confidențialitate. Frazele rostite nu numesc locuri.',
+          'Aplicația nu conține niciun SDK terț care colectează date. Este construită din biblioteci cu sursă deschisă, cu o excepție: pe Android, pozițiile vin prin serviciile Google Play, a căror bibliotecă are sursă închisă. Serviciile de localizare și de vorbire ale telefonului aparțin Apple, Google sau producătorului și respectă setările de confidențialitate. Frazele rostite nu numesc locuri.',
         ],
       },
     ],

@@ -107,8 +107,8 @@ export const tr: Catalogue = {
       exitUnseen: 'Koridor bitti. Ortalamanızı bilmiyorum.',
       blind: 'GPS sinyali yok. Sizi uyaramam.',
     },
-    resumed: 'Takip yeniden sürüyor.',
-    average: (avg) => `Ortalama ${avg} ile gidiyorsunuz.`,
+    resumed: 'Takip devam ediyor.',
+    average: (avg) => `Ortalamanız ${avg} civarında.`,
     toGo: (km) => `Koridorun bitmesine ${km} kilometre var.`,
     autoStop: 'Araç park halinde olduğu için uygulama ortalama hız takibini durdurdu.',
     interrupted: 'Uygulama ortalama hızınızı takip edemiyor. Güvenli olduğunda uygulamayı açın.',
@@ -232,13 +232,13 @@ export const tr: Catalogue = {
     },
     openSettings: 'Ayarları aç',
     allowInBrowser: 'Adres çubuğunun yanındaki simgeden bu siteye izin verin.',
-    stillBlocked: 'Hâlâ engelli. Site ayarlarından konuma izin verip sayfayı yenileyin.',
+    stillBlocked: 'Hâlâ kapalı. Site ayarlarından konuma izin verip sayfayı yenileyin.',
     trackingRefused: {
       title: 'Sistem takibi başlatmadı',
       detail: 'Uygulamayı ekranda tutup Başlat’a yeniden dokunun.',
     },
     notices: {
-      slowRate: 'Konum çok seyrek geliyor, bir kamera kaçabilir. Uygulamayı ekranda tutun.',
+      slowRate: 'Konum çok seyrek geliyor, kamera atlanabilir. Uygulamayı ekranda tutun.',
       liveDisplay: {
         disabled: 'Kilit ekranı değerleri telefonun ayarlarında kapalı.',
         failed: 'Kilit ekranı değerleri şu an gösterilemiyor.',
@@ -289,7 +289,7 @@ export const tr: Catalogue = {
       slowDown: 'Sarı: büyük sayıya kadar yavaşlayın. Fren: − tuşu.',
       obeying: 'Bu hızla koridor limitin altında biter.',
       tooLate: 'Ortalamayı düşürmek için çok geç. Limite uyun.',
-      yourTurn: 'Yeşil: her şey yolunda. + tuşuyla hızlanın.',
+      yourTurn: 'Yeşil: sorun yok. + ile uyarıyı deneyin.',
     },
     moral: {
       under: 'Yolda uyarıyı duyunca yavaşlayın. Ses yoksa her şey yolundadır.',
@@ -435,7 +435,7 @@ export const tr: Catalogue = {
     filters: { all: 'Tümü', over: 'Aşım', kept: 'Saklanan' },
     goToDate: 'Tarihe git',
     upToDate: 'Şu tarihe kadar',
-    noMatch: { title: 'Böyle bir geçiş yok', detail: 'Başka filtre veya ileri bir tarih deneyin.' },
+    noMatch: { title: 'Böyle bir geçiş yok', detail: 'Başka filtre veya daha yeni tarih deneyin.' },
     lost: {
       some: (count) => `${count} geçiş kayboldu`,
       unknown: 'Eski geçişler kaybolmuş olabilir',
@@ -511,7 +511,7 @@ export const tr: Catalogue = {
       label: 'Sakla',
       kept: 'Saklanıyor',
       detail: (date) =>
-        `Ceza üç yıl sonra bile gelebilir. Saklamazsanız bu geçiş ${date} tarihinde silinir.`,
+        `Ceza üç yıl içinde gelebilir. Saklamazsanız bu geçiş ${date} tarihinde silinir.`,
       keptDetail: 'Bu geçiş siz silene kadar kalır.',
       confirm: {
         title: 'Bu geçiş artık saklanmasın mı?',
@@ -721,8 +721,7 @@ export const tr: Catalogue = {
     title: 'Geçmişi tutma süresi',
     option: (months) => `${months} ay`,
     off: 'Kapalı',
-    detail:
-      '“Sakla” ile işaretlemediğiniz eski geçişler silinir. Ceza üç yıl sonra bile gelebilir.',
+    detail: '“Sakla” ile işaretlemediğiniz eski geçişler silinir. Ceza üç yıl içinde gelebilir.',
     offDetail: 'Geçişler kaydedilmez.',
     leaving: (count) => `${count} geçiş silinecek.`,
     uncounted: 'Kayıtlı geçişler silinebilir.',

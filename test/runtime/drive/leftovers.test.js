@@ -32,7 +32,7 @@ describe('an app that was killed during a long rest', () => {
   });
 
   test.each([
-    [false, ['Average speed is not being measured. Open the app when it is safe.']],
+    [false, ['The average-speed app has stopped. Open it when it is safe.']],
     [true, []],
   ])('with no auto-stop, is never off unnoticed (on screen: %s)', async (isForeground, spoken) => {
     const { drive, fake } = await relaunched(null, 13, isForeground);
