@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 
 import { formats } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
+import { catalogues, type Language } from '@/i18n/language';
 import { placeZones } from '@/runtime/journey/placement';
 import { findPlace, nameOf, nearestPlaces, type Place } from '@/runtime/journey/places';
 import { isJourney, planRoutes } from '@/runtime/journey/plan';
@@ -20,7 +20,7 @@ function placeCalled(name: string, language: Language): Place | undefined {
   const place = findPlace(name);
   if (!place) {
     const nearest = nearestPlaces(name).map((each) => nameOf(each, formats[language]));
-    complain(`unknown place ${quote(name)}. The nearest names are: ${nearest.join(', ')}`);
+    complain(catalogues[language].journey.errors.unknownPlace(quote(name), nearest.join(', ')));
   }
   return place;
 }
@@ -34,7 +34,7 @@ async function printJourney(from: string, to: string, options: Options): Promise
   };
   if (Object.values(stops).includes(undefined)) return;
   if (!isJourney(stops)) {
-    complain(`${quote(from)} and ${quote(to)} are the same place`);
+    complain(catalogues[lang].journey.errors.samePlace(quote(from), quote(to)));
     return;
   }
 

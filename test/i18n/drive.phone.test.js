@@ -25,6 +25,6 @@ test('a phone in Turkish with no Turkish voice shows Turkish, and speaks English
   const phone = createPhone({ languageTag: 'tr-TR' });
   phone.speech.voices = phone.speech.voices.filter(({ language }) => language !== 'tr-TR');
 
-  expect(await driveLocked(phone)).toMatch(/Ortalama 120\skm\/sa.*1,\d\skm kaldı/);
+  expect(await driveLocked(phone)).toMatch(/Ortalama 120\skm\/h.*1,\d\skm kaldı/);
   expect(phone.heard).toEqual([STARTED, APPROACH, ENTRY, EXIT]);
 });

@@ -320,6 +320,8 @@ export const de: Catalogue = {
     searchHint: 'Ort oder Straße',
     clear: 'Suche löschen',
     roads: 'Straßen',
+    motorway: (name) => `Autobahn ${name}`,
+    road: (number) => `Straße ${number}`,
     limitsFor: (vehicle) => `${vehicle}: Limits und Mindestfahrzeiten`,
     atLeast: (duration) => `mind. ${duration}`,
     sharedCamera: 'Gemeinsame Kamera',
@@ -400,6 +402,10 @@ export const de: Catalogue = {
       MK: 'Grenze zu Nordmazedonien',
     },
     noPlace: 'Ort nicht gefunden. Versuchen Sie die nächste Stadt oder einen dieser Orte.',
+    errors: {
+      unknownPlace: (name, nearest) => `Unbekannter Ort: ${name}. Ähnliche Namen: ${nearest}`,
+      samePlace: (from, to) => `${from} und ${to} sind derselbe Ort`,
+    },
     routes: 'Zwei übliche Routen',
     either: (first, second) => `${first}\noder ${second}`,
     localRoads: 'Nebenstraßen',
@@ -443,7 +449,7 @@ export const de: Catalogue = {
     unreadable: { title: 'Der Verlauf ist nicht lesbar', detail: 'Nichts wurde gelöscht.' },
     checkTicket: 'Bußgeld prüfen',
     show: 'Anzeigen',
-    filters: { all: 'Alle', over: 'Zu schnell', kept: 'Behalten' },
+    filters: { all: 'Alle', over: 'Über', kept: 'Behalten' },
     goToDate: 'Zu einem Datum',
     upToDate: 'Durchfahrten bis',
     noMatch: {

@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- Each returns a text. */
+
 /** Zones, roads and places are named in both. */
 export type Script = 'latin' | 'cyrillic';
 
@@ -332,6 +334,8 @@ export const en = {
     searchHint: 'Place or road',
     clear: 'Clear the search',
     roads: 'Roads',
+    motorway: (name: string) => `${name} motorway`,
+    road: (number: string) => `Road ${number}`,
     limitsFor: (vehicle: string) => `${vehicle}: limits and least lawful times`,
     atLeast: (duration: string) => `at least ${duration}`,
     sharedCamera: 'Shared camera',
@@ -414,6 +418,12 @@ export const en = {
       MK: 'Border with North Macedonia',
     },
     noPlace: 'No such place. Try the nearest town, or one of these.',
+    /** The command's. */
+    errors: {
+      unknownPlace: (name: string, nearest: string) =>
+        `unknown place ${name}. The nearest names are: ${nearest}`,
+      samePlace: (from: string, to: string) => `${from} and ${to} are the same place`,
+    },
     routes: 'Two ways are usual',
     either: (first: string, second: string) => `${first}\nor ${second}`,
     localRoads: 'Local roads',

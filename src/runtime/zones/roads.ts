@@ -1,4 +1,6 @@
 import { distanceBetween, type Zone } from '@/engine';
+import { formats } from '@/i18n/format';
+import { catalogues, type Language } from '@/i18n/language';
 
 import { placeById, type Place } from '../journey/places';
 
@@ -28,6 +30,18 @@ const KNOWN_BY = new Map([
 export function placesAlong({ road, direction }: Carriageway): Place[] {
   const places = KNOWN_BY.get(road)?.flatMap((id) => placeById(id) ?? []) ?? [];
   return direction === 'W' || direction === 'N' ? places.reverse() : places;
+}
+
+/** "A1 · Trakia motorway". The list's names in Latin letters have an English word to translate. */
+export function roadTitle({ road, zones: [zone] }: Carriageway, language: Language): string {
+  const words = catalogues[language].zones;
+  const name = formats[language].name({
+    nameBg: zone?.roadNameBg ?? road,
+    nameEn: (zone?.roadNameEn ?? road)
+      .replace(/^(.+) motorway$/, words.motorway('$1'))
+      .replace(/^Road (.+)$/, words.road('$1')),
+  });
+  return name.includes(road) ? name : `${road} · ${name}`;
 }
 
 /** Motorways, then first-class roads and so on, each by its number. */

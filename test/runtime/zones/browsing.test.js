@@ -2,11 +2,21 @@ import fc from 'fast-check';
 
 import { translate, vectorAt } from '@/engine';
 import { isOld } from '@/runtime/zones/age';
-import { groupByRoad } from '@/runtime/zones/roads';
+import { groupByRoad, roadTitle } from '@/runtime/zones/roads';
 import { createMatcher, keywordsOf } from '@/runtime/zones/search';
 
 import { sections } from '../../../data/sections.json';
 import { bundledZones, zoneById } from '../../../dev/bundledZones';
+
+test.each([
+  ['en', 'A1 · Trakia motorway', 'Road I-5'],
+  ['bg', 'A1 · АМ „Тракия“', 'Път I-5'],
+  ['ro', 'A1 · Autostrada Trakia', 'Drumul I-5'],
+  ['tr', 'A1 · Trakia otoyolu', 'I-5 karayolu'],
+])('roads are named in %s', (language, ...titles) => {
+  const roads = groupByRoad(['a1-vakarel-ihtiman', 'i-5-shipka-kran'].map(zoneById));
+  expect(roads.map((road) => roadTitle(road, language))).toEqual(titles);
+});
 
 describe('driving order', () => {
   const metresOf = ({ kmPost }) => Number(kmPost.replace('+', ''));

@@ -1,28 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { placesAlong, type Carriageway } from '@/runtime/zones/roads';
+import { placesAlong, roadTitle, type Carriageway } from '@/runtime/zones/roads';
 import { Field } from '@/ui/components/Field';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useFormat } from '@/ui/hooks/useMessages';
+import { useFormat, useLanguage } from '@/ui/hooks/useMessages';
 import { space } from '@/ui/theme';
 
 export function RoadHeader(carriageway: Carriageway): ReactElement {
-  const { road, direction, zones } = carriageway;
   const format = useFormat();
-  const name = format.name({
-    nameBg: zones[0]?.roadNameBg ?? road,
-    nameEn: zones[0]?.roadNameEn ?? road,
-  });
-
+  const language = useLanguage();
   const places = placesAlong(carriageway);
   return (
     <Field tone="quiet" style={useGutters()}>
       <View accessible role="heading" style={styles.row}>
-        <Text variant="heading">{name.includes(road) ? name : `${road} · ${name}`}</Text>
+        <Text variant="heading">{roadTitle(carriageway, language)}</Text>
         <Text variant="tag" isSoft>
-          {format.direction(direction)}
+          {format.direction(carriageway.direction)}
         </Text>
         {places.length > 0 && (
           <Text variant="caption" isSoft style={styles.places}>
