@@ -1,11 +1,11 @@
 import { InputError } from './inputError';
 
-export const MEGABYTE = 1_000_000;
-
-export const tooLarge = (limitMb: number): string => `larger than the limit of ${limitMb} MB`;
+const MEGABYTE = 1_000_000;
 
 export function checkSize(sizeBytes: number, limitMb: number): void {
-  if (sizeBytes > limitMb * MEGABYTE) throw new InputError(tooLarge(limitMb));
+  if (sizeBytes > limitMb * MEGABYTE) {
+    throw new InputError(`larger than the limit of ${limitMb} MB`);
+  }
 }
 
 /** Counts bytes as they come, since a pipe or a download has no size to ask for. */

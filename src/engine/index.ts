@@ -1,4 +1,4 @@
-export { Line, toPoint, type LatLon, type LinePosition } from './geometry/line';
+export { Line, toPoint, type LatLon } from './geometry/line';
 export {
   angleBetween,
   bearingOf,

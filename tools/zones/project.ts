@@ -14,7 +14,7 @@ import { formatSource, sourceSchema, type SectionSource } from './source';
 import { InputError } from '../../cli/inputError';
 
 export const SOURCE_FILE = 'data/sections.json';
-export const CORRECTIONS_FILE = 'data/corrections.json';
+const CORRECTIONS_FILE = 'data/corrections.json';
 export const DATASET_FILE = 'assets/zones.json';
 
 export interface ZoneData {

@@ -23,7 +23,7 @@ export interface Stage<T> {
   end: () => void;
 }
 
-export interface LoggedFix extends Fix {
+interface LoggedFix extends Fix {
   /** It opens a track that began before the one above it, as when logs are joined newest first. */
   opensEarlierDrive?: true;
 }

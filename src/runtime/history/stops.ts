@@ -1,6 +1,4 @@
-import { toMps } from '@/engine';
-
-import type { Reading } from './analysis';
+import { toMps, type TripSample } from '@/engine';
 
 export interface Stop {
   fromS: number;
@@ -14,11 +12,11 @@ const STANDING_IN_GAP_KMH = 20;
 /** Longer than a red light. */
 const LONG_STOP_S = 120;
 
-const standingKmh = ({ isGap }: Reading): number => (isGap ? STANDING_IN_GAP_KMH : STANDING_KMH);
-const isStanding = (reading: Reading): boolean => reading.speedKmh < standingKmh(reading);
+const standingKmh = ({ isGap }: TripSample): number => (isGap ? STANDING_IN_GAP_KMH : STANDING_KMH);
+const isStanding = (reading: TripSample): boolean => reading.speedKmh < standingKmh(reading);
 
 /** Judged by progress over two minutes, so that a few stray readings do not split a stop. */
-export function longStopsOf(readings: Reading[]): Stop[] {
+export function longStopsOf(readings: TripSample[]): Stop[] {
   const stops: Stop[] = [];
   for (const from of readings) {
     const to = readings[from.tOffsetS + LONG_STOP_S];

@@ -25,7 +25,7 @@ export function pointOf(name: string): Point {
 }
 
 /** Each item with the one after it. */
-export const pairsOf = <T>(items: readonly T[]): [T, T][] =>
+const pairsOf = <T>(items: readonly T[]): [T, T][] =>
   items.slice(1).map((item, index) => [items[index] as T, item]);
 
 export const keyOf = ({ from, to }: Pick<Leg, 'from' | 'to'>): string => `${from} > ${to}`;

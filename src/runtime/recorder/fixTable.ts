@@ -14,7 +14,7 @@ export interface Span {
 }
 
 /** Twelve hours at a fix a second, in under 3 MB. A fault is likelier in the newest, so they stay. */
-export const MAX_FIXES = 43_200;
+const MAX_FIXES = 43_200;
 
 export async function insertFixes(database: Database, fixes: RecordedFix[]): Promise<void> {
   if (fixes.length === 0) return;

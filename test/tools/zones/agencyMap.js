@@ -69,7 +69,7 @@ export const SECTIONS = [
   ),
 ];
 
-export const drawingOf = ({ road, from, to, statedLengthM, limits, line }) => ({
+const drawingOf = ({ road, from, to, statedLengthM, limits, line }) => ({
   name: `${from.nameBg} - ${to.nameBg}`,
   folder: CERTIFIED,
   ways: 'в двете посоки',
