@@ -1,4 +1,4 @@
-import { APPROACH, ENTRY, EXIT, isAndroid, journey, STARTED } from '../pocket/support';
+import { APPROACH, ENTRY, EXIT, isAndroid, journey, STARTED } from '../app/support';
 import { createPhone } from '../support/phone';
 
 async function driveLocked(phone) {

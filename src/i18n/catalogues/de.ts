@@ -161,7 +161,7 @@ export const de: Catalogue = {
     practise: 'Probefahrt machen',
     step: (number, count) => `Schritt ${number} von ${count}`,
     language: 'Sprache',
-    title: 'Den Schnitt kennen, bevor es die Kamera tut',
+    title: 'Der Kamera einen Schritt voraus',
     purpose:
       'Für Bulgariens Abschnittskontrollen (Section Control). Spricht, während Ihr Navi läuft, und funktioniert offline.',
     legend: {

@@ -159,7 +159,7 @@ export const tr: Catalogue = {
     practise: 'Deneme sürüşü',
     step: (number, count) => `Adım ${number}, toplam ${count} adım`,
     language: 'Dil',
-    title: 'Ortalamanızı kameradan önce bilin',
+    title: 'Ortalama hızınızı önce siz bilin',
     purpose:
       'Bulgaristan’daki ortalama hız koridorları için. Navigasyon açıkken de konuşur, internetsiz çalışır.',
     legend: {
@@ -691,7 +691,7 @@ export const tr: Catalogue = {
         },
       },
       language: 'Ses dili',
-      sameLanguage: 'Uygulama dili',
+      sameLanguage: 'Aynı dil',
       soundCheck: 'Ses denemesi',
       soundCheckFailed: 'Cümle seslendirilemedi. Cihazın konuşma ayarlarını kontrol edin.',
       inEnglish:
