@@ -13,8 +13,8 @@ import { LANGUAGES, type Language } from '@/i18n/language';
 import bundled from '@assets/zones.json';
 
 import { causeOf } from './inputError';
-import { readText } from './replay/textFile';
 import { complain, ExitStatus } from './terminal';
+import { readText } from './textFile';
 
 const MAX_ZONES_MB = 5;
 

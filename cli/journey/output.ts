@@ -1,14 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Zone } from '@/engine';
+import { leastTimeOf, type Zone } from '@/engine';
 import { formats } from '@/i18n/format';
 import { catalogues } from '@/i18n/language';
-import { leastTimeOf } from '@/runtime/history/analysis';
 import { isWhole, partOf } from '@/runtime/journey/placement';
 import type { Route, Stops } from '@/runtime/journey/plan';
 import { summarise, titleOf } from '@/runtime/journey/summary';
 
-import { gridFor } from '../replay/output/columns';
+import { gridFor } from '../columns';
 import { printable } from '../terminal';
 import type { ZoneOptions } from '../zoneOptions';
 

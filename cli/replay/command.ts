@@ -5,6 +5,7 @@ import { Option, type Command } from 'commander';
 import { ZoneIndex } from '@/engine';
 
 import { causeOf } from '../inputError';
+import { complain, warn } from '../terminal';
 import { DATE_ORDERS, type DateOrder } from './log/day';
 import { ConvertibleError } from './log/otherFormats';
 import { jsonLayout } from './output/json';
@@ -12,8 +13,7 @@ import type { Layout } from './output/layout';
 import { Spool } from './output/spool';
 import { tableLayout } from './output/table';
 import { replay } from './replay';
-import { readText } from './textFile';
-import { complain, warn } from '../terminal';
+import { readText } from '../textFile';
 import { addZoneOptions, zoneListOf, type ZoneOptions } from '../zoneOptions';
 
 const MAX_LOG_MB = 200;

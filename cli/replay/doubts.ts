@@ -1,11 +1,10 @@
 /** Warnings that a log's results may mislead, although every point of it could be read. */
 
-import { HOUR_MS, type Timestamp } from '@/engine';
+import { DAY_MS, type Timestamp } from '@/engine';
 
 import type { Gaps } from './gaps';
 import type { Visit } from './visits';
 
-const DAY_MS = 24 * HOUR_MS;
 /** GPS counts weeks in ten bits, and an old receiver does not know that the count has wrapped. */
 const ROLLOVER_MS = 1024 * 7 * DAY_MS;
 

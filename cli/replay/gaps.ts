@@ -1,7 +1,12 @@
-import { distanceBetween, isInCoverage, secondsBetween, toKmh, type Fix } from '@/engine';
+import {
+  distanceBetween,
+  isInCoverage,
+  MAX_GAP_S,
+  secondsBetween,
+  toKmh,
+  type Fix,
+} from '@/engine';
 
-/** A camera is timed across a gap of up to this long. */
-const LONGEST_GAP_S = 60;
 /** Slower, a step is a parked receiver's drift or the pause between two drives. Faster, a jump. */
 const DRIVING_KMH = { from: 15, to: 250 };
 /** About the length of the shortest zone. */
@@ -30,9 +35,9 @@ export class Gaps {
 
     const [stepM, stepS] = [distanceBetween(previous, fix), secondsBetween(previous.at, fix.at)];
     const speedKmh = toKmh(stepM / stepS);
-    this.hasPaused = stepS > LONGEST_GAP_S && speedKmh < DRIVING_KMH.from;
+    this.hasPaused = stepS > MAX_GAP_S && speedKmh < DRIVING_KMH.from;
     if (!(speedKmh >= DRIVING_KMH.from && speedKmh <= DRIVING_KMH.to)) return;
     this.drivenM += stepM;
-    if (stepS > LONGEST_GAP_S) this.unseenM += stepM;
+    if (stepS > MAX_GAP_S) this.unseenM += stepM;
   }
 }

@@ -9,6 +9,7 @@ export {
   type Point,
 } from './geometry/plane';
 export { clamp, lerp } from './math';
+export { MAX_GAP_S } from './place/crossing';
 export type * from './types';
 export * from './units';
 export { COVERAGE, isInCoverage } from './zones/coverage';

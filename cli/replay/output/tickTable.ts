@@ -4,7 +4,7 @@ import { phraseFor } from '@/i18n/phrases';
 
 import type { Tick } from '../replay';
 import { bulgarianClock } from './clock';
-import { gridFor, NO_FIGURE } from './columns';
+import { gridFor, NO_FIGURE } from '../../columns';
 
 /** A line for each fix, with the figures as the app would show them and the words it would say. */
 export function tickTable(language: Language): { head: string[]; line: (tick: Tick) => string } {

@@ -7,7 +7,7 @@ import { catalogues, type Language } from '@/i18n/language';
 import { printable } from '../../terminal';
 import type { Visit } from '../visits';
 import type { Clock } from './clock';
-import { gridFor, NO_FIGURE } from './columns';
+import { gridFor, NO_FIGURE } from '../../columns';
 
 const paint = (colour: 'green' | 'red' | 'yellow', text: string): string =>
   process.stdout.isTTY && process.stdout.hasColors() ? styleText(colour, text) : text;

@@ -18,6 +18,10 @@ export const isMotorway = (road: string): boolean => /^A-?\d/.test(road);
 export const leastLawfulTimeS = (lengthM: number, limitKmh: number): number =>
   (lengthM * 3600) / (limitKmh * 1000);
 
+/** In whole seconds, rounded up, since a second less would be over the limit. */
+export const leastTimeOf = ({ lengthM, limitKmh }: { lengthM: number; limitKmh: number }): number =>
+  Math.ceil(leastLawfulTimeS(lengthM, limitKmh));
+
 /** An average is judged as it is shown: in whole km/h. */
 export const isWithinLimit = (avgKmh: number, limitKmh: number): boolean =>
   Math.round(avgKmh) <= limitKmh;

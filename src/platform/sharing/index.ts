@@ -4,12 +4,10 @@ import { shareAsync } from 'expo-sharing';
 
 import type { SharingPort } from '@/runtime/history/port';
 
+import { hasCode } from '../nativeError';
+
 /** A4 with margins of 15 mm, in points. iOS does not read the document's own page rule. */
 const PAGE = { width: 595, height: 842, margins: { top: 43, right: 43, bottom: 43, left: 43 } };
-
-/** iOS reports a dialog that was closed without printing as an error. */
-const wasClosed = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
@@ -31,7 +29,8 @@ export const sharing: SharingPort = {
     try {
       await printAsync({ html, ...PAGE });
     } catch (error) {
-      if (!wasClosed(error)) throw error;
+      // iOS reports a dialog that was closed without printing as an error.
+      if (!hasCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
   discardCopies: () => Promise.resolve().then(discardCopies),

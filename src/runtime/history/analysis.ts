@@ -60,10 +60,6 @@ export function secondsToSpare(trip: Trip): number {
 
 export const durationOf = (trip: Trip): number => secondsBetween(trip.entryAt, trip.exitAt);
 
-/** Rounded up, since a second less would be over the limit. */
-export const leastTimeOf = (trip: Pick<Trip, 'lengthM' | 'limitKmh'>): number =>
-  Math.ceil(leastLawfulTimeS(trip.lengthM, trip.limitKmh));
-
 export function marginOf(readings: Reading[], { limitKmh, lengthM }: Trip): Margin {
   const standingS = totalTimeOf(longStopsOf(readings));
   const margin: Margin = { aboveS: 0, gapS: 0, standingS, costliest: null, costliestGap: null };

@@ -1,19 +1,19 @@
 import { addMonths } from 'date-fns/addMonths';
 import { subMonths } from 'date-fns/subMonths';
 
-import { HOUR_MS, type Timestamp, type Trip } from '@/engine';
+import { DAY_MS, type Timestamp, type Trip } from '@/engine';
 
 import type { History } from './history';
 import type { DevicePort } from '../ports';
 import { createSerial } from '../serial';
 import { selectTripIds } from './tripTable';
-import { RETENTION_MONTHS, settingsSchema } from '../settings/schema';
 import type { Settings } from '../settings/settings';
+import { readRetentionMonths } from '../settings/settingsTable';
 import type { Database } from '../storage/port';
 import type { Storage } from '../storage/storage';
 
 /** Time to notice a wrong date on the phone, or a wrong choice in Settings. */
-const GRACE_MS = 7 * 24 * HOUR_MS;
+const GRACE_MS = 7 * DAY_MS;
 /** Still shown, though it began before the cutoff (?1). */
 const NEWLY_EXPIRED = 'hiddenAt IS NULL AND entryAt < ?1 AND NOT isKept';
 
@@ -59,7 +59,7 @@ export class Retention {
   purge(): Promise<void> {
     return this.inTurn(async () => {
       await this.settings.save();
-      const months = await this.storage.read(storedMonths);
+      const months = await this.storage.read(readRetentionMonths);
       if (months === undefined) return;
       await (months === 0 ? this.history.deleteAll() : this.purgeOlderThan(months));
     }).catch(this.device.log);
@@ -94,17 +94,4 @@ async function hideExpired(
     now,
   ]);
   return shown.changes + hidden.changes > 0;
-}
-
-/**
- * Undefined if the stored value is invalid. `Settings` would give the default for that, and for
- * a failed read too, which is no ground for deleting anything.
- */
-async function storedMonths(database: Database): Promise<number | undefined> {
-  const [row] = await database.getAllAsync<{ json: string }>(
-    "SELECT json FROM settings WHERE name = 'retentionMonths'",
-    [],
-  );
-  if (!row) return settingsSchema.parse({}).retentionMonths;
-  return RETENTION_MONTHS.find((months) => JSON.stringify(months) === row.json);
 }

@@ -1,13 +1,12 @@
 /** A journey in words, the same on screen and in the command. */
 
-import type { VehicleClass } from '@/engine';
+import { leastTimeOf, type VehicleClass } from '@/engine';
 import { formats } from '@/i18n/format';
 import { catalogues, type Language } from '@/i18n/language';
 
 import { isWhole } from './placement';
 import { nameOf } from './places';
 import type { Route, Stops } from './plan';
-import { leastTimeOf } from '../history/analysis';
 
 export function titleOf({ from, via, to }: Stops, language: Language): string {
   const format = formats[language];

@@ -46,7 +46,7 @@ type Parts = Pick<Runtime, 'device' | 'drive' | 'history' | 'settings' | 'voice'
  * exit camera.
  */
 export class Practice {
-  readonly session: Session;
+  readonly session = new Session();
   readonly state: StoreApi<PracticeState>;
   private readonly assembler = new TripAssembler();
   private instructor: Instructor | null;
@@ -75,15 +75,8 @@ export class Practice {
       passes: [],
     }));
     this.car = carBeforeEntry(speedKmh, parts.device.now());
-    this.session = new Session();
-    this.session.send(
-      {
-        type: 'start',
-        at: this.car.at,
-        options: { vehicleClass, autoStopHours: null },
-      },
-      route.zones,
-    );
+    const options = { vehicleClass, autoStopHours: null };
+    this.session.send({ type: 'start', at: this.car.at, options }, route.zones);
   }
 
   /** Returns the function that pauses it. */

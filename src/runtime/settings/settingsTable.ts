@@ -1,4 +1,4 @@
-import { settingsSchema, type SettingsValues } from './schema';
+import { RETENTION_MONTHS, settingsSchema, type SettingsValues } from './schema';
 import type { Database } from '../storage/port';
 
 export async function readSettings(database: Database): Promise<SettingsValues> {
@@ -19,4 +19,17 @@ export async function writeSettings(
   for (const [name, value] of Object.entries(changes)) {
     await database.runAsync('REPLACE INTO settings VALUES (?, ?)', [name, JSON.stringify(value)]);
   }
+}
+
+/**
+ * Undefined if the stored value is invalid. `Settings` would give the default for that, and for
+ * a failed read too, which is no ground for deleting anything.
+ */
+export async function readRetentionMonths(database: Database): Promise<number | undefined> {
+  const [row] = await database.getAllAsync<{ json: string }>(
+    "SELECT json FROM settings WHERE name = 'retentionMonths'",
+    [],
+  );
+  if (!row) return settingsSchema.parse({}).retentionMonths;
+  return RETENTION_MONTHS.find((months) => JSON.stringify(months) === row.json);
 }

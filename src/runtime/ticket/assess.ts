@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, toKmh, type Timestamp, type Trip } from '@/engine';
+import { DAY_MS, MINUTE_MS, toKmh, type Timestamp, type Trip } from '@/engine';
 
 import { deductTolerance, fineFor, type Fine, type FineTable } from './law';
 import type { Claim, Ticket } from './ticket';
@@ -27,7 +27,7 @@ export interface Assessment {
 const ROUNDING = { s: 1, kmh: 1 };
 /** Covers a time stated without seconds, and a clock that is a little out. */
 const MATCH_MS = 5 * MINUTE_MS;
-const LONGEST_TRIP_MS = 24 * HOUR_MS;
+const LONGEST_TRIP_MS = DAY_MS;
 
 export const isOtherLength = (lengthM: number, roadM: number): boolean =>
   differingStatedLengthM({ statedLengthM: lengthM, lengthM: roadM }) !== undefined;

@@ -15,16 +15,10 @@ const MOTORWAY_WORDS = SEARCH_WORDS.flatMap(({ motorway }) => motorway).join(' '
 const NEAR_M = 25_000;
 
 /** What a zone is found by, in both scripts. */
-export function keywordsOf({ nameBg, nameEn, road, roadNameBg, roadNameEn }: Zone): string[] {
+function keywordsOf({ nameBg, nameEn, road, roadNameBg, roadNameEn }: Zone): string[] {
   const roadNumber = road.replace(/\D/g, '');
   const kind = isMotorway(road) ? MOTORWAY_WORDS : '';
   return wordsOf([roadNumber, road, roadNameBg, roadNameEn, kind, nameBg, nameEn].join(' '));
-}
-
-/** Each word of the query must begin one of the keywords. An empty query matches everything. */
-export function createMatcher(query: string): (keywords: readonly string[]) => boolean {
-  const words = wordsOf(query);
-  return (keywords) => beginAll(words, keywords);
 }
 
 export interface Findings {
@@ -59,10 +53,10 @@ export function createSearch(
   return (query) => {
     const stops = readStops(query);
     const [place, another] = Object.values(stops);
-    const matches = createMatcher(query);
+    const words = wordsOf(query);
     const named = query
       ? entries()
-          .filter(({ keywords }) => matches(keywords))
+          .filter(({ keywords }) => beginAll(words, keywords))
           .map(({ zone }) => zone)
       : zones;
     // Half a zone's name can begin a town's too, and then means the zone.

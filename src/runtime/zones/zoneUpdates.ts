@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { HOUR_MS, type Timestamp } from '@/engine';
+import { DAY_MS, HOUR_MS, type Timestamp } from '@/engine';
 
 import type { DevicePort } from '../ports';
 import { countChanges, type ZoneChanges } from './changes';
@@ -21,7 +21,7 @@ interface ZoneUpdatesState {
   outcome: UpdateOutcome | null;
 }
 
-const CHECK_INTERVAL_MS = 7 * 24 * HOUR_MS;
+const CHECK_INTERVAL_MS = 7 * DAY_MS;
 /** A driver comes back from the navigation app many times in one journey. */
 const RETRY_INTERVAL_MS = HOUR_MS;
 

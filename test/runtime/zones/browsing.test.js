@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { translate, vectorAt } from '@/engine';
+import { placeZones } from '@/runtime/journey/placement';
 import { isOld } from '@/runtime/zones/age';
 import { groupByRoad, roadTitle } from '@/runtime/zones/roads';
-import { createMatcher, keywordsOf } from '@/runtime/zones/search';
+import { createSearch } from '@/runtime/zones/search';
 
 import { sections } from '../../../data/sections.json';
 import { bundledZones, zoneById } from '../../../dev/bundledZones';
@@ -81,7 +82,9 @@ describe('search', () => {
   const I_8 = 'i-8-ihtiman-mirovo';
   const II_55 = 'ii-55-kilifarevo-vaglevtsi';
   const ALL = [TRAKIA, HEMUS, I_1, I_5, I_8, II_55];
-  const find = (query) => ALL.filter((id) => createMatcher(query)(keywordsOf(zoneById(id))));
+  const zones = ALL.map(zoneById);
+  const search = createSearch(zones, placeZones(zones));
+  const find = (query) => [...search(query).zones].map(({ id }) => id);
 
   test.each([
     [['', '  ', '-'], ALL],

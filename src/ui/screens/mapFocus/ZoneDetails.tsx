@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Trip, Zone } from '@/engine';
-import { leastTimeOf } from '@/runtime/history/analysis';
+import { leastTimeOf, type Trip, type Zone } from '@/engine';
 import { differingStatedLengthM } from '@/runtime/zones/statedLength';
 import { Button } from '@/ui/components/Button';
 import { Field } from '@/ui/components/Field';

@@ -34,9 +34,11 @@ export const LIBRARIES_BY_LICENCE = {
     'Workbox',
     'ngraph.path',
     'fastest-levenshtein',
+    'fast-deep-equal',
+    'react-error-boundary',
   ],
   'BSD 2-Clause': ['MapLibre Native'],
   'BSD 3-Clause': ['MapLibre GL JS', 'PMTiles', 'Skia', 'ngraph.graph'],
-  'Apache 2.0': ['React Native Notify Kit'],
+  'Apache 2.0': ['React Native Notify Kit', 'crc-32'],
   ISC: ['Flatbush'],
 };

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Zone } from '@/engine';
-import { leastTimeOf } from '@/runtime/history/analysis';
+import { leastTimeOf, type Zone } from '@/engine';
 import { usePalette } from '@/ui/components/Field';
 import { LimitSign } from '@/ui/components/LimitSign';
 import { Text } from '@/ui/components/Text';

@@ -4,8 +4,8 @@ import { pipeline } from 'node:stream';
 
 import { DecodeStream } from 'encoding-sniffer';
 
-import { InputError } from '../inputError';
-import { checkSize, limited } from '../sizeLimit';
+import { InputError } from './inputError';
+import { checkSize, limited } from './sizeLimit';
 
 const STANDARD_INPUT = '-';
 
