@@ -1,4 +1,4 @@
-import { goBack, openDrive, startDrive } from './support/app';
+import { goBack, openDrive, openSetting, startDrive } from './support/app';
 import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
 import { denyLocation } from './support/geolocation';
@@ -51,8 +51,10 @@ test('no address skips the welcome, and a wrong one leads home', async ({ page }
     await goBack(page);
     await expect(page.getByTestId('start')).toBeVisible();
   }
-  await page.goto('/start');
-  await expect(heading(page, 'Tracking is off')).toBeVisible();
+  for (const address of ['/start', '/settings/nothing']) {
+    await page.goto(address);
+    await expect(heading(page, 'Tracking is off')).toBeVisible();
+  }
 });
 
 test('the keyboard changes the vehicle, which Drive names before and after Start', async ({
@@ -75,8 +77,8 @@ test('the keyboard changes the vehicle, which Drive names before and after Start
 
 test('Enter pressed twice does not switch history off', async ({ page }) => {
   await openDrive(page);
-  await page.getByTestId('open-Settings').click();
-  await page.getByRole('radio', { name: 'Off' }).last().press('Enter');
+  await openSetting(page, 'retention');
+  await page.getByRole('radio', { name: 'Off' }).press('Enter');
   await expect(button(page, 'Cancel')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();

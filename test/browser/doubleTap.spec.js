@@ -102,16 +102,16 @@ test('turning history off does not answer its own question', async ({ page }) =>
   await openOnDatabase(page, await oneTrip());
   const finger = await createFinger(page);
   await finger.tap(page.getByTestId('open-Settings'));
-  const off = page.getByRole('radiogroup', { name: 'Keep trips for' }).getByLabel('Off');
+  await finger.tap(page.getByTestId('open-retention'));
+  const off = page.getByRole('radio', { name: 'Off' });
   const confirm = page.getByRole('dialog').getByRole('button').last();
 
-  // Scrolls Off to where the answer that deletes will appear.
+  // Moves Off to where the answer that deletes will appear.
   await finger.tap(off);
   const answer = await confirm.boundingBox();
   await finger.tap(button(page, 'Cancel'));
-  await off.evaluate((element, { y, height }) => {
-    element.style.scrollMarginBottom = `${globalThis.innerHeight - y - height}px`;
-    element.scrollIntoView({ block: 'end' });
+  await off.evaluate((element, { y }) => {
+    element.style.marginTop = `${y - element.getBoundingClientRect().top}px`;
   }, answer);
 
   await finger.tap(off);

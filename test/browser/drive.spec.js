@@ -186,6 +186,7 @@ test('Bulgarian has a decimal comma, and the page says what language it is in', 
 }) => {
   await page.goto('/');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  await page.getByRole('button', { name: 'Language: English' }).click();
   await page.getByRole('radio', { name: 'Български' }).click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'bg');
 

@@ -1,4 +1,4 @@
-import { goBack, openDrive, setOff, startDrive } from './support/app';
+import { leaveSetting, openDrive, openSetting, setOff, startDrive } from './support/app';
 import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
@@ -145,9 +145,9 @@ test('a chosen theme overrules the system’s, on the map and in the browser’s
     }).toPass({ timeout: 60_000 });
   }
   async function choose(name) {
-    await page.getByTestId('open-Settings').click();
+    await openSetting(page, 'theme');
     await page.getByRole('radio', { name }).click();
-    await goBack(page);
+    await leaveSetting(page);
   }
 
   await openOnDatabase(page, await databaseWith([], { theme: 'dark' }));

@@ -2,7 +2,15 @@ import { readFileSync } from 'node:fs';
 
 import { PNG } from 'pngjs';
 
-import { finishWelcome, goBack, openDrive, startDrive, stopDrive } from './support/app';
+import {
+  finishWelcome,
+  goBack,
+  leaveSetting,
+  openDrive,
+  openSetting,
+  startDrive,
+  stopDrive,
+} from './support/app';
 import { databaseWith, openOnDatabase, storedText } from './support/database';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
@@ -134,7 +142,7 @@ test('acceptance 9: choosing one month in Settings purges a trip of four months 
   await openHistoryWith(page, [hoursAgo(1), hoursAgo(123 * 24)], { retentionMonths: 6 });
   await expect(page.getByText('14 May 2026')).toBeVisible();
   await goBack(page);
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'retention');
   const oneMonth = page.getByRole('radio', { name: '1 month' });
   await oneMonth.click();
   await expect(page.getByRole('dialog')).toContainText('1 trip will be deleted.');
@@ -142,7 +150,7 @@ test('acceptance 9: choosing one month in Settings purges a trip of four months 
   await expect(oneMonth).not.toBeChecked();
   await oneMonth.click();
   await button(page, 'Shorten and delete').click();
-  await goBack(page);
+  await leaveSetting(page);
   await page.getByTestId('open-History').click();
   await expect(page.getByTestId('history').getByRole('heading')).toHaveText(['Today']);
 });

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { goBack, openDrive, setOff, startDrive } from './support/app';
+import { leaveSetting, openDrive, openSetting, setOff, startDrive } from './support/app';
 import { databaseWith, openOnDatabase } from './support/database';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
@@ -234,10 +234,10 @@ testWithOwnServer(
     await server.stop();
     await context.setOffline(true);
 
-    await page.getByTestId('open-Settings').click();
+    await openSetting(page, 'zoneData');
     await button(page, 'Check for updates').click();
     await expect(page.getByText('No connection, using data from')).toBeVisible();
-    await goBack(page);
+    await leaveSetting(page);
 
     // A second map, with tiles and icons that were never drawn while the server was there.
     await openFromZones(page);

@@ -41,8 +41,7 @@ test('a newcomer practises in one click, with no permission, and nothing is save
 
   await openDrive(page);
   await page.getByRole('button', { name: 'Settings' }).click();
-  const voice = page.getByRole('radiogroup', { name: 'Voice alerts' });
-  await expect(voice.getByRole('radio', { name: 'On' })).toBeChecked();
+  await expect(page.getByTestId('open-voice')).toContainText('On · Normal');
   await goBack(page);
   await page.getByRole('button', { name: 'History' }).click();
   await expect(page.getByText('No trips yet')).toBeVisible();

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import Papa from 'papaparse';
 
-import { goBack, openDrive, startDrive, stopDrive } from './support/app';
+import { goBack, leaveSetting, openDrive, openSetting, startDrive, stopDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createReceiver } from './support/geolocation';
 import { LONE_ZONE } from './support/journeys';
@@ -40,9 +40,9 @@ test('a recorded drive survives a reload, replays to the same trips and goes wit
   await receiver.place(FIXES[0]);
   await openDrive(page);
   await expect(mark).toBeHidden();
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'recorder');
   await button(page, 'Record my next drive').click();
-  await goBack(page);
+  await leaveSetting(page);
   await expect(mark).toContainText('Will record');
 
   await startDrive(page);
@@ -54,7 +54,7 @@ test('a recorded drive survives a reload, replays to the same trips and goes wit
   await stopDrive(page);
   await expect(mark).toBeHidden();
 
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'recorder');
   const command = ['scripts/cli.mjs', 'replay', '--json', await download(page, 'Share recording')];
   const { stdout, stderr } = spawnSync(process.execPath, command, { encoding: 'utf8' });
   expect(stderr).toBe('');
@@ -64,7 +64,7 @@ test('a recorded drive survives a reload, replays to the same trips and goes wit
     ...[trip.entryAt, trip.exitAt].map((time) => Math.floor(Date.parse(time) / 1000)),
   ]);
 
-  await goBack(page);
+  await leaveSetting(page);
   await page.getByTestId('open-History').click();
   const csv = readFileSync(await download(page, 'Export CSV'), 'utf8');
   const rows = Papa.parse(csv, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
@@ -85,7 +85,7 @@ test('a recorded drive survives a reload, replays to the same trips and goes wit
   await page.getByRole('dialog').getByRole('button', { name: 'Delete all' }).click();
   await expect(page.getByTestId('trip-row')).toHaveCount(0);
   await goBack(page);
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'recorder');
   await expect(button(page, 'Record my next drive')).toBeVisible();
   await expect(button(page, 'Share recording')).toBeHidden();
 });

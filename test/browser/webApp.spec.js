@@ -1,11 +1,11 @@
-import { finishWelcome, openDrive, startDrive } from './support/app';
+import { finishWelcome, openDrive, openSetting, startDrive } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const installButton = (page) => page.getByRole('button', { name: 'Install', exact: true });
 
 async function openSettings(page) {
   await openDrive(page);
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'webApp');
 }
 
 /** A page in headless Chromium is never hidden by itself. */

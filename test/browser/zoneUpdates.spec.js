@@ -1,4 +1,4 @@
-import { finishWelcome, goBack, openDrive, startDrive } from './support/app';
+import { finishWelcome, leaveSetting, openDrive, openSetting, startDrive } from './support/app';
 import { expect } from './support/fixtures';
 import { test } from './support/hosted';
 import { bundledDataset, bundledZones } from '../../dev/bundledZones';
@@ -19,7 +19,7 @@ test('the page asks its own origin for a newer list, and can go back to its own'
   page.on('request', (request) => methods.add(request.method()));
   await page.clock.setFixedTime(DATA_AT);
   await openDrive(page);
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'zoneData');
   await button(page, 'Check for updates').click();
   await expect(shown(page, 'The zone list is up to date.')).toBeVisible();
   await expect(button(page, 'Use the built-in list')).toBeHidden();
@@ -48,11 +48,11 @@ for (const [days, count] of [
     await context.setGeolocation({ latitude: 41.6, longitude: 24.7 });
     await page.clock.setFixedTime(DATA_AT + days * DAY_MS);
     await openDrive(page);
-    await page.getByTestId('open-Settings').click();
+    await openSetting(page, 'zoneData');
     await expect(button(page, 'Check for updates')).toBeVisible();
     await expect(notice).toHaveCount(count);
 
-    await goBack(page);
+    await leaveSetting(page);
     await expect(page.getByTestId('start')).toBeVisible();
     await expect(notice).toHaveCount(count);
     await startDrive(page);
@@ -66,7 +66,7 @@ test.describe('under a sub-path', () => {
     const page = await restartBrowser();
     await page.goto(host.url);
     await finishWelcome(page);
-    await page.getByTestId('open-Settings').click();
+    await openSetting(page, 'zoneData');
     await button(page, 'Check for updates').click();
     await expect(shown(page, 'The zone list is up to date.')).toBeVisible();
   });

@@ -1,4 +1,4 @@
-import { goBack, openDrive } from './support/app';
+import { goBack, leaveSetting, openDrive, openSetting } from './support/app';
 import { expect, test } from './support/fixtures';
 import { bundledZones } from '../../dev/bundledZones';
 
@@ -38,9 +38,9 @@ test('the limit and the least time, rounded up, follow the vehicle', async ({ pa
   await expect(zone).toHaveText('140Vakarel – Ihtiman19.2 kmat least 8 min 14 s');
 
   await goBack(page);
-  await page.getByTestId('open-Settings').click();
+  await openSetting(page, 'vehicle');
   await page.getByRole('radio', { name: /^Bus/ }).click();
-  await goBack(page);
+  await leaveSetting(page);
   await page.getByTestId('open-Zones').click();
   await expect(zone).toHaveText('100Vakarel – Ihtiman19.2 kmat least 11 min 31 s');
 });

@@ -31,6 +31,7 @@ describe('the offer of the badge', () => {
     expect(runtime.settings.values.badgeOn).toBe(false);
 
     await press('Settings');
+    await press(/^Floating badge/);
     await press('Show', 'radio');
     expect([runtime.settings.values.badgeOn, phone.openedSettings]).toEqual([true, [OVERLAY_PAGE]]);
   });
@@ -76,6 +77,7 @@ test('beside the sound check, FM radio is explained and a missing voice can be i
     speech.voices = speech.voices.filter(({ language }) => language !== 'bg-BG');
   });
   await press('Settings');
+  await press(/^Voice alerts/);
   expect(screen.getByText(/FM radio/)).toBeTruthy();
   await press('Install voice');
   expect(phone.openedSettings).toEqual(['android.speech.tts.engine.INSTALL_TTS_DATA']);

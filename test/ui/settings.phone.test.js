@@ -37,25 +37,20 @@ function answer(text, status = 200) {
   fetch.mockImplementation(async (url) => ({ url, status, body: new Blob([text]).stream() }));
 }
 
-async function open(name = 'Settings') {
+async function open(topic, name = 'Settings') {
   const app = await renderApp(phone);
   ({ screen, act } = app);
   // Not before: Expo installs its own `fetch` as it loads.
   fetch = globalThis.fetch = jest.fn();
   await app.press(name);
+  if (topic) await app.press(new RegExp(`^${topic}`));
   return app.press;
-}
-
-/** The interface's languages come first, and have the same names. */
-function chooseVoice(name) {
-  const { fireEvent } = require('@testing-library/react-native/pure');
-  return act(() => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
 }
 
 const expectText = (text) => expect(screen.getByText(text)).toBeTruthy();
 
 test('acceptance 10: in airplane mode a check says so, and nothing is requested', async () => {
-  const press = await open();
+  const press = await open('Zone data');
   await press('Check for updates');
 
   expectText(/^No connection, using data from \d+ \w+ \d{4}$/);
@@ -63,7 +58,7 @@ test('acceptance 10: in airplane mode a check says so, and nothing is requested'
 });
 
 test('a check names neither the phone nor its language, and probes no other address', async () => {
-  const press = await open();
+  const press = await open('Zone data');
   answer('');
   await press('Check for updates');
 
@@ -76,7 +71,7 @@ test('a check names neither the phone nor its language, and probes no other addr
 });
 
 test('each answer that brings no new list has its own message', async () => {
-  const press = await open();
+  const press = await open('Zone data');
   for (const [message, ...response] of [
     [/up to date/, JSON.stringify(bundledDataset)],
     [/older than yours/, JSON.stringify({ ...NEWER, version: '1' })],
@@ -99,7 +94,7 @@ test('each answer that brings no new list has its own message', async () => {
 });
 
 test('an update in mid-zone gives its counts, and shows once the pass has ended', async () => {
-  const press = await open();
+  const press = await open('Zone data');
   const fixes = simulate({ zones: [ZONE], speedKmh: 120, startAt: TODAY }).fixes();
   await act(() => phone.runtime.drive.start());
   await act(() => phone.drive(fixes.splice(0, fixes.length / 2)));
@@ -121,15 +116,15 @@ test('an update in mid-zone gives its counts, and shows once the pass has ended'
 
 test('a build with no address says so, and offers no check', async () => {
   process.env.EXPO_PUBLIC_ZONES_URL = '';
-  await open();
+  await open('Zone data');
 
   expectText(/This build has no update address/);
   expect(screen.queryByText('Check for updates')).toBeNull();
 });
 
 test('the sound check speaks the chosen language', async () => {
-  const press = await open();
-  await chooseVoice('Български');
+  const press = await open('Voice alerts');
+  await press('Български', 'radio');
   await press('Sound check');
   await act(() => phone.wait(10_000));
 
@@ -138,11 +133,21 @@ test('the sound check speaks the chosen language', async () => {
 
 test('without a Bulgarian voice, choosing it says that English is spoken', async () => {
   phone.speech.voices = phone.speech.voices.filter(({ language }) => !language.startsWith('bg'));
-  await open();
+  const press = await open('Voice alerts');
   expect(screen.queryByText(/no offline/)).toBeNull();
 
-  await chooseVoice('Български');
+  await press('Български', 'radio');
   expectText(/no offline voice for this language, so alerts are spoken in English/);
+});
+
+test('Off is the mute of Drive, and choosing an amount lifts it', async () => {
+  const press = await open('Voice alerts');
+  await press(/^Detailed/, 'radio');
+  await press('Off', 'radio');
+  expect(phone.runtime.settings.values).toMatchObject({ voiceOn: false, voiceAmount: 'reports' });
+
+  await press(/^Warnings only/, 'radio');
+  expect(phone.runtime.settings.values).toMatchObject({ voiceOn: true, voiceAmount: 'warnings' });
 });
 
 const ASK_ALWAYS = require('react-native').Platform.OS === 'ios' ? 'Continue' : 'Allow always';
@@ -166,7 +171,7 @@ test('a permission that is refused leads to the system settings', async () => {
 });
 
 test('a choice that cannot be stored is reported until it is', async () => {
-  const press = await open();
+  const press = await open('Auto-stop');
   const setReadOnly = (value) =>
     phone.runtime.storage.read((database) => database.execAsync(`PRAGMA query_only = ${value}`));
   await setReadOnly(true);
@@ -188,14 +193,14 @@ test('the screen follows the system’s language on return', async () => {
 });
 
 test('the licence on screen is the project’s own', async () => {
-  const press = await open();
+  const press = await open('About');
   await press('Licences');
   const licence = readFileSync(path.join(__dirname, '../../LICENSE'), 'utf8');
   for (const paragraph of licence.split(/\r?\n\r?\n/)) expectText(paragraph);
 });
 
 test('the Zones screen finds a zone by its Bulgarian name', async () => {
-  await open('Zones');
+  await open(null, 'Zones');
   const { fireEvent } = require('@testing-library/react-native/pure');
   await act(() =>
     fireEvent.changeText(screen.getByLabelText('Search by place or road'), 'покровник'),

@@ -46,8 +46,9 @@ test('a refusal is acknowledged, skips "always", and leads to the banner', async
 
 test('the language changes at once, and Back returns to it', async () => {
   const { screen, press } = await firstLaunch();
+  await press('Language: English');
   await press('Български', 'radio');
   await press('Напред');
   await press('Назад');
-  expect(screen.getByRole('radio', { name: 'Български', checked: true })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Език: Български' })).toBeTruthy();
 });

@@ -17,6 +17,7 @@ import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TopicScreen } from '../screens/settings/TopicScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { fonts, useTheme } from '../theme';
 import { parked, prefetchParked } from './parked';
@@ -58,7 +59,7 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={({ route }) => ({
-          title: screens[route.name],
+          title: screens[route.name === 'SettingsTopic' ? 'Settings' : route.name],
           headerTitleStyle: { fontFamily: fonts.heavy, fontWeight: 'normal' },
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
@@ -80,6 +81,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="History" component={parked.HistoryScreen} />
             <Stack.Screen name="Ticket" component={parked.TicketScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SettingsTopic" component={TopicScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
           </>

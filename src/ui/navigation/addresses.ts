@@ -1,7 +1,7 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import type { Routes } from './routes';
+import { SETTINGS_TOPICS, type Routes } from './routes';
 
 const PATHS: Record<keyof Routes, string> = {
   Welcome: 'welcome',
@@ -17,6 +17,7 @@ const PATHS: Record<keyof Routes, string> = {
   TripMap: 'history/:tripId/map',
   Ticket: 'ticket',
   Settings: 'settings',
+  SettingsTopic: `settings/:topic(${SETTINGS_TOPICS.join('|')})`,
   Licences: 'licences',
   Privacy: 'privacy',
 };

@@ -5,6 +5,22 @@ import type { Stop } from '@/runtime/journey/plan';
 /** The ids of a journey's places, and which of its routes is chosen, from 0. */
 export type JourneyParams = Partial<Record<Stop | 'way', string>>;
 
+export const SETTINGS_TOPICS = [
+  'vehicle',
+  'voice',
+  'badge',
+  'autoStop',
+  'links',
+  'language',
+  'theme',
+  'retention',
+  'zoneData',
+  'recorder',
+  'webApp',
+  'about',
+] as const;
+export type SettingsTopic = (typeof SETTINGS_TOPICS)[number];
+
 export type Routes = {
   Welcome: undefined;
   Drive: undefined;
@@ -21,6 +37,7 @@ export type Routes = {
   TripMap: { tripId: string };
   Ticket: undefined;
   Settings: undefined;
+  SettingsTopic: { topic: SettingsTopic };
   Licences: undefined;
   Privacy: undefined;
 };

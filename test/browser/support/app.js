@@ -39,6 +39,19 @@ export async function stopDrive(page) {
 export const goBack = (page) =>
   page.getByRole('button', { name: inAnyLanguage(({ common }) => common.back) }).click();
 
+/** From Drive, to the page of one topic. */
+export async function openSetting(page, topic) {
+  await page.getByTestId('open-Settings').click();
+  await page.getByTestId(`open-${topic}`).click();
+}
+
+/** From the page of a topic, back to Drive. */
+export async function leaveSetting(page) {
+  await goBack(page);
+  await expect(page.getByTestId('open-vehicle')).toBeVisible();
+  await goBack(page);
+}
+
 /** Opens the app and starts a session at the beginning of a journey. */
 export async function setOff(page, journey) {
   const receiver = await createReceiver(page);

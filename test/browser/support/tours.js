@@ -123,23 +123,26 @@ async function mapFocus(page, visit) {
 
 async function settings(page, visit) {
   const press = (labelOf) => page.getByRole('button', { name: inAnyLanguage(labelOf) }).click();
+  const open = (name) => page.getByTestId(`open-${name}`).click();
   await openDrive(page);
-  await page.getByTestId('open-Settings').click();
-  await expect(page.getByRole('radio').first()).toBeVisible();
-  await visit('vehicle');
-  for (const [index, name] of ['languages', 'more-languages'].entries()) {
-    await page.getByRole('radio', { name: 'English' }).nth(index).scrollIntoViewIfNeeded();
-    await visit(name);
+  await open('Settings');
+  await visit('topics');
+  for (const topic of ['voice', 'webApp', 'recorder']) {
+    await open(topic);
+    await visit(topic);
+    await page.goBack();
   }
-  await page
-    .getByRole('radio', { name: inAnyLanguage(({ retention }) => retention.off) })
-    .last()
-    .click();
+  await open('retention');
+  await page.getByRole('radio').first().click();
   await visit('history-off');
   await press(({ common }) => common.cancel);
-  await visit('choices');
+  await page.goBack();
+  await open('zoneData');
   await press(({ zoneUpdates }) => zoneUpdates.check);
   await visit('zone-data');
+  await page.goBack();
+  await open('about');
+  await visit('about');
   await press(({ common }) => common.screens.Licences);
   await visit('licences');
   await page.goBack();

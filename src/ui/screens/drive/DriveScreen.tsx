@@ -45,7 +45,8 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>): ReactElement 
         offPanel={
           <OffPanel
             onPractise={() => navigation.navigate('Practice')}
-            onChangeVehicle={() => navigation.navigate('Settings')}
+            onPlan={() => navigation.navigate('Journey')}
+            onChangeVehicle={() => navigation.navigate('SettingsTopic', { topic: 'vehicle' })}
           />
         }
         onOpenTrip={openTrip}

@@ -30,7 +30,7 @@ export function useOfflineNotice(): Notice | null {
   if (!state.isNewlySaved) return null;
   const install = (): void => {
     if (state.installWay === 'prompt') webApp.install();
-    else navigation.navigate('Settings');
+    else navigation.navigate('SettingsTopic', { topic: 'webApp' });
   };
   return {
     icon: 'offline-pin',

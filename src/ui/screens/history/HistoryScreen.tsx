@@ -80,7 +80,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           hasMore || hasFailed ? null : (
             <NoTrips
               isFiltered={isFiltered}
-              onOpenSettings={() => navigation.navigate('Settings')}
+              onOpenSettings={() => navigation.navigate('SettingsTopic', { topic: 'retention' })}
             />
           )
         }

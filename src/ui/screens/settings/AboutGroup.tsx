@@ -1,30 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/ui/components/Button';
+import { Row } from '@/ui/components/Row';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
+import type { ScreenProps } from '@/ui/navigation/routes';
 
-import { Group } from './Group';
 import { Note } from './Note';
 
-export function AboutGroup({
-  onOpen,
-}: {
-  onOpen: (screen: 'Privacy' | 'Licences') => void;
-}): ReactElement {
+export function AboutGroup(): ReactElement {
+  const navigation = useNavigation<ScreenProps<'SettingsTopic'>['navigation']>();
   const { appName, disclaimer, screens } = useMessages('common');
   const words = useMessages('settings').about;
   return (
-    <Group title={words.title}>
+    <>
       <Note icon="info-outline" text={disclaimer} />
       <Note icon="lock-outline" text={words.privacy} />
-      <Button label={screens.Privacy} onPress={() => onOpen('Privacy')} />
       <Note icon="code" text={words.licence} />
-      <Button label={screens.Licences} onPress={() => onOpen('Licences')} />
+      <View>
+        <Row icon="policy" label={screens.Privacy} onPress={() => navigation.navigate('Privacy')} />
+        <Row
+          icon="description"
+          label={screens.Licences}
+          onPress={() => navigation.navigate('Licences')}
+        />
+      </View>
       <Text variant="caption" isSoft>
         {appName} {Constants.expoConfig?.version}
       </Text>
-    </Group>
+    </>
   );
 }

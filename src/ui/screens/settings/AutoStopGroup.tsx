@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { AUTO_STOP_HOURS } from '@/runtime/settings/schema';
-import { Choice } from '@/ui/components/Choice';
+import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
-
-import { Group } from './Group';
 
 export function AutoStopGroup(): ReactElement {
   const [hours, setHours] = useSetting('autoStopHours');
   const words = useMessages('settings').autoStop;
 
   return (
-    <Group title={words.title}>
-      <Choice
+    <>
+      <RadioList
         label={words.title}
         options={AUTO_STOP_HOURS.map((value) => ({
           value,
@@ -26,6 +24,6 @@ export function AutoStopGroup(): ReactElement {
       <Text variant="caption" isSoft>
         {hours === null ? words.neverDetail : words.detail}
       </Text>
-    </Group>
+    </>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/components/Button';
-import { Choice } from '@/ui/components/Choice';
+import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
 import { useBadge } from '@/ui/hooks/useBadge';
 import { useMessages } from '@/ui/hooks/useMessages';
 
-import { Group } from './Group';
 import { Note } from './Note';
 
 export function BadgeGroup(): ReactElement | null {
@@ -16,8 +15,8 @@ export function BadgeGroup(): ReactElement | null {
 
   const { isOn, isAllowed, setIsOn } = badge;
   return (
-    <Group title={words.title}>
-      <Choice
+    <>
+      <RadioList
         label={words.title}
         options={[
           { value: true, label: words.on },
@@ -35,6 +34,6 @@ export function BadgeGroup(): ReactElement | null {
           <Button label={words.action} onPress={() => setIsOn(true)} />
         </>
       )}
-    </Group>
+    </>
   );
 }

@@ -8,7 +8,6 @@ import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
-import { Group } from './Group';
 import { Note } from './Note';
 import { FailedAction } from '../history/Trouble';
 import { useAttempt } from '../history/useAttempt';
@@ -28,8 +27,8 @@ export function RecorderGroup(): ReactElement {
   useEffect(() => void recorder.load().catch(device.log), [recorder, device, status]);
 
   return (
-    <Group title={words.title}>
-      <Text variant="caption" isSoft>
+    <>
+      <Text isSoft>
         {months === 0 ? words.needsHistory : finished ? words.oneOnly : words.purpose}
       </Text>
       {status !== 'off' && <Note icon="fiber-manual-record" title={words.status[status]} />}
@@ -66,6 +65,6 @@ export function RecorderGroup(): ReactElement {
           }}
         />
       )}
-    </Group>
+    </>
   );
 }

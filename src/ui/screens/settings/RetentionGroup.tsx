@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { RETENTION_MONTHS } from '@/runtime/settings/schema';
-import { Choice } from '@/ui/components/Choice';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
+import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
-
-import { Group } from './Group';
 
 type Months = (typeof RETENTION_MONTHS)[number];
 
@@ -33,8 +31,8 @@ export function RetentionGroup(): ReactElement {
   };
 
   return (
-    <Group title={words.title}>
-      <Choice
+    <>
+      <RadioList
         label={words.title}
         options={RETENTION_MONTHS.map((value) => ({
           value,
@@ -57,6 +55,6 @@ export function RetentionGroup(): ReactElement {
           onCancel={() => setAsked(null)}
         />
       )}
-    </Group>
+    </>
   );
 }

@@ -1,45 +1,41 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
-import { Page, Section } from '@/ui/components/Page';
-import { VehiclePicker } from '@/ui/components/VehiclePicker';
-import { useMessages } from '@/ui/hooks/useMessages';
-import type { ScreenProps } from '@/ui/navigation/routes';
+import { Page } from '@/ui/components/Page';
+import { Row, RowGroup } from '@/ui/components/Row';
+import type { ScreenProps, SettingsTopic } from '@/ui/navigation/routes';
 
-import { AboutGroup } from './AboutGroup';
-import { AutoStopGroup } from './AutoStopGroup';
-import { BadgeGroup } from './BadgeGroup';
-import { LanguageGroup } from './LanguageGroup';
-import { LinksGroup } from './LinksGroup';
 import { PermissionsGroup } from './PermissionsGroup';
-import { RecorderGroup } from './RecorderGroup';
-import { RetentionGroup } from './RetentionGroup';
 import { SyncBanner } from './SyncBanner';
-import { ThemeGroup } from './ThemeGroup';
-import { VoiceGroup } from './VoiceGroup';
-import { WebAppGroup } from './WebAppGroup';
-import { ZoneDataGroup } from './ZoneDataGroup';
+import { useTopics } from './useTopics';
 
+/** Driving, the app's look, its data, and the app itself. */
+const GROUPS: SettingsTopic[][] = [
+  ['vehicle', 'voice', 'badge', 'autoStop', 'links'],
+  ['language', 'theme'],
+  ['retention', 'zoneData', 'recorder'],
+  ['webApp', 'about'],
+];
+
+/** Every setting with its present value. Each is changed on a page of its own. */
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const topics = useTopics();
+  const rowFor = (topic: SettingsTopic): ReactElement | null =>
+    topics[topic] && (
+      <Row
+        key={topic}
+        testID={`open-${topic}`}
+        {...topics[topic]}
+        onPress={() => navigation.navigate('SettingsTopic', { topic })}
+      />
+    );
   return (
     <>
       <SyncBanner />
       <Page>
-        <Section title={useMessages('vehicles').title}>
-          <VehiclePicker />
-        </Section>
-        <LanguageGroup />
-        <VoiceGroup />
-        <BadgeGroup />
-        <ThemeGroup />
-        <RetentionGroup />
-        <AutoStopGroup />
+        {GROUPS.map((group) => (
+          <RowGroup key={group[0]}>{group.map(rowFor)}</RowGroup>
+        ))}
         <PermissionsGroup />
-        {Platform.OS !== 'web' && <LinksGroup />}
-        <WebAppGroup />
-        <ZoneDataGroup />
-        <RecorderGroup />
-        <AboutGroup onOpen={(screen) => navigation.navigate(screen)} />
       </Page>
     </>
   );

@@ -1,71 +1,49 @@
-import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
 import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { VOICE_AMOUNTS } from '@/runtime/settings/schema';
-import { Button } from '@/ui/components/Button';
-import { Choice } from '@/ui/components/Choice';
+import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
-import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
+import { space } from '@/ui/theme';
 
-import { Group } from './Group';
-import { Note } from './Note';
-import { VoiceHelp } from './VoiceHelp';
+import { SoundCheck } from './SoundCheck';
 
 export function VoiceGroup(): ReactElement {
-  const { voice, settings, device } = useRuntime();
   const words = useMessages('settings').voice;
   const [isOn, setIsOn] = useSetting('voiceOn');
   const [amount, setAmount] = useSetting('voiceAmount');
-  const [chosenLanguage, setLanguage] = useSetting('voiceLang');
-  const language = useStore(settings.state, () => settings.voiceLanguage);
-  const { missing } = useStore(voice.state);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  const checkSound = (): void => {
-    setHasFailed(false);
-    voice.soundCheck().catch((error: unknown) => {
-      device.log(error);
-      setHasFailed(true);
-    });
-  };
+  const [language, setLanguage] = useSetting('voiceLang');
 
   return (
-    <Group title={words.title}>
-      <Choice
-        label={words.title}
-        options={[
-          { value: true, label: words.on },
-          { value: false, label: words.off },
-        ]}
-        value={isOn}
-        onChange={setIsOn}
-      />
-      <Text variant="label">{words.amount}</Text>
-      <Choice
-        label={words.amount}
-        options={VOICE_AMOUNTS.map((value) => ({ value, label: words.amounts[value].label }))}
-        value={amount}
-        onChange={setAmount}
-      />
-      <Text variant="caption" isSoft>
-        {words.amounts[amount].detail}
+    <>
+      <Text variant="heading" role="heading">
+        {words.amount}
       </Text>
-      <Text variant="label">{words.language}</Text>
-      <Choice
+      <RadioList
+        label={words.amount}
+        options={[
+          { value: null, label: words.off },
+          ...VOICE_AMOUNTS.map((value) => ({ value, ...words.amounts[value] })),
+        ]}
+        value={isOn ? amount : null}
+        // Off is the mute of Drive, which keeps the amount for when it is lifted.
+        onChange={(next) => {
+          if (next) setAmount(next);
+          setIsOn(next !== null);
+        }}
+      />
+      <SoundCheck />
+      <Text variant="heading" role="heading" style={{ paddingTop: space.l }}>
+        {words.language}
+      </Text>
+      <RadioList
         label={words.language}
         options={[{ value: null, label: words.sameLanguage }, ...LANGUAGE_OPTIONS]}
-        value={chosenLanguage}
+        value={language}
         onChange={setLanguage}
       />
-      {missing.includes(language) && (
-        <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.inEnglish} />
-      )}
-      <Button icon="volume-up" label={words.soundCheck} onPress={checkSound} />
-      {hasFailed && <Note icon="error-outline" text={words.soundCheckFailed} />}
-      <VoiceHelp />
-    </Group>
+    </>
   );
 }

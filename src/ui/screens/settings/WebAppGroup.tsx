@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/components/Button';
-import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useWebAppState } from '@/ui/hooks/useWebAppState';
 
-import { Group } from './Group';
 import { Note } from './Note';
 
 const ICONS = { saving: 'downloading', saved: 'offline-pin', missing: 'cloud-off' } as const;
@@ -19,7 +17,7 @@ export function WebAppGroup(): ReactElement | null {
 
   const { offlineCopy, isPersistent, installWay } = state;
   return (
-    <Group title={words.title}>
+    <>
       {installWay === 'prompt' && (
         <Button icon="install-mobile" label={words.install} onPress={() => webApp.install()} />
       )}
@@ -28,7 +26,7 @@ export function WebAppGroup(): ReactElement | null {
       )}
       <Note icon={ICONS[offlineCopy]} text={words.offlineCopy[offlineCopy]} />
       {!isPersistent && <Note icon="sd-card-alert" text={words.mayBeErased} />}
-      <Text isSoft>{words.onScreenOnly}</Text>
-    </Group>
+      <Note icon="visibility" text={words.onScreenOnly} />
+    </>
   );
 }

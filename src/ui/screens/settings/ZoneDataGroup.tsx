@@ -12,7 +12,6 @@ import { useSetting } from '@/ui/hooks/useSetting';
 import { useZones } from '@/ui/hooks/useZones';
 import { space } from '@/ui/theme';
 
-import { Group } from './Group';
 import { Note } from './Note';
 import { OutcomeNote } from './OutcomeNote';
 
@@ -32,7 +31,7 @@ export function ZoneDataGroup(): ReactElement {
   useEffect(() => () => zoneUpdates.dismiss(), [zoneUpdates]);
 
   return (
-    <Group title={words.title}>
+    <>
       <View accessible>
         <Text variant="title">{count(zones.length)}</Text>
         <Text>{dataFrom(date)}</Text>
@@ -64,6 +63,6 @@ export function ZoneDataGroup(): ReactElement {
       {canRevert && (
         <Button icon="undo" label={words.revert} onPress={() => void zoneUpdates.revert()} />
       )}
-    </Group>
+    </>
   );
 }

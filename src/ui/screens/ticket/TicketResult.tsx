@@ -5,9 +5,9 @@ import { assess, findTrips, tripsOf } from '@/runtime/ticket/assess';
 import { LAW_DATE } from '@/runtime/ticket/law';
 import type { Ticket } from '@/runtime/ticket/ticket';
 import { Button } from '@/ui/components/Button';
-import { Choice } from '@/ui/components/Choice';
 import { Field } from '@/ui/components/Field';
 import { Page, Section } from '@/ui/components/Page';
+import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
 import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -60,7 +60,7 @@ export function TicketResult({ ticket, onChange, onOpenTrip }: Props): ReactElem
           {zones.length > 1 && (
             <>
               <Text>{words.whichSection}</Text>
-              <Choice
+              <RadioList
                 label={words.whichSection}
                 options={zones.map((zone) => ({ value: zone.id, label: format.name(zone) }))}
                 value={claim.zone?.id}

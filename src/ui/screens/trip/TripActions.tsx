@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { FoundTrip } from '@/runtime/history/history';
-import { Button } from '@/ui/components/Button';
-import { Section } from '@/ui/components/Page';
-import { Text } from '@/ui/components/Text';
+import { Row, RowGroup } from '@/ui/components/Row';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useZones } from '@/ui/hooks/useZones';
@@ -28,34 +26,35 @@ export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElem
   return (
     <>
       <FailedAction action={failed} />
-      <Section>
-        {!isListed && <Text isSoft>{zoneGone}</Text>}
-        <Button
-          kind={trip.result === 'over' ? 'secondary' : 'primary'}
+      <RowGroup>
+        <Row
           icon="map"
           label={showOnMap}
+          detail={isListed ? undefined : zoneGone}
           disabled={!isListed}
           onPress={onShowOnMap}
         />
         {/* A file made from a practice drive could pass for the record of a real one. */}
         {origin !== 'practice' && (
-          <Button
+          <Row
             icon="ios-share"
             label={words.export}
+            endIcon={null}
             disabled={isBusy}
             onPress={() => void attempt('export', () => history.exportTrip(found, language))}
           />
         )}
         {origin === 'stored' && (
-          <Button
+          <Row
             testID="delete-trip"
             icon="delete-outline"
             label={words.delete}
+            endIcon={null}
             disabled={isBusy}
             onPress={() => void attempt('delete', () => history.delete(trip.id).then(onDeleted))}
           />
         )}
-      </Section>
+      </RowGroup>
     </>
   );
 }

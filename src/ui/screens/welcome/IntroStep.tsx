@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_OPTIONS } from '@/i18n/language';
 import { Button } from '@/ui/components/Button';
-import { Choice } from '@/ui/components/Choice';
 import { Field } from '@/ui/components/Field';
 import { Icon, STATUS_ICONS } from '@/ui/components/Icon';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useGutters } from '@/ui/hooks/useGutters';
-import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
+import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
-import { useSetting } from '@/ui/hooks/useSetting';
 import { space } from '@/ui/theme';
 
+import { LanguagePicker } from './LanguagePicker';
 import { stepButtonStyle, StepPage } from './StepPage';
 
 const STATUSES = ['safe', 'watch', 'over'] as const;
@@ -28,8 +26,6 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
   const common = useMessages('common');
   const words = useMessages('welcome');
   const { purpose } = useMessages(useRuntime().webApp ? 'webApp' : 'welcome');
-  const language = useLanguage();
-  const [, setLanguage] = useSetting('uiLang');
   const gutters = useGutters();
   return (
     <StepPage
@@ -52,14 +48,11 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
         </>
       }
     >
+      <View style={[styles.language, gutters]}>
+        <LanguagePicker />
+      </View>
       <View style={styles.lead}>
         <Section>
-          <Choice
-            label={words.language}
-            options={LANGUAGE_OPTIONS}
-            value={language}
-            onChange={setLanguage}
-          />
           <Text variant="title" role="heading">
             {words.title}
           </Text>
@@ -83,6 +76,7 @@ export function IntroStep({ onNext, onPractise }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  language: { paddingTop: space.l },
   lead: { flexGrow: STATUSES.length, justifyContent: 'center' },
   band: {
     flexGrow: 1,
