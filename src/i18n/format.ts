@@ -2,6 +2,8 @@ import type { Timestamp } from '@/engine';
 
 import { catalogues, inEachLanguage, type Language } from './language';
 
+type Named = Record<'nameBg' | 'nameEn', string>;
+
 export interface Format {
   locale: string;
   /** The decimal separator. */
@@ -24,7 +26,9 @@ export interface Format {
   time: (at: Timestamp) => string;
   /** "Northbound" for N. A downloaded list may have others, which stay as they are. */
   direction: (code: string) => string;
-  name: (named: { nameBg: string; nameEn: string }) => string;
+  name: (named: Named) => string;
+  /** "A1 · Vakarel – Ihtiman". */
+  roadAndName: (zone: Named & { road: string }) => string;
 }
 
 const NAME_FIELDS = { latin: 'nameEn', cyrillic: 'nameBg' } as const;
@@ -37,6 +41,7 @@ function createFormat(language: Language): Format {
   const { kmh, km, m, h, min, s } = units;
   const directionNames = new Map(Object.entries(directions));
   const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
+  const name = (named: Named): string => named[NAME_FIELDS[script]];
   return {
     locale,
     point,
@@ -65,7 +70,8 @@ function createFormat(language: Language): Format {
       }),
     time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
     direction: (code) => directionNames.get(code) ?? code,
-    name: (named) => named[NAME_FIELDS[script]],
+    name,
+    roadAndName: (zone) => `${zone.road} · ${name(zone)}`,
   };
 }
 

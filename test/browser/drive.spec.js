@@ -65,7 +65,7 @@ test('the figures on screen are those of the physics, through a shared camera', 
   const { at } = await driveTo(4400);
   await expectFigure(page, 'final-average', first.avgKmh, 0.6);
   await expect(page.getByTestId('summary')).toContainText('Over');
-  await expect(page.getByTestId('zone-name')).toHaveText(CHAIN[1].nameEn);
+  await expect(page.getByTestId('zone-name')).toContainText(CHAIN[1].nameEn);
   await expectFigure(page, 'average', second.runningAvgKmh(at), 1);
   const [figures, summary] = [
     await panel(page).boundingBox(),
@@ -84,9 +84,9 @@ test('a lawful pass is announced, stays safe to the end, and opens from its summ
   const { driveTo } = await setOff(page, journey);
   await driveTo(-490);
   await expect(status(page)).toHaveText('Zone ahead');
-  await expect(page.getByTestId('zone-name')).toHaveText(LONE_ZONE.nameEn);
+  await expect(page.getByTestId('zone-name')).toHaveText(`A3 · ${LONE_ZONE.nameEn}`);
   await expect(page.getByTestId('to-entry')).toHaveText('0.5');
-  await expect(page.getByRole('img', { name: /^Limit 140/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Limit/ })).toBeHidden();
 
   await driveTo(50);
   await expect(status(page)).toHaveText('Checking the road');

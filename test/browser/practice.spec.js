@@ -56,7 +56,7 @@ test('a zone from the list is practised, unless a real session is running', asyn
   await createReceiver(page);
   await openDrive(page);
   await practiseVakarel();
-  await expect(page.getByTestId('zone-name')).toHaveText('Vakarel – Ihtiman');
+  await expect(page.getByTestId('zone-name')).toContainText('Vakarel – Ihtiman');
   await page.getByRole('button', { name: 'End the practice drive' }).click();
   await goBack(page);
 

@@ -58,18 +58,18 @@ const limitOf = (kmh: number, language: Language): Pick<LiveContent, 'limit' | '
   limitLabel: catalogues[language].liveDisplay.limit(kmh),
 });
 
+/** The zone may be on another road than the car's, so it has its road's number and no limit. */
 function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
   const common = catalogues[language].common;
   const words = catalogues[language].liveDisplay;
   const short = formats[language].distance(ahead.distanceM);
   const { isNearby } = ahead;
-  const footnote = formats[language].name(ahead.zone);
+  const footnote = formats[language].roadAndName(ahead.zone);
   // The car is on the zone's line, which may yet turn out to be the road beside its own.
   if (ahead.distanceM === 0)
     return { ...notice('idle', words.atZone, words.checkingRoad), footnote };
   return {
     ...notice('idle', isNearby ? common.zoneAhead : common.noZoneNearby),
-    ...(isNearby && limitOf(ahead.limitKmh, language)),
     distance: { short, long: isNearby ? words.startsIn(short) : common.nextIn(short) },
     footnote,
   };

@@ -59,7 +59,7 @@ export function OpenRoadPanel({ view }: { view: OpenRoadView }): ReactElement {
             <Readout rank="label">{common.nextIn(format.distance(ahead.distanceM))}</Readout>
           )}
           <Readout rank="caption" isSoft>
-            {ahead ? format.name(ahead.zone) : words.hints[doubt ?? 'none']}
+            {ahead ? format.roadAndName(ahead.zone) : words.hints[doubt ?? 'none']}
           </Readout>
           {mayLackReceiver(view) && <Readout rank="caption">{words.hints.noReceiver}</Readout>}
         </DetailRow>
@@ -68,6 +68,7 @@ export function OpenRoadPanel({ view }: { view: OpenRoadView }): ReactElement {
   );
 }
 
+/** It shows no limit, since the zone may be on another road than the car's. */
 function ZoneAheadRows({
   ahead,
   speedKmh,
@@ -80,9 +81,7 @@ function ZoneAheadRows({
   const format = useFormat();
   return (
     <PanelRows
-      headline={
-        <Headline icon="videocam" title={zoneAhead} zone={ahead.zone} limitKmh={ahead.limitKmh} />
-      }
+      headline={<Headline icon="videocam" title={zoneAhead} zone={ahead.zone} />}
       hero={
         <Hero
           testID="to-entry"

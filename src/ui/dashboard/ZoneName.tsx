@@ -18,7 +18,7 @@ export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
     <>
       {linesForName > 0 && (
         <Readout testID="zone-name" rank="caption" isSoft numberOfLines={linesForName}>
-          {format.name(zone)}
+          {format.roadAndName(zone)}
         </Readout>
       )}
       {zone.suspended && <Readout rank="tag">{suspended(format.date(parseISO(dataDate)))}</Readout>}

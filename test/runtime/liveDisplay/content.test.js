@@ -11,9 +11,9 @@ test.each(
   Object.entries({
     waiting: 'Waiting for GPS',
     noZone: 'No zone nearby',
-    zoneFarAhead: 'No zone nearby | Next in 23.5 km | Vakarel – Ihtiman',
-    zoneAhead: 'Zone ahead | Starts in 1.8 km | Limit 130 | Vakarel – Ihtiman',
-    atZone: 'In a zone? | Checking the road | Vakarel – Ihtiman',
+    zoneFarAhead: 'No zone nearby | Next in 23.5 km | A1 · Vakarel – Ihtiman',
+    zoneAhead: 'Zone ahead | Starts in 1.8 km | A1 · Vakarel – Ihtiman',
+    atZone: 'In a zone? | Checking the road | A1 · Vakarel – Ihtiman',
     outsideCoverage: 'Outside coverage: no zones detected',
     safe: 'Safe | Average 120 km/h | Max to end 141 km/h | 4.2 km left | Limit 130 | Vakarel – Ihtiman',
     safeToTheEnd:

@@ -7,7 +7,12 @@ export const NOW = START_AT;
 export const frameFor = (view, circumstances) =>
   frameOf(view, NOW, { language: 'en', voice: 'on', ...circumstances });
 
-const zone = { nameEn: 'Vakarel – Ihtiman', nameBg: 'Вакарел – Ихтиман', lengthM: 10_000 };
+const zone = {
+  road: 'A1',
+  nameEn: 'Vakarel – Ihtiman',
+  nameBg: 'Вакарел – Ихтиман',
+  lengthM: 10_000,
+};
 const running = { signal: 'live', staleAt: NOW + 5000, gpsIntervalS: 1, summary: null };
 const idle = { ...running, state: 'idle', isInCoverage: true, ahead: null };
 const ahead = (distanceM) => ({
