@@ -61,6 +61,8 @@ test('a ticket is held against a trip that the first release stored', async ({ p
   await expect(page.getByText('No saved trip fits')).toBeVisible();
   await expect(button(page, 'Sofia – Malo Buchino')).toBeVisible();
 
+  await goBack(page);
+  await expect(page.getByTestId('ticket-place')).toHaveValue('Malo Buchino – Sofia');
   await page.goBack();
   await button(page, 'Leave').click();
   await button(page, 'Check a ticket').click();

@@ -14,6 +14,9 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { TicketForm } from './TicketForm';
 import { TicketResult } from './TicketResult';
 
+/** The arrow, the swipe and Android's button. From the result they lead to the form. */
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
+
 /** The ticket lives in this screen's state alone: not in the database, nor in the address. */
 export function TicketScreen({ navigation }: ScreenProps<'Ticket'>): ReactElement {
   const { device, settings } = useRuntime();
@@ -27,7 +30,10 @@ export function TicketScreen({ navigation }: ScreenProps<'Ticket'>): ReactElemen
   });
   const [ticket, setTicket] = useState<Ticket | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.formState.isDirty, ({ data }) => setLeaving(data.action));
+  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
+    if (ticket && BACK_ACTIONS.includes(action.type)) setTicket(null);
+    else setLeaving(action);
+  });
 
   return (
     <FormProvider {...form}>
