@@ -82,3 +82,15 @@ test('beside the sound check, FM radio is explained and a missing voice can be i
   await press('Install voice');
   expect(phone.openedSettings).toEqual(['android.speech.tts.engine.INSTALL_TTS_DATA']);
 });
+
+test('a missing voice can be installed from its notice, but not during a drive', async () => {
+  const { phone, screen, press } = await openApp({ voiceLang: 'ro' }, ({ speech }) => {
+    speech.voices = speech.voices.filter(({ language }) => language !== 'ro-RO');
+  });
+  await press(/Install voice/);
+  expect(phone.openedSettings).toEqual(['android.speech.tts.engine.INSTALL_TTS_DATA']);
+
+  await press('Start');
+  expect(screen.getByText(/alerts are in English/)).toBeTruthy();
+  expect(screen.queryByText('Install voice')).toBeNull();
+});

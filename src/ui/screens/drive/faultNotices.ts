@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Notice } from '@/ui/components/NoticeQueue';
+import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
@@ -37,8 +38,21 @@ function useVoiceProblem(): 'none' | 'failing' | 'inEnglish' | null {
 /** Why the driver does not hear what they chose to. */
 export function useVoiceNotice(): Notice | null {
   const problem = useVoiceProblem();
+  const { drive, installVoice, device } = useRuntime();
+  const isRunning = useIsRunning(drive.session);
   const { voice } = useMessages('drive').notices;
-  return problem && { icon: 'voice-over-off', text: voice[problem] };
+  const label = useMessages('phone').installVoice;
+  const action =
+    installVoice && !isRunning
+      ? { label, onPress: () => void installVoice().catch(device.log) }
+      : undefined;
+  return (
+    problem && {
+      icon: 'voice-over-off',
+      text: voice[problem],
+      ...(problem !== 'failing' && { action }),
+    }
+  );
 }
 
 export function useLiveDisplayNotice(): Notice | null {
