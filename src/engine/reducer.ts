@@ -23,6 +23,7 @@ import {
 } from './advise/notices';
 import { believe, type Move } from './believe/belief';
 import { clean, isPoor, type CleanFix } from './believe/fix';
+import { canReach } from './believe/run';
 import { measure, termsOf } from './measure/pass';
 import { tripOf } from './measure/trip';
 import { estimate } from './place/estimate';
@@ -91,12 +92,12 @@ function takeFix(draft: Draft, fix: CleanFix): void {
     return;
   }
 
+  context.blindForMs = 0;
   for (const move of moves) takeMove(draft, move);
   context.surroundings = isConfirmed(context.place)
     ? null
     : survey(context.surroundings, belief.reading, zones);
   context.fixAt = fix.at;
-  context.blindForMs = 0;
   context.freshMs = FRESH_MS[gpsIntervalOf(context)];
 
   tell(draft, noticeSight(context));
@@ -114,20 +115,16 @@ function takeMove(draft: Draft, move: Move): void {
 
 function takePoorFix(draft: Draft, fix: CleanFix): void {
   const { context, zones } = draft;
-  if (fix.at <= (context.fixAt ?? -Infinity)) {
+  const { run } = context.belief;
+  if (fix.at <= (context.fixAt ?? -Infinity) || (run && !canReach(run, fix))) {
     goWithout(draft);
     return;
   }
 
-  const { reading, clockMs } = context.belief;
-  const timed = { ...fix, at: fix.at - clockMs };
-  const estimated = estimate(context.place, timed, reading?.speedMps ?? 0, zones);
+  const estimated = estimate(context, fix, zones);
   context.fixAt = fix.at;
-  // First, so that the end of a pass that the driver knows to be blind is the last word on it.
   goWithout(draft, estimated.hasMissedCamera);
-  const { told } = context;
   takePlace(draft, estimated);
-  context.told = told;
 }
 
 function goWithout(draft: Draft, hasMissedCamera = false): void {
@@ -162,7 +159,8 @@ function takeRoadEvent(draft: Draft, event: RoadEvent): void {
   } else if (kind === 'left' || kind === 'exitUnseen') {
     context.summary = { content: { kind, zone: course.facts }, forMs: SUMMARY_MS };
   }
-  if (alert) tell(draft, { told: NOTHING_TOLD, alert });
+  // News that a believed fix brings also tells the driver that the app can see again.
+  if (alert) tell(draft, { told: context.blindForMs > 0 ? context.told : NOTHING_TOLD, alert });
 }
 
 function adviseSpeed(draft: Draft): void {

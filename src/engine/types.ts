@@ -92,7 +92,7 @@ export interface TripSample {
 
 /** What to tell the driver about the rest of the zone, in whole km/h. */
 export type Advice =
-  /** The average is over: this speed or less ends the pass under. The most prominent advice. */
+  /** The limit no longer suffices: this speed or less ends the pass under. The most prominent advice. */
   | { kind: 'hold'; speedKmh: number }
   /** The average is within the limit: this much would still end under. A secondary figure. */
   | { kind: 'upTo'; speedKmh: number }

@@ -1,7 +1,7 @@
 import { HOUR_MS, translate } from '@/engine';
 
-import { collect, feed, fixesOf, onTestRoad, play, startSession, without } from './support';
-import { START_AT } from '../../dev/simulator/journey';
+import { collect, feed, fixesOf, onTestRoad, play, startSession, without, ZONE } from './support';
+import { simulate, START_AT } from '../../dev/simulator/journey';
 import { createRandom } from '../../dev/simulator/random';
 
 const steady = () => fixesOf({ speedKmh: 126 });
@@ -66,6 +66,17 @@ test.each(
     'a position frozen with no speed': frozen(null),
     'a frozen position that trembles': frozen(0, 1),
     "a tunnel's mouth as the first fix after it": staleAfter(4000, 5000),
+    'three fixes from the middle of a tunnel after it': (fixes) =>
+      fixes.flatMap((fix, index) => {
+        if (index <= 150 || index > 183) return fix;
+        return index <= 180 ? [] : { ...fixes[index - 15], at: fix.at };
+      }),
+    'two fixes every 5 s': (fixes) => fixes.filter((_, index) => index % 5 < 2),
+    'poor fixes from a jammer abroad': (fixes) =>
+      fixes.map((fix) =>
+        isNear(fix, 8000, 1300) ? { ...moved(fix, 800_000, 0), accuracyM: 70 } : fix,
+      ),
+    'a clock set back 5 s': clockSet(-5000),
     'the same across the exit': staleAfter(9300, 10_100),
     'three fixes displaced by 40 m to the side': atCamerasAndMiddle(50, (fix) =>
       moved(fix, 32, -24),
@@ -127,6 +138,16 @@ test('timestamps that jitter, with no speed, bring no warning and no wild top sp
   expect(statuses).toEqual(['safe']);
   expect(trips[0].avgKmh).toBeCloseTo(129, 0);
   expect(trips[0].maxKmh).toBeLessThan(135);
+});
+
+test('five noisy fixes a second, with no speed, do not add up to a warning', () => {
+  const [journey, { normal }] = [simulate({ zones: [ZONE], speedKmh: 127 }), createRandom(2)];
+  const fixes = Array.from({ length: 1700 }, (_, index) => ({
+    ...moved(journey.fixAt(START_AT + 200 * index), normal(2), normal(2)),
+    speedMps: null,
+  }));
+
+  expect(play(fixes).statuses).toEqual(['safe']);
 });
 
 test('a position that froze on the way is left out of a log with a fix every 30 s', () => {

@@ -315,6 +315,15 @@ describe('away from the line', () => {
     ]);
   });
 
+  test('an entry is forgotten once the car has passed the camera again, even unseen', () => {
+    const first = fixesOf({ speedKmh: 108, toM: 4000, offsetM: bulge(900, 2000, 99_000) });
+    const second = fixesOf({ speedKmh: 108, fromM: -4000, startAt: START_AT + HOUR_MS });
+    const { trips, kinds } = play([...first, ...without(second, -1800, 300)]);
+
+    expect(trips).toEqual([]);
+    expect(kinds.slice(-2)).toEqual(['entryUnseen', 'zoneEnd']);
+  });
+
   test('an old road that brushes the line for 400 m is not in the zone', () => {
     const offsetM = (alongM) => 20 + Math.max(0, Math.abs(alongM - 5000) - 170) / 3;
 

@@ -49,6 +49,22 @@ describe('blindness is spoken', () => {
   });
 });
 
+test('a jammer that outlasts all patience does not end the blindness', () => {
+  const fixes = fixesOf({ speedKmh: 108, fromM: -9000 }).map((fix, second) =>
+    second > 20 ? { ...fix, lon: fix.lon + 9 } : fix,
+  );
+
+  expect(play(fixes).kinds).toEqual(['blind']);
+});
+
+test('spells of poor fixes on a street beside a zone are not worth a word', () => {
+  const fixes = fixesOf({ speedKmh: 30, fromM: 200, toM: 2200, offsetM: () => 100 });
+
+  expect(
+    play(fixes.map((fix, second) => (second % 45 > 30 ? { ...fix, accuracyM: 120 } : fix))).kinds,
+  ).toEqual([]);
+});
+
 test('a pass that only poor fixes see to its end is ended aloud', () => {
   const { kinds, views } = play(
     fixesOf({ speedKmh: 108 }).map((fix) => (fix.alongM > 3000 ? { ...fix, accuracyM: 70 } : fix)),

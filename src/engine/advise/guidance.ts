@@ -29,7 +29,7 @@ export const NO_GUIDANCE: Guidance = {
 
 /** More than this is nagging, and gets the app muted. */
 const BUDGET = { phrases: 4, perS: 600 };
-/** Up to 4 km/h over, with three standard deviations of a measured speed on either side. */
+/** From the limit to about 4 km/h over, widened by the noise of a measured speed. */
 const JUST_OVER_KMH = { from: -2.5, to: 7 };
 const OVER_EVERY_S = 60;
 /** Time to act on one phrase before the next. */

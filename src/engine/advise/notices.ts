@@ -67,6 +67,9 @@ export function announce({ kind, course }: RoadEvent, vehicle: VehicleClass): Al
   }
 }
 
+const mayMeetZone = ({ reading }: Belief): boolean =>
+  !reading || (reading.speedMps >= CRAWL_MPS && isInCoverage(reading));
+
 /** After a believed fix. */
 export function noticeSight(scene: Scene): Noticed {
   const { told, belief, place, surroundings } = scene;
@@ -74,7 +77,7 @@ export function noticeSight(scene: Scene): Noticed {
   const ahead = surroundings?.ahead;
 
   const canMeasure = !place.visit || (isTimed(place) && isConfirmed(place));
-  if (told.isBlind && canMeasure && speedMps >= CRAWL_MPS) {
+  if (told.isBlind && canMeasure && mayMeetZone(belief)) {
     return { told: { ...told, isBlind: false }, alert: { kind: 'resumed' } };
   }
   if (ahead?.isOnItsRoad && ahead.zoneKey !== told.zoneKey) {
@@ -94,15 +97,13 @@ export function noticeBlindness(
 ): Noticed {
   const isNearZone =
     place.visit !== null || (surroundings?.ahead?.distanceM ?? Infinity) <= APPROACH_M;
-  const car = belief.reading;
-  const mayMeetZone = !car || (car.speedMps >= CRAWL_MPS && isInCoverage(car));
   // Fixes that have just come back get their chance to be believed.
   const areBack = belief.rival && ageOf(belief.rival) < PATIENCE_S.gap;
   const waitedMs = blindForMs - (areBack ? PATIENCE_S.jump * SECOND_MS : 0);
   const isDue =
     (hasMissedCamera && waitedMs >= BLIND_MS.atCamera) ||
     (isNearZone && waitedMs >= BLIND_MS.nearZone) ||
-    (mayMeetZone && waitedMs >= BLIND_MS.elsewhere);
+    (mayMeetZone(belief) && waitedMs >= BLIND_MS.elsewhere);
   if (told.isBlind || !isDue) return { told };
   return { told: { ...told, isBlind: true }, alert: { kind: 'notMeasured', cause: 'blind' } };
 }

@@ -5,7 +5,16 @@
  */
 
 import type { CleanFix } from './fix';
-import { ageOf, canReach, extendRun, readingOf, startRun, type Reading, type Run } from './run';
+import {
+  ageOf,
+  canReach,
+  extendRun,
+  leastSpeedOf,
+  readingOf,
+  startRun,
+  type Reading,
+  type Run,
+} from './run';
 import { distanceBetween, seenFacing, vectorBetween } from '../geometry/plane';
 import { clamp } from '../math';
 import { CRAWL_MPS, GRIP_MPS2, JITTER_S, MAX_SPEED_MPS } from '../physics';
@@ -50,6 +59,8 @@ export const PATIENCE_S = {
   /** Drivers report being jammed for up to two minutes, and the longest tunnel takes less. */
   most: 180,
 };
+/** Free-flowing traffic seldom slows below this share of its speed. */
+const STALE_SHARE = 0.8;
 /** The first fix on a new clock lies this near, in driving time. A smaller slip is lag or jitter. */
 const CLOCK_SLIP_S = 4;
 
@@ -60,9 +71,7 @@ export function believe(
   askedIntervalS: number,
 ): Believed {
   const { run, reading, rival, clockMs } = belief;
-  // A car at speed cannot stop on the spot. Otherwise only a logger's extra rows are sure to be repeats.
-  const frozenS = run && isAtSpeed(run) ? PATIENCE_S.most : 1;
-  if (isOldNews(run, fix, frozenS) || isOldNews(rival, fix, 1)) return { belief, moves: [] };
+  if (isFrozen(run, fix) || isOldNews(rival ?? run, fix)) return { belief, moves: [] };
 
   if (run && follows(run, fix, askedIntervalS)) {
     return adopt(extendRun(run, fix), reading, clockMs);
@@ -78,16 +87,23 @@ export function believe(
     : { belief: { run, reading, rival: challenger, clockMs }, moves: [] };
 }
 
-/** A fix that jitter has put out of order, or the very same position again within `frozenS`. */
-function isOldNews(run: Run | null, { lat, lon, at }: CleanFix, frozenS: number): boolean {
-  if (!run) return false;
-  const stepS = secondsBetween(run.last.at, at);
-  if (lat !== run.last.lat || lon !== run.last.lon) return stepS <= 0 && stepS >= -2 * JITTER_S;
-  return Math.abs(stepS) < frozenS;
-}
+const isSamePlace = (a: CleanFix, b: CleanFix): boolean => a.lat === b.lat && a.lon === b.lon;
 
 /** Too fast to stop within a second. */
-const isAtSpeed = ({ odometer }: Run): boolean => odometer.speedMps > GRIP_MPS2;
+const isAtSpeed = (run: Run): boolean => leastSpeedOf(run) > GRIP_MPS2;
+
+const isFrozen = (run: Run | null, fix: CleanFix): boolean =>
+  run !== null &&
+  isSamePlace(run.last, fix) &&
+  isAtSpeed(run) &&
+  secondsBetween(run.last.at, fix.at) < PATIENCE_S.most;
+
+/** A logger's extra row, or a fix that jitter has put out of order. */
+function isOldNews(run: Run | null, fix: CleanFix): boolean {
+  if (!run) return false;
+  const stepS = secondsBetween(run.last.at, fix.at);
+  return stepS >= -2 * JITTER_S && (isSamePlace(run.last, fix) ? stepS < 1 : stepS <= 0);
+}
 
 function follows(run: Run, fix: CleanFix, askedIntervalS: number): boolean {
   // In a sparse log, a speed that vanishes is the only sign of a position that froze on the way.
@@ -99,9 +115,9 @@ function follows(run: Run, fix: CleanFix, askedIntervalS: number): boolean {
   );
 }
 
-/** A lone fix that nothing speaks against may be the first of a receiver that has slowed down. */
+/** A rival that nothing speaks against may only be a receiver that has slowed down. */
 const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>
-  ageOf(rival) === 0 &&
+  ageOf(rival) < PATIENCE_S.gap &&
   canReach(rival, fix) &&
   (!run || ageOf(run) === 0 || canReach(run, rival.first));
 
@@ -109,7 +125,12 @@ const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>
 function patienceFor({ first, courseDeg }: Run, run: Run | null): number {
   if (!run || !isInCoverage(run.last)) return PATIENCE_S.gap;
   const isStop = courseDeg === null && isAtSpeed(run);
-  if (canReach(run, first)) return isStop ? PATIENCE_S.stop : PATIENCE_S.gap;
+  if (canReach(run, first)) {
+    // A position from the middle of a tunnel lies well short of where the car's speed took it.
+    const expectedM = leastSpeedOf(run) * secondsBetween(run.last.at, first.at);
+    const mayBeStale = distanceBetween(run.last, first) < STALE_SHARE * expectedM;
+    return isStop ? PATIENCE_S.stop : PATIENCE_S[mayBeStale ? 'jump' : 'gap'];
+  }
   if (!isInCoverage(first)) return PATIENCE_S.most;
 
   const { aheadM, rightM } = seenFacing(vectorBetween(run.last, first), run.courseDeg ?? 0);

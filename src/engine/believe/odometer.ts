@@ -74,7 +74,7 @@ export const forecastM2 = ({ dd, dv, vv, speedMps }: Odometer, stepS: number): n
   stepS * (ODOMETRY_ERROR * speedMps) ** 2;
 
 /** How far the receiver's scatter can have put the distance out: three standard deviations. */
-export const doubtOf = ({ dd, scatterM2 }: Odometer): number =>
+export const scatterDoubtM = ({ dd, scatterM2 }: Odometer): number =>
   3 * Math.sqrt((dd * scatterM2) / (scatterM2 + DRIFT_M2));
 
 export function advanceOdometer(

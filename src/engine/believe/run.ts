@@ -1,7 +1,7 @@
 import type { CleanFix } from './fix';
 import {
   advanceOdometer,
-  doubtOf,
+  scatterDoubtM,
   forecastM2,
   NEW_ODOMETER,
   restartOdometer,
@@ -63,6 +63,10 @@ export const startRun = (fix: CleanFix, earlier: Run | null): Run => ({
 
 export const ageOf = ({ first, last }: Run): number => secondsBetween(first.at, last.at);
 
+/** A speed that comes from positions is a step old, and the car may have braked since. */
+export const leastSpeedOf = ({ odometer, stepS }: Run): number =>
+  odometer.measuredMps ?? Math.max(0, odometer.speedMps - HARD_BRAKING_MPS2 * stepS);
+
 /** Whether the car could be at the fix, given `manoeuvreS` in which to brake or swerve. */
 export function canReach(run: Run, fix: CleanFix, manoeuvreS = Infinity): boolean {
   const { last, courseDeg, odometer } = run;
@@ -74,8 +78,9 @@ export function canReach(run: Run, fix: CleanFix, manoeuvreS = Infinity): boolea
   if (stepS <= 0 || stepM > MAX_SPEED_MPS * (stepS + JITTER_S) + noiseM) return false;
 
   // However long it has been, a car at speed has gone at least its braking distance.
-  const brakingS = clamp(stepS - 2 * JITTER_S, 0, speedMps / HARD_BRAKING_MPS2);
-  if (stepM < brakingS * (speedMps - (HARD_BRAKING_MPS2 * brakingS) / 2) - noiseM) return false;
+  const leastMps = leastSpeedOf(run);
+  const brakingS = clamp(stepS - 2 * JITTER_S, 0, leastMps / HARD_BRAKING_MPS2);
+  if (stepM < brakingS * (leastMps - (HARD_BRAKING_MPS2 * brakingS) / 2) - noiseM) return false;
 
   const { aheadM, rightM } = seenFacing(step, courseDeg ?? bearingOf(step));
   const manoeuvreM = GRIP_MPS2 * clamp(stepS, 1, manoeuvreS) ** 2;
@@ -95,8 +100,9 @@ export function extendRun(run: Run, fix: CleanFix): Run {
   const courseDeg = hasMoved ? bearingOf(sincePivot) : run.courseDeg;
 
   let stepM = lengthOf(step);
-  // Near a crawl much of a step's length is noise, which must not add up to a speed.
-  if (stepM < 2 * CRAWL_MPS * stepS) stepM = seenFacing(step, courseDeg ?? 0).aheadM;
+  // Noise across the course, or in any direction at a crawl, must not add up to a distance.
+  if (courseDeg !== null || stepM < 2 * CRAWL_MPS * stepS)
+    stepM = seenFacing(step, courseDeg ?? 0).aheadM;
   return {
     first: run.first,
     last: fix,
@@ -121,7 +127,7 @@ export function readingOf({ last, courseDeg, odometer }: Run, clockMs: number): 
     lon,
     at: last.at - clockMs,
     accuracyM: last.accuracyM,
-    doubtM: doubtOf(odometer),
+    doubtM: scatterDoubtM(odometer),
     speedMps,
     isSpeedMeasured: measuredMps !== null,
     headingDeg: isHeadingTrue ? last.headingDeg : courseDeg,

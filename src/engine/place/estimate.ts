@@ -2,6 +2,8 @@
 
 import { MAX_GAP_S } from './crossing';
 import { endVisit, isConfirmed, isTimed, type Place, type Placed } from './place';
+import type { Surroundings } from './surroundings';
+import type { Belief } from '../believe/belief';
 import type { CleanFix } from '../believe/fix';
 import { clamp } from '../math';
 import { MAX_SPEED_MPS } from '../physics';
@@ -9,18 +11,28 @@ import { secondsBetween } from '../units';
 import { CORRIDOR_M } from '../zones/cameras';
 import type { ZoneIndex } from '../zones/zoneIndex';
 
+interface Known {
+  belief: Belief;
+  place: Place;
+  surroundings: Surroundings | null;
+}
+
 export function estimate(
-  place: Place,
+  { belief, place, surroundings }: Known,
   fix: CleanFix,
-  lastSpeedMps: number,
   zones: ZoneIndex,
 ): Placed & { hasMissedCamera: boolean } {
   const { visit } = place;
-  const { at, accuracyM } = fix;
+  const { accuracyM } = fix;
+  const at = fix.at - belief.clockMs;
   const course = visit && isConfirmed(place) && zones.withKey(visit.zoneKey);
   if (!course) {
     const hasMissedCamera = zones
       .linesAround(fix, Math.min(accuracyM, CORRIDOR_M))
+      .filter(
+        ({ course: { key } }) =>
+          !surroundings || key === surroundings.ahead?.zoneKey || key === visit?.zoneKey,
+      )
       .some(({ course: { line }, position: { alongM } }) => alongM > 0 && alongM < line.lengthM);
     return { place, events: [], hasMissedCamera };
   }
@@ -35,7 +47,7 @@ export function estimate(
 
   // The car is taken to have kept its speed, as far as the fix allows.
   const slackM = 2 * Math.max(accuracyM, Math.abs(seen.offsetM));
-  const reckonedM = visit.alongM + lastSpeedMps * unseenS;
+  const reckonedM = visit.alongM + (belief.reading?.speedMps ?? 0) * unseenS;
   const allowedM = clamp(reckonedM, seen.alongM - slackM, seen.alongM + slackM);
   const alongM = clamp(allowedM, visit.alongM, furthestM);
   return {

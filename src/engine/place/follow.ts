@@ -51,13 +51,13 @@ export function follow(before: Place, move: Move, zones: ZoneIndex): Placed {
   if (camera && !isUnseen(move))
     return after(events, enter(camera.course, camera.spot, false, move, zones));
   if (camera && events.length === 0 && isPastExit(camera.course, move.to)) {
-    return { place, events: [{ kind: 'exitUnseen', course: camera.course }] };
+    return { place: NOWHERE, events: [{ kind: 'exitUnseen', course: camera.course }] };
   }
 
   const road = !place.visit && findRoad(zones, move.to);
-  if (!road) return stay;
-  const visit = join(place, road.course, road.position.alongM, move);
-  return { place: { entry: place.entry, visit }, events };
+  const visit = road ? join(place, road.course, road.position.alongM, move) : place.visit;
+  // A camera that was passed unseen has started a new clock, so the old entry is void.
+  return { place: { entry: camera ? null : place.entry, visit }, events };
 }
 
 const after = (earlier: RoadEvent[], { place, events }: Placed): Placed => ({

@@ -16,7 +16,7 @@ const DRIFT_M = 50;
 /** Longer than a red light. */
 const PARKED_MS = 2 * MINUTE_MS;
 
-/** At each rate, long enough for a fix or two to go missing. */
+/** At each rate, long enough for a few fixes to go missing. */
 export const FRESH_MS = { 1: 5 * SECOND_MS, 5: 15 * SECOND_MS, 30: 75 * SECOND_MS } as const;
 
 export const freshForMs = ({ freshMs, blindForMs }: SessionContext): number =>

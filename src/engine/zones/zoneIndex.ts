@@ -8,7 +8,7 @@ import type { Zone } from './schema';
 
 /** A zone, ready for geometry. */
 export interface Course {
-  /** Changes if a camera moves, so that a pass never carries on in a zone that has changed. */
+  /** Changes with the entry or the length, so that a pass never carries on in a zone that has changed. */
   key: string;
   facts: ZoneFacts;
   entry: Point;
