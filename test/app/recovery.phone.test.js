@@ -255,7 +255,7 @@ describe('an exception in the engine', () => {
   test('that keeps coming is spoken as blindness, and Stop still works', async () => {
     const { phone, rest } = await inMidZone();
     breakEngine(phone);
-    await phone.drive(journey({ startAt: rest[0].at, fromM: 1160, toM: 4500 }).fixes());
+    await phone.drive(journey({ startAt: rest[0].at, fromM: 1160, toM: 5000 }).fixes());
 
     expect(phone.heard.at(-1)).toBe(BLIND);
     expect(phone.tracking).not.toBeNull();

@@ -121,8 +121,8 @@ export function advanceOdometer(
     vv *= DOPPLER_M2PS2 / totalM2ps2;
   }
 
-  // What drift and jitter cannot explain is the filter's own lag, which it makes up at once.
-  const mostM = Math.sqrt(DRIFT_M2) + JITTER_S * Math.abs(speedMps);
+  // What drift and the jitter of two fixes cannot explain is the filter's lag, made up at once.
+  const mostM = Math.sqrt(DRIFT_M2) + Math.SQRT2 * JITTER_S * Math.abs(speedMps);
   const lagM = errorM - clamp(errorM, -mostM, mostM);
   if (measuredMps === null) speedMps += lagM / (stepS + 2 * JITTER_S);
   speedMps = clamp(speedMps, 0, MAX_SPEED_MPS);
