@@ -1,5 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import { leastTimeOf, type Zone } from '@/engine';
 import { formats } from '@/i18n/format';
 import { catalogues } from '@/i18n/language';
@@ -39,7 +37,7 @@ export function asText(
 
   const cellsOf = (zone: Zone, inPart?: string): string[] => {
     const limitKmh = zone.limits[vehicle];
-    const remarks = [inPart, zone.suspended && suspended(format.date(parseISO(dataDate)))];
+    const remarks = [inPart, zone.suspended && suspended(format.day(dataDate))];
     return [
       zone.road,
       format.name(zone),

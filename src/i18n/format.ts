@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import type { Timestamp } from '@/engine';
 
 import { catalogues, inEachLanguage, type Language } from './language';
@@ -22,6 +24,8 @@ export interface Format {
   duration: (seconds: number, decimals?: number) => string;
   /** "31 August 2026", in the device's time zone unless another is named. */
   date: (at: Timestamp | Date, timeZone?: string) => string;
+  /** The same for "2026-08-31", which is that day in every time zone. */
+  day: (isoDate: string) => string;
   /** "14:05". */
   time: (at: Timestamp) => string;
   /** "Northbound" for N. A downloaded list may have others, which stay as they are. */
@@ -42,6 +46,13 @@ function createFormat(language: Language): Format {
   const directionNames = new Map(Object.entries(directions));
   const kilometres = (metres: number): string => (metres / 1000).toFixed(1).replace('.', point);
   const name = (named: Named): string => named[NAME_FIELDS[script]];
+  const date: Format['date'] = (at, timeZone) =>
+    new Date(at).toLocaleDateString(locale, {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+      timeZone,
+    });
   return {
     locale,
     point,
@@ -61,13 +72,8 @@ function createFormat(language: Language): Format {
       ];
       return parts.filter(Boolean).join(' ');
     },
-    date: (at, timeZone) =>
-      new Date(at).toLocaleDateString(locale, {
-        day: 'numeric',
-        month: 'long',
-        year: 'numeric',
-        timeZone,
-      }),
+    date,
+    day: (isoDate) => date(parseISO(isoDate)),
     time: (at) => new Date(at).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
     direction: (code) => directionNames.get(code) ?? code,
     name,

@@ -27,7 +27,6 @@ export interface Runtime {
   recorder: Recorder;
   permissions: Permissions;
   voice: Voice;
-  installVoice: Ports['speech']['installVoice'];
   liveDisplay: LiveDisplay;
   drive: Drive;
   /** Only in a browser. */
@@ -93,7 +92,6 @@ export function createRuntime(ports: Ports): Runtime {
     recorder,
     permissions,
     voice,
-    installVoice: ports.speech.installVoice,
     liveDisplay,
     drive,
     webApp:

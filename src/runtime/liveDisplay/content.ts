@@ -3,8 +3,7 @@ import { formats } from '@/i18n/format';
 import { catalogues, type Language } from '@/i18n/language';
 
 import type { LiveContent, LiveStatus } from './port';
-
-type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
+import { leadOf, remainingMOf, type ZoneView } from '../zoneView';
 
 /** Words with no figures. */
 export const notice = (
@@ -75,21 +74,12 @@ function beforeZone(ahead: ZoneAhead, language: Language): LiveContent {
   };
 }
 
-function leadOf(view: ZoneView): LiveContent['lead'] {
-  if (view.state === 'inZone') {
-    const { advice, status, avgKmh } = view.figures;
-    if (advice.kind === 'hold') return { kind: 'hold', kmh: advice.speedKmh };
-    if (status === 'safe') return { kind: 'average', kmh: Math.round(avgKmh) };
-  }
-  return { kind: 'limit', kmh: view.limitKmh };
-}
-
 function inside(view: ZoneView, language: Language): LiveContent {
   const common = catalogues[language].common;
   const words = catalogues[language].liveDisplay;
   const format = formats[language];
   const status = view.state === 'inZone' ? view.figures.status : 'notMeasured';
-  const { remainingM } = view.state === 'inZone' ? view.figures : view;
+  const remainingM = remainingMOf(view);
   const short = format.distance(remainingM);
   const content = {
     ...notice(status, common.status[status], common.keepToLimit),

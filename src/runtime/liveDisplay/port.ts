@@ -1,5 +1,7 @@
 import type { Status, Timestamp } from '@/engine';
 
+import type { Lead } from '../zoneView';
+
 /** Sets a display's colour and shape. */
 export type LiveStatus =
   Status | 'notMeasured' | 'stale' | 'waiting' | 'idle' | 'outsideCoverage' | 'ended';
@@ -10,8 +12,7 @@ export interface LiveContent {
   avgKmh: number | null;
   /** Only where it is fit to advise: neither a crawl nor far above the limit. */
   maxToEndKmh: number | null;
-  /** The largest figure. In a zone it is never an average that is too high: the one speed not to drive. */
-  lead: { kind: 'average' | 'hold' | 'limit'; kmh: number } | null;
+  lead: Lead | null;
   remainingKm: number | null;
   lengthKm: number | null;
   limit: number | null;

@@ -2,7 +2,7 @@
 
 import { SECOND_MS, toMps, type DriveView } from '@/engine';
 
-import { speedToHold } from '../voice/relevance';
+import { speedToHold } from '../zoneView';
 
 /** What the viewer is told about the moment. */
 export type Hint =

@@ -1,9 +1,10 @@
 import { MINUTE_MS, SECOND_MS, type Alert, type DriveView, type Timestamp } from '@/engine';
 import { namesSpeed, type News, type Report } from '@/i18n/phrases';
 
-import { speedToHold, standingWarning, subjectOf, topicOf, worthSaying } from './relevance';
+import { standingWarning, subjectOf, topicOf, worthSaying } from './relevance';
 import type { DriveUpdate } from '../drive/observer';
 import type { SettingsValues } from '../settings/schema';
+import { remainingMOf, speedToHold } from '../zoneView';
 
 /** Of silence in a zone, before a driver who asked for reports gets one. */
 const REPORT_AFTER_MS = 3 * MINUTE_MS;
@@ -103,7 +104,7 @@ export class Channel {
     const { view, quietSince } = this;
     if (this.muted || !('zone' in view) || view.signal !== 'live') return [];
     if (quietSince === null || (view.fixAt ?? 0) - quietSince < REPORT_AFTER_MS) return [];
-    const { remainingM } = view.state === 'inZone' ? view.figures : view;
+    const remainingM = remainingMOf(view);
     if (remainingM < MIN_REPORTED_M) return [];
     const avgKmh = view.state === 'inZone' ? Math.round(view.figures.avgKmh) : null;
     return [{ kind: 'report', avgKmh, remainingM, holdKmh: speedToHold(view) }];

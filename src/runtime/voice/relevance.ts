@@ -8,6 +8,8 @@ import {
   type RunningDriveView,
 } from '@/engine';
 
+import { speedToHold } from '../zoneView';
+
 type Topic = 'ahead' | 'zone' | 'pace' | 'contact' | 'end';
 
 const TOPICS = {
@@ -43,11 +45,6 @@ export const subjectOf = (alert: AlertContent): keyof typeof TOPICS =>
   alert.kind === 'notMeasured' ? alert.cause : alert.kind;
 
 export const topicOf = (alert: AlertContent): Topic => TOPICS[subjectOf(alert)];
-
-export const speedToHold = (view: DriveView): number | null =>
-  view.state === 'inZone' && view.figures.advice.kind === 'hold'
-    ? view.figures.advice.speedKmh
-    : null;
 
 /** What a driver who has heard nothing so far must be told now, if all is not well. */
 export function standingWarning(view: DriveView): Alert | null {

@@ -22,6 +22,17 @@ const DEADLINE_MS = 20 * SECOND_MS;
 const spokenFor = ({ missing }: VoiceState, chosen: Language): Language | undefined =>
   ([chosen, 'en'] as const).find((language) => !missing.includes(language));
 
+/** Why the driver does not hear the language that they chose. */
+export function voiceProblemOf(
+  state: VoiceState,
+  chosen: Language,
+): 'none' | 'failing' | 'inEnglish' | null {
+  const spoken = spokenFor(state, chosen);
+  if (!spoken) return 'none';
+  if (state.isFailing) return 'failing';
+  return spoken === chosen ? null : 'inEnglish';
+}
+
 /** Whether the driver cannot count on hearing the next phrase. */
 export const isSpeechless = (state: VoiceState, chosen: Language): boolean =>
   state.isFailing || !spokenFor(state, chosen);
@@ -44,10 +55,6 @@ export class Speaker {
 
   get isSpeaking(): boolean {
     return this.phrase !== null;
-  }
-
-  languageFor(chosen: Language): Language | undefined {
-    return spokenFor(this.state.getState(), chosen);
   }
 
   /** Resolves when the phrase is over, however that came about. */
@@ -78,6 +85,10 @@ export class Speaker {
     if (this.phrase && Math.abs(this.device.now() - this.phrase.startedAt) >= DEADLINE_MS) {
       this.giveUp();
     }
+  }
+
+  private languageFor(chosen: Language): Language | undefined {
+    return spokenFor(this.state.getState(), chosen);
   }
 
   private async findVoices(): Promise<void> {

@@ -24,6 +24,8 @@ interface Phrase {
 /** Decides what is said when: one phrase at a time, and the real drive before anything else. */
 export class Voice implements DriveObserver {
   readonly state: StoreApi<VoiceState>;
+  /** Opens the system's page for adding a voice, where an app may. */
+  readonly install: (() => void) | undefined;
   private readonly speaker: Speaker;
   private readonly drive = new Channel();
   private readonly practice = new Channel();
@@ -37,6 +39,8 @@ export class Voice implements DriveObserver {
   ) {
     this.speaker = new Speaker(port, device);
     this.state = this.speaker.state;
+    const { installVoice } = port;
+    this.install = installVoice && (() => void installVoice().catch(device.log));
     this.drive.mute(!settings.values.voiceOn);
     settings.state.subscribe(({ voiceOn }, before) => {
       if (voiceOn !== before.voiceOn) this.mute(this.drive, !voiceOn);
@@ -73,7 +77,7 @@ export class Voice implements DriveObserver {
     const wording: Wording = (language) => catalogues[language].voice.soundCheck;
     if (!this.current) this.say({ channel: null, wording });
     await this.untilSilent();
-    if (this.state.getState().isFailing || !this.speaker.languageFor(this.settings.voiceLanguage)) {
+    if (isSpeechless(this.state.getState(), this.settings.voiceLanguage)) {
       throw new Error('The sound check could not be spoken.');
     }
   }

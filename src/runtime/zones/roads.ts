@@ -1,4 +1,4 @@
-import { distanceBetween, type Zone } from '@/engine';
+import { distanceBetween, findSuccessor, type Zone, type ZoneIndex } from '@/engine';
 import { formats } from '@/i18n/format';
 import { catalogues, type Language } from '@/i18n/language';
 
@@ -42,6 +42,12 @@ export function roadTitle({ road, zones: [zone] }: Carriageway, language: Langua
       .replace(/^Road (.+)$/, words.road('$1')),
   });
   return name.includes(road) ? name : `${road} · ${name}`;
+}
+
+/** The zone that begins at this one's exit camera. */
+export function successorIdOf(zone: Zone, index: ZoneIndex): string | undefined {
+  const course = index.get(zone.id);
+  return course && findSuccessor(index, course)?.facts.id;
 }
 
 /** Motorways, then first-class roads and so on, each by its number. */

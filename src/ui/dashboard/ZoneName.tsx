@@ -1,18 +1,15 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import type { ZoneFacts } from '@/engine';
 
 import { useLayout } from './layout';
 import { Readout } from './Readout';
-import { useFormat, useMessages } from '../hooks/useMessages';
-import { useZones } from '../hooks/useZones';
+import { useFormat } from '../hooks/useMessages';
+import { useSuspendedText } from '../hooks/useSuspendedText';
 
-/** A suspension carries the list's date, since the cameras may be back at work by now. */
 export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
   const format = useFormat();
-  const { suspended } = useMessages('zones');
-  const { dataDate } = useZones();
+  const suspended = useSuspendedText();
   const linesForName = (useLayout().isLow ? 1 : 2) - (zone.suspended ? 1 : 0);
   return (
     <>
@@ -21,7 +18,7 @@ export function ZoneName({ zone }: { zone: ZoneFacts }): ReactElement {
           {format.roadAndName(zone)}
         </Readout>
       )}
-      {zone.suspended && <Readout rank="tag">{suspended(format.date(parseISO(dataDate)))}</Readout>}
+      {zone.suspended && <Readout rank="tag">{suspended}</Readout>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { RunningDriveView } from '@/engine';
+import { leadOf, remainingMOf, type ZoneView } from '@/runtime/zoneView';
 
 import { currentSpeedOf, DetailRow } from './DetailRow';
 import { Headline } from './Headline';
@@ -13,23 +13,17 @@ import { ZoneBar } from './ZoneBar';
 import { STATUS_ICONS } from '../components/Icon';
 import { useFormat, useMessages } from '../hooks/useMessages';
 
-type ZoneView = Extract<RunningDriveView, { state: 'inZone' | 'notMeasured' }>;
-
-/**
- * Between two cameras. A glance takes the largest figure for the speed to drive, so that is the
- * average only while it is safe. Otherwise it is the speed to hold or, failing one, the limit.
- */
+/** Between two cameras. */
 export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
   const common = useMessages('common');
   const words = useMessages('dashboard');
   const { kmh } = useFormat();
   const { zone, limitKmh } = view;
   const figures = view.state === 'inZone' ? view.figures : null;
-  const { remainingM } = view.state === 'inZone' ? view.figures : view;
   const advice = figures?.advice;
   const isStale = view.signal !== 'live';
   const status = isStale ? 'stale' : (figures?.status ?? 'notMeasured');
-  const lead = advice?.kind === 'hold' ? 'hold' : figures?.status === 'safe' ? 'average' : 'limit';
+  const lead = leadOf(view).kind;
 
   const average = { testID: 'average', value: figures && Math.round(figures.avgKmh), isStale };
   const advised = { value: advice && 'speedKmh' in advice ? advice.speedKmh : null, isStale };
@@ -63,7 +57,7 @@ export function ZonePanel({ view }: { view: ZoneView }): ReactElement {
           )}
         </DetailRow>
       }
-      bar={<ZoneBar lengthM={zone.lengthM} remainingM={remainingM} />}
+      bar={<ZoneBar lengthM={zone.lengthM} remainingM={remainingMOf(view)} />}
     />
   );
 }

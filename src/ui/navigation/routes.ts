@@ -24,7 +24,7 @@ export type SettingsTopic = (typeof SETTINGS_TOPICS)[number];
 export type Routes = {
   Welcome: undefined;
   Drive: undefined;
-  /** Begins before the given zone, or before a chain of zones that shows the most. */
+  /** Begins before the given zone, or without one gives the lesson. */
   Practice: { zoneId?: string } | undefined;
   Zones: undefined;
   Journey: JourneyParams | undefined;

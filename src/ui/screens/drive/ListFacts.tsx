@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +31,7 @@ export function ListFacts(): ReactElement | null {
       )}
       <Readout rank="label">{zoneCount(list.zones.length)}</Readout>
       <Readout rank="caption" isSoft>
-        {dataFrom(format.date(parseISO(list.dataDate)))}
+        {dataFrom(format.day(list.dataDate))}
       </Readout>
     </View>
   );

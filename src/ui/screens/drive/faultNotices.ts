@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { voiceProblemOf } from '@/runtime/voice/speaker';
 import type { Notice } from '@/ui/components/NoticeQueue';
 import { useIsRunning } from '@/ui/hooks/useDriveView';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -23,33 +24,20 @@ export function useSetAsideNotice(): Notice | null {
   return wasSetAside ? { icon: 'sd-card-alert', text: setAside } : null;
 }
 
-function useVoiceProblem(): 'none' | 'failing' | 'inEnglish' | null {
-  const { settings, voice } = useRuntime();
+export function useVoiceNotice(): Notice | null {
+  const { drive, settings, voice } = useRuntime();
   const chosen = useStore(settings.state, ({ voiceOn }) =>
     voiceOn ? settings.voiceLanguage : null,
   );
-  const { missing, isFailing } = useStore(voice.state);
-  if (!chosen) return null;
-  if (missing.includes(chosen) && missing.includes('en')) return 'none';
-  if (isFailing) return 'failing';
-  return missing.includes(chosen) ? 'inEnglish' : null;
-}
-
-/** Why the driver does not hear what they chose to. */
-export function useVoiceNotice(): Notice | null {
-  const problem = useVoiceProblem();
-  const { drive, installVoice, device } = useRuntime();
+  const problem = useStore(voice.state, (state) => chosen && voiceProblemOf(state, chosen));
   const isRunning = useIsRunning(drive.session);
-  const { voice } = useMessages('drive').notices;
+  const words = useMessages('drive').notices.voice;
   const label = useMessages('phone').installVoice;
-  const action =
-    installVoice && !isRunning
-      ? { label, onPress: () => void installVoice().catch(device.log) }
-      : undefined;
+  const action = voice.install && !isRunning ? { label, onPress: voice.install } : undefined;
   return (
     problem && {
       icon: 'voice-over-off',
-      text: voice[problem],
+      text: words[problem],
       ...(problem !== 'failing' && { action }),
     }
   );

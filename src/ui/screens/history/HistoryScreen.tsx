@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Timestamp } from '@/engine';
+import { groupByDay } from '@/runtime/history/days';
 import { TripPager } from '@/runtime/history/tripPager';
 import { cursorAt, type TripFilter } from '@/runtime/history/tripTable';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -11,7 +12,6 @@ import type { ScreenProps } from '@/ui/navigation/routes';
 import { space } from '@/ui/theme';
 
 import { DayHeading } from './DayHeading';
-import { groupByDay } from './days';
 import { HistoryActions } from './HistoryActions';
 import { HistoryFilters } from './HistoryFilters';
 import { LostTrips, WaitingTrips } from './MissingTrips';

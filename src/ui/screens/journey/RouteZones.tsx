@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { partOf, type Passage } from '@/runtime/journey/placement';
+import { successorIdOf } from '@/runtime/zones/roads';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
 import { useMessages } from '@/ui/hooks/useMessages';
@@ -9,7 +10,6 @@ import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
 import type { Journey } from './useJourney';
-import { successorIdOf } from '../zones/useZoneSections';
 import { ZoneRow } from '../zones/ZoneRow';
 
 /** The chosen route's zones in driving order, then any that could not be put on a road. */

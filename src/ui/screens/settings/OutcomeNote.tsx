@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,8 +32,7 @@ function useWording(isWaiting: boolean): NoteProps | null {
   const { zones, zoneUpdates } = useRuntime();
   const { outcome } = useStore(zoneUpdates.state);
   const words = useMessages('zoneUpdates');
-  const format = useFormat();
-  const day = (dataDate: string): string => format.date(parseISO(dataDate));
+  const { day } = useFormat();
   const failure = { icon: 'error-outline', text: words.kept } as const;
   if (!outcome) return null;
 

@@ -9,7 +9,7 @@ import { Note } from './Note';
 
 /** Speaks a phrase, and says what to do if it is not heard. */
 export function SoundCheck(): ReactElement {
-  const { voice, installVoice, settings, device } = useRuntime();
+  const { voice, settings, device } = useRuntime();
   const words = useMessages('settings').voice;
   const phone = useMessages('phone');
   const language = useStore(settings.state, () => settings.voiceLanguage);
@@ -32,12 +32,8 @@ export function SoundCheck(): ReactElement {
       {isMissing && (
         <Note icon="translate" text={missing.includes('en') ? words.noVoice : words.inEnglish} />
       )}
-      {isMissing && installVoice && (
-        <Button
-          icon="download"
-          label={phone.installVoice}
-          onPress={() => void installVoice().catch(device.log)}
-        />
+      {isMissing && voice.install && (
+        <Button icon="download" label={phone.installVoice} onPress={voice.install} />
       )}
       <Note icon="radio" text={phone.radio} />
     </>

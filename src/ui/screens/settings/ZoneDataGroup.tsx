@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,8 +24,6 @@ export function ZoneDataGroup(): ReactElement {
   const { dataFrom } = useMessages('common');
   const { count } = useMessages('zones');
   const format = useFormat();
-  // Unlike `new Date`, it reads a bare date as local midnight, so no time zone shifts the day.
-  const date = format.date(parseISO(dataDate));
 
   useEffect(() => () => zoneUpdates.dismiss(), [zoneUpdates]);
 
@@ -34,13 +31,13 @@ export function ZoneDataGroup(): ReactElement {
     <>
       <View accessible>
         <Text variant="title">{count(zones.length)}</Text>
-        <Text>{dataFrom(date)}</Text>
+        <Text>{dataFrom(format.day(dataDate))}</Text>
         <Text variant="caption" isSoft>
           {words.version(version, words.source[source])}
         </Text>
         {lastCheck !== null && (
           <Text variant="caption" isSoft>
-            {words.lastChecked(format.date(parseISO(lastCheck)))}
+            {words.lastChecked(format.date(Date.parse(lastCheck)))}
           </Text>
         )}
       </View>

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,7 +20,7 @@ export function useTopics(): Record<SettingsTopic, RowContent | null> {
   const badge = useBadge();
   const webApp = useWebAppState();
   const { zones, dataDate } = useZones();
-  const { date } = useFormat();
+  const { day } = useFormat();
   const words = catalogues[useLanguage()];
   const { common, retention, recorder, zoneUpdates } = words;
   const { voice, autoStop, links, language, theme, about } = words.settings;
@@ -60,7 +59,7 @@ export function useTopics(): Record<SettingsTopic, RowContent | null> {
       label: zoneUpdates.title,
       detail: isOld(dataDate, runtime.device.now())
         ? zoneUpdates.old(OLD_AFTER_DAYS)
-        : `${words.zones.count(zones.length)} · ${date(parseISO(dataDate))}`,
+        : `${words.zones.count(zones.length)} · ${day(dataDate)}`,
     },
     recorder: {
       icon: 'timeline',

@@ -23,7 +23,7 @@ interface Props {
 
 export function Findings(props: Props): ReactElement {
   const words = useMessages('ticket');
-  const listDate = useTripFormat().date(Date.parse(useZones().dataDate));
+  const listDate = useTripFormat().day(useZones().dataDate);
   return (
     <Section title={words.figures}>
       <View testID="findings">

@@ -1,11 +1,9 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/ui/components/Icon';
 import { Text } from '@/ui/components/Text';
-import { useFormat, useMessages } from '@/ui/hooks/useMessages';
-import { useZones } from '@/ui/hooks/useZones';
+import { useSuspendedText } from '@/ui/hooks/useSuspendedText';
 import { space, textStyles } from '@/ui/theme';
 
 /** A line that sets one zone apart from the usual. */
@@ -16,12 +14,6 @@ export function Remark({ icon, text }: { icon: IconName; text: string }): ReactE
       <Text variant="tag">{text}</Text>
     </View>
   );
-}
-
-/** A suspension may have ended since, so it is never told without the list's date. */
-export function useSuspendedText(): string {
-  const date = useFormat().date(parseISO(useZones().dataDate));
-  return useMessages('zones').suspended(date);
 }
 
 export const SuspendedRemark = (): ReactElement => (

@@ -10,11 +10,12 @@ import { Touchable } from '@/ui/components/Touchable';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useSetting } from '@/ui/hooks/useSetting';
+import { useSuspendedText } from '@/ui/hooks/useSuspendedText';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { size, space } from '@/ui/theme';
 
 import { Divider } from './Divider';
-import { Remark, SuspendedRemark, useSuspendedText } from './Remark';
+import { Remark, SuspendedRemark } from './Remark';
 
 interface Props {
   zone: Zone;

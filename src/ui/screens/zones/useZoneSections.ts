@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { findSuccessor, type Zone, type ZoneIndex } from '@/engine';
-import { groupByRoad, type Carriageway } from '@/runtime/zones/roads';
+import type { Zone } from '@/engine';
+import { groupByRoad, successorIdOf, type Carriageway } from '@/runtime/zones/roads';
 import { createSearch, type Findings } from '@/runtime/zones/search';
 import { usePlacement } from '@/ui/hooks/usePlacement';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -22,11 +22,6 @@ export interface RoadSection {
 interface ZoneSections extends Omit<Findings, 'zones'> {
   roads: string[];
   sections: RoadSection[];
-}
-
-export function successorIdOf(zone: Zone, index: ZoneIndex): string | undefined {
-  const course = index.get(zone.id);
-  return course && findSuccessor(index, course)?.facts.id;
 }
 
 /** The zones that match the query, by road and direction. */

@@ -1,6 +1,7 @@
 import type { Timestamp } from '@/engine';
 import { inBulgaria } from '@/i18n/bulgarianTime';
-import type { ListedTrip } from '@/runtime/history/tripTable';
+
+import type { ListedTrip } from './tripTable';
 
 export interface Day {
   key: string;
