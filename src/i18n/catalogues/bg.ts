@@ -751,7 +751,7 @@ export const bg: Catalogue = {
   },
 
   retention: {
-    title: 'Съхранение на историята',
+    title: 'Срок на историята',
     option: (months) => (months === 1 ? '1 месец' : `${months} месеца`),
     off: 'Изключено',
     detail:
