@@ -6,6 +6,7 @@ import { SEARCH_WORDS } from '@/i18n/searchWords';
 
 import { once } from '../once';
 import { wordsOf } from '../words';
+import { BEYOND_CROSSING } from './atlas/abroad';
 import { CROSSINGS, type Country } from './atlas/crossings';
 import { CAPITALS, TOWNS } from './atlas/towns';
 
@@ -38,6 +39,7 @@ const crossings = CROSSINGS.map(([country, bothEn, bothBg, lat, lon, ...aliases]
   const [nameEn = '', farEn = ''] = bothEn.split('/');
   const [nameBg = '', farBg = ''] = bothBg.split('/');
   const countryNames = SEARCH_WORDS.flatMap(({ countries }) => countries[country]);
+  const beyond = BEYOND_CROSSING[nameEn]?.flat() ?? [];
   return {
     id: `${nameEn} border`,
     nameEn,
@@ -45,7 +47,7 @@ const crossings = CROSSINGS.map(([country, bothEn, bothBg, lat, lon, ...aliases]
     lat,
     lon,
     abroad: { country, nameEn: farEn, nameBg: farBg },
-    aliases: [farEn, farBg, bothEn, bothBg, ...aliases, ...countryNames],
+    aliases: [farEn, farBg, bothEn, bothBg, ...aliases, ...countryNames, ...beyond],
   };
 });
 
