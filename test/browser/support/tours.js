@@ -127,7 +127,7 @@ async function settings(page, visit) {
   await openDrive(page);
   await open('Settings');
   await visit('topics');
-  for (const topic of ['voice', 'webApp', 'recorder']) {
+  for (const topic of ['voice', 'autoStop', 'language', 'recorder', 'webApp']) {
     await open(topic);
     await visit(topic);
     await page.goBack();

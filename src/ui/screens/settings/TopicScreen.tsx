@@ -1,6 +1,7 @@
-import { useLayoutEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { Page, Section } from '@/ui/components/Page';
+import { Text } from '@/ui/components/Text';
 import { VehiclePicker } from '@/ui/components/VehiclePicker';
 import type { ScreenProps, SettingsTopic } from '@/ui/navigation/routes';
 
@@ -33,20 +34,20 @@ const CONTROLS: Record<SettingsTopic, ComponentType> = {
   about: AboutGroup,
 };
 
-/** The page behind one row of Settings. */
-export function TopicScreen({ navigation, route }: ScreenProps<'SettingsTopic'>): ReactElement {
+/** The page behind one row of Settings. Its title may need two lines, which the bar has not. */
+export function TopicScreen({ route }: ScreenProps<'SettingsTopic'>): ReactElement {
   const { topic } = route.params;
   const Controls = CONTROLS[topic];
   const title = useTopics()[topic]?.label;
-  useLayoutEffect(() => {
-    if (title !== undefined) navigation.setOptions({ title });
-  }, [navigation, title]);
 
   return (
     <>
       <SyncBanner />
       <Page tabIndex={0}>
         <Section>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
           <Controls />
         </Section>
       </Page>

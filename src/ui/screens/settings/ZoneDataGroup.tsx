@@ -30,7 +30,7 @@ export function ZoneDataGroup(): ReactElement {
   return (
     <>
       <View accessible>
-        <Text variant="title">{count(zones.length)}</Text>
+        <Text variant="heading">{count(zones.length)}</Text>
         <Text>{dataFrom(format.day(dataDate))}</Text>
         <Text variant="caption" isSoft>
           {words.version(version, words.source[source])}
