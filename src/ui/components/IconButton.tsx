@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { size } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'disabled' | 'testID'> {
   icon: IconName;
   label: string;
   onPress: () => void;
 }
 
-/** A bare icon that closes or goes back. An action of the screen's own is a `Button`. */
-export function IconButton({ icon, label, onPress }: Props): ReactElement {
+/** A bare icon that closes, goes back, or does something seldom wanted. */
+export function IconButton({ icon, label, ...props }: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={label} style={styles.target} {...props}>
       <Icon name={icon} />
     </Touchable>
   );

@@ -73,7 +73,8 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
+  // A label stands nearer its own field than the one above.
+  field: { gap: space.xs, paddingTop: space.s },
   input: {
     minHeight: size.minControl + space.xs,
     paddingHorizontal: space.l,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/components/Button';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
+import { IconButton } from '@/ui/components/IconButton';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
@@ -30,23 +31,19 @@ export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Pr
         style={styles.wide}
       />
       {canExport && (
-        <Button
-          isIconOnly
+        <IconButton
           icon="ios-share"
           label={words.export}
           disabled={isBusy}
           onPress={() => void attempt('export', () => history.exportAll(language))}
-          style={styles.round}
         />
       )}
-      <Button
+      <IconButton
         testID="delete-all"
-        isIconOnly
         icon="delete-outline"
         label={words.deleteAll}
         disabled={isBusy}
         onPress={() => setIsConfirming(true)}
-        style={styles.round}
       />
       {isConfirming && (
         <ConfirmDialog
@@ -64,7 +61,6 @@ export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Pr
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingVertical: space.s },
-  wide: { flexGrow: 1, minHeight: size.minControl },
-  round: { minHeight: size.minControl, minWidth: size.minControl },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingBottom: space.s },
+  wide: { flex: 1, minHeight: size.minControl, marginRight: space.s },
 });
