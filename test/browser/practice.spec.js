@@ -51,13 +51,15 @@ test('a zone from the list is practised, unless a real session is running', asyn
   const practiseVakarel = async () => {
     await page.getByRole('button', { name: 'Zones' }).click();
     await page.getByRole('searchbox').fill('Vakarel');
-    await page.getByRole('button', { name: /: Vakarel – Ihtiman$/ }).click();
+    await page.getByRole('button', { name: /^Vakarel – Ihtiman/ }).click();
+    await page.getByRole('button', { name: 'Practice drive' }).click();
   };
   await createReceiver(page);
   await openDrive(page);
   await practiseVakarel();
   await expect(page.getByTestId('zone-name')).toContainText('Vakarel – Ihtiman');
   await page.getByRole('button', { name: 'End the practice drive' }).click();
+  await goBack(page);
   await goBack(page);
 
   await startDrive(page);

@@ -16,6 +16,8 @@ test.use({ timezoneId: 'America/Los_Angeles' });
 test.beforeEach(({ page }) => page.clock.setSystemTime(Date.parse('2026-12-01T12:00Z')));
 
 test('a ticket is held against a trip that the first release stored', async ({ page }) => {
+  // An answered check for zones would store its time.
+  await page.route('**/zones.json', (route) => route.abort());
   await openOnDatabase(page, readFileSync('test/fixtures/database-v1-browser.db'));
   await page.getByTestId('open-History').click();
   await expect(page.getByTestId('history')).toHaveText(
