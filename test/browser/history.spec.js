@@ -325,8 +325,7 @@ test('a trip through a zone that has left the list cannot be shown on the map', 
 }) => {
   await openHistoryWith(page, [hoursAgo(1, { zone: { ...ZONE, id: 'removed' } })]);
   await rowsOf(page).click();
-  await expect(button(page, 'Show on map')).toBeDisabled();
-  await expect(page.getByText('Zone no longer in list')).toBeVisible();
+  await expect(button(page, 'Show on map Zone no longer in list')).toBeDisabled();
 });
 
 test('a second tab says why it has no history, and takes over when the first closes', async ({
