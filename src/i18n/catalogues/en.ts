@@ -538,7 +538,7 @@ export const en = {
     topSpeed: 'Top speed',
     lowestSpeed: 'Lowest speed',
     duration: 'Duration',
-    timeAtLimit: 'Time at the limit',
+    timeAtLimit: 'Least lawful time',
     length: 'Length',
     road: 'Road',
     direction: 'Direction',

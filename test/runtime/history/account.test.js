@@ -42,7 +42,7 @@ test.each([90.4, 90.49])('at %s in a 90 zone nothing contradicts "Under"', (spee
 test('a pass that ends over is held against the time at the limit', () => {
   const { trip } = madeUpTrip({ zone, speedKmh: () => 100 });
   expect(plain(tripFormats.bg.sum(workingOf(trip)))).toBe('10 000 м ÷ 360,0 с = 100,0 км/ч');
-  expect(factsAsText(otherFactsOf(trip, 'en'))).toContain('Time at the limit 6 min 40.0 s');
+  expect(factsAsText(otherFactsOf(trip, 'en'))).toContain('Least lawful time 6 min 40.0 s');
   expect(plain(verdictOf(trip, 'en'))).toBe('40 s too soon at the exit camera');
 });
 
