@@ -1,6 +1,7 @@
 import { Drive } from './drive/drive';
 import { Journal } from './drive/journal';
 import { Tracking } from './drive/tracking';
+import { Exporter } from './history/exporter';
 import { History } from './history/history';
 import { Retention } from './history/retention';
 import { listenToDisplay } from './liveDisplay/events';
@@ -24,6 +25,7 @@ export interface Runtime {
   zoneUpdates: ZoneUpdates;
   history: History;
   retention: Retention;
+  exporter: Exporter;
   recorder: Recorder;
   permissions: Permissions;
   voice: Voice;
@@ -89,6 +91,7 @@ export function createRuntime(ports: Ports): Runtime {
     zoneUpdates,
     history,
     retention,
+    exporter: new Exporter(history, ports.sharing, device),
     recorder,
     permissions,
     voice,

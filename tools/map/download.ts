@@ -2,6 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
 import { megabytes } from './files';
+import { messageOf } from '../../cli/inputError';
 
 const BYTES_PER_REPORT = 10e6;
 
@@ -27,10 +28,8 @@ export async function download(url: string, file: string): Promise<void> {
       }
     }, createWriteStream(file));
   } catch (error) {
-    const cause = error instanceof Error ? (error.cause ?? error) : error;
-    const reason = cause instanceof Error ? cause.message : String(cause);
     throw new Error(
-      `The download failed: ${reason}. Try again, or pass an extract with "npm run map:build -- --from FILE".`,
+      `The download failed: ${messageOf(error)}. Try again, or pass an extract with "npm run map:build -- --from FILE".`,
       { cause: error },
     );
   }

@@ -1,12 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Timestamp } from '@/engine';
-import type { Language } from '@/i18n/language';
 
-import { historyCsv, tripCsv } from './csv';
-import { historyFileName, tripFileName } from './fileNames';
 import type { SharingPort } from './port';
-import { recordHtml } from './record/record';
 import {
   deleteTrips,
   insertTrip,
@@ -48,7 +44,6 @@ interface HistoryState {
 
 /** Small enough that a pass in progress gets its turn to write, and that little space is needed. */
 const TRIPS_PER_DELETE = 100;
-const NO_LIMIT = -1;
 
 /** The finished trips: those that are stored, and those that wait to be. */
 export class History {
@@ -198,19 +193,6 @@ export class History {
     }
     if (this.recent && ids.includes(this.recent.trip.id)) this.recent = null;
     await this.storage.emptyLog().catch(this.device.log);
-  }
-
-  exportTrip(record: TripRecord, language: Language): Promise<void> {
-    return this.sharing.shareCsv(`${tripFileName(record.trip)}.csv`, tripCsv(record, language));
-  }
-
-  printTrip(record: TripRecord, language: Language): Promise<void> {
-    return this.sharing.print(recordHtml(record, language, this.device.now()));
-  }
-
-  async exportAll(language: Language): Promise<void> {
-    const fileName = `${historyFileName(this.device.now())}.csv`;
-    await this.sharing.shareCsv(fileName, historyCsv(await this.list(NO_LIMIT), language));
   }
 
   private dropUnsaved(records = this.state.getState().unsaved): void {

@@ -38,8 +38,8 @@ test('an export reaches the share sheet only when asked for, and is gone after t
   await phone.toForeground();
   expect(shared).toEqual([]);
 
-  await phone.runtime.history.exportAll('bg');
-  await phone.runtime.history.exportAll('bg');
+  await phone.runtime.exporter.exportAll('bg');
+  await phone.runtime.exporter.exportAll('bg');
   const sheet = { mimeType: 'text/csv', text: expect.stringContaining('Българчево') };
   expect(shared).toMatchObject([sheet, sheet]);
   expect(existsSync(shared[1].file)).toBe(true);

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/components/Button';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { IconButton } from '@/ui/components/IconButton';
+import type { Attempts } from '@/ui/hooks/useAttempt';
 import { useGutters } from '@/ui/hooks/useGutters';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { size, space } from '@/ui/theme';
-
-import type { Attempts } from './useAttempt';
 
 interface Props extends Omit<Attempts, 'failed'> {
   canExport: boolean;
@@ -18,7 +17,7 @@ interface Props extends Omit<Attempts, 'failed'> {
 
 /** "Delete all" is there for an empty list too, behind which may be hidden trips or a damaged file. */
 export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Props): ReactElement {
-  const { history } = useRuntime();
+  const { history, exporter } = useRuntime();
   const language = useLanguage();
   const words = useMessages('history');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,7 +34,7 @@ export function HistoryActions({ isBusy, attempt, canExport, onCheckTicket }: Pr
           icon="ios-share"
           label={words.export}
           disabled={isBusy}
-          onPress={() => void attempt('export', () => history.exportAll(language))}
+          onPress={() => void attempt('export', () => exporter.exportAll(language))}
         />
       )}
       <IconButton

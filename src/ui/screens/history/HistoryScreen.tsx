@@ -7,6 +7,9 @@ import type { Timestamp } from '@/engine';
 import { groupByDay } from '@/runtime/history/days';
 import { TripPager } from '@/runtime/history/tripPager';
 import { cursorAt, type TripFilter } from '@/runtime/history/tripTable';
+import { FailedAction, Unread } from '@/ui/components/Trouble';
+import { useAttempt } from '@/ui/hooks/useAttempt';
+import { useHistoryEffect } from '@/ui/hooks/useHistoryEffect';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import type { ScreenProps } from '@/ui/navigation/routes';
 import { space } from '@/ui/theme';
@@ -17,10 +20,7 @@ import { HistoryFilters } from './HistoryFilters';
 import { LostTrips, WaitingTrips } from './MissingTrips';
 import { NoTrips } from './NoTrips';
 import { TripRow } from './TripRow';
-import { FailedAction, Unread } from './Trouble';
 import { UndoBar } from './UndoBar';
-import { useAttempt } from './useAttempt';
-import { useHistoryEffect } from './useHistoryEffect';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { history, device } = useRuntime();

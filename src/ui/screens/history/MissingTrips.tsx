@@ -3,10 +3,9 @@ import { useStore } from 'zustand';
 
 import type { Loss } from '@/runtime/storage/loss';
 import { Banner } from '@/ui/components/Banner';
+import { useHistoryEffect } from '@/ui/hooks/useHistoryEffect';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
-
-import { useHistoryEffect } from './useHistoryEffect';
 
 export function LostTrips(): ReactElement | null {
   const { history, device } = useRuntime();

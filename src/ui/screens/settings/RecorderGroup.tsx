@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import { Button } from '@/ui/components/Button';
 import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { Text } from '@/ui/components/Text';
+import { FailedAction } from '@/ui/components/Trouble';
+import { useAttempt } from '@/ui/hooks/useAttempt';
 import { useFormat, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
 
 import { Note } from './Note';
-import { FailedAction } from '../history/Trouble';
-import { useAttempt } from '../history/useAttempt';
 
 /** There is room for one recording, so another can be asked for only once it is deleted. */
 export function RecorderGroup(): ReactElement {

@@ -9,6 +9,8 @@ import { Field } from '@/ui/components/Field';
 import { Page, Section } from '@/ui/components/Page';
 import { RadioList } from '@/ui/components/RadioList';
 import { Text } from '@/ui/components/Text';
+import { Unread } from '@/ui/components/Trouble';
+import { useHistoryEffect } from '@/ui/hooks/useHistoryEffect';
 import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
@@ -16,8 +18,6 @@ import { Deadlines } from './Deadlines';
 import { Findings } from './Findings';
 import { FineSection } from './FineSection';
 import { YourTrips } from './YourTrips';
-import { Unread } from '../history/Trouble';
-import { useHistoryEffect } from '../history/useHistoryEffect';
 
 interface Props {
   ticket: Ticket;

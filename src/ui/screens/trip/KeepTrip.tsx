@@ -7,12 +7,11 @@ import { ConfirmDialog } from '@/ui/components/ConfirmDialog';
 import { Field } from '@/ui/components/Field';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
+import { FailedAction } from '@/ui/components/Trouble';
+import { useAttempt } from '@/ui/hooks/useAttempt';
 import { useMessages, useTripFormat } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useSetting } from '@/ui/hooks/useSetting';
-
-import { FailedAction } from '../history/Trouble';
-import { useAttempt } from '../history/useAttempt';
 
 /** Says when a trip will expire, and lets the driver keep it for good. */
 export function KeepTrip({ trip }: { trip: ListedTrip }): ReactElement {

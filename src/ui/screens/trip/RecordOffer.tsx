@@ -6,14 +6,13 @@ import type { TripRecord } from '@/runtime/history/tripTable';
 import { Button } from '@/ui/components/Button';
 import { Section } from '@/ui/components/Page';
 import { Text } from '@/ui/components/Text';
+import { FailedAction } from '@/ui/components/Trouble';
+import { useAttempt } from '@/ui/hooks/useAttempt';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 
-import { FailedAction } from '../history/Trouble';
-import { useAttempt } from '../history/useAttempt';
-
 export function RecordOffer({ record }: { record: TripRecord }): ReactElement {
-  const { history } = useRuntime();
+  const { exporter } = useRuntime();
   const uiLanguage = useLanguage();
   const words = useMessages('record');
   const { isBusy, failed, attempt } = useAttempt();
@@ -23,7 +22,7 @@ export function RecordOffer({ record }: { record: TripRecord }): ReactElement {
       icon="print"
       label={label}
       disabled={isBusy}
-      onPress={() => void attempt('print', () => history.printTrip(record, language))}
+      onPress={() => void attempt('print', () => exporter.printTrip(record, language))}
     />
   );
   return (

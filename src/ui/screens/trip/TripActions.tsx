@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { FoundTrip } from '@/runtime/history/history';
 import { Row, RowGroup } from '@/ui/components/Row';
+import { FailedAction } from '@/ui/components/Trouble';
+import { useAttempt } from '@/ui/hooks/useAttempt';
 import { useLanguage, useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
 import { useZones } from '@/ui/hooks/useZones';
-
-import { FailedAction } from '../history/Trouble';
-import { useAttempt } from '../history/useAttempt';
 
 interface Props {
   found: FoundTrip;
@@ -16,7 +15,7 @@ interface Props {
 }
 
 export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElement {
-  const { history } = useRuntime();
+  const { history, exporter } = useRuntime();
   const language = useLanguage();
   const words = useMessages('history');
   const { showOnMap, zoneGone } = useMessages('common');
@@ -41,7 +40,7 @@ export function TripActions({ found, onShowOnMap, onDeleted }: Props): ReactElem
             label={words.export}
             endIcon={null}
             disabled={isBusy}
-            onPress={() => void attempt('export', () => history.exportTrip(found, language))}
+            onPress={() => void attempt('export', () => exporter.exportTrip(found, language))}
           />
         )}
         {origin === 'stored' && (

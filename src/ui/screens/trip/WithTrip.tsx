@@ -3,11 +3,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import type { FoundTrip } from '@/runtime/history/history';
 import { EmptyState } from '@/ui/components/EmptyState';
 import { Page } from '@/ui/components/Page';
+import { Unread } from '@/ui/components/Trouble';
+import { useHistoryEffect } from '@/ui/hooks/useHistoryEffect';
 import { useMessages } from '@/ui/hooks/useMessages';
 import { useRuntime } from '@/ui/hooks/useRuntime';
-
-import { Unread } from '../history/Trouble';
-import { useHistoryEffect } from '../history/useHistoryEffect';
 
 type Lookup = FoundTrip | 'loading' | 'failed' | 'gone';
 

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/ui/components/Banner';
-import { EmptyState } from '@/ui/components/EmptyState';
-import { usePalette } from '@/ui/components/Field';
-import { Section } from '@/ui/components/Page';
-import { useMessages } from '@/ui/hooks/useMessages';
-import { useRuntime } from '@/ui/hooks/useRuntime';
-
-import type { Action } from './useAttempt';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { usePalette } from './Field';
+import { Section } from './Page';
+import type { Action } from '../hooks/useAttempt';
+import { useMessages } from '../hooks/useMessages';
+import { useRuntime } from '../hooks/useRuntime';
 
 /** Stands in for trips that are still being read, or that could not be. */
 export function Unread(props: { hasFailed: boolean; onRetry: () => void }): ReactElement {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useRuntime } from './useRuntime';
 
 export type Action = 'delete' | 'undo' | 'export' | 'keep' | 'print';
 

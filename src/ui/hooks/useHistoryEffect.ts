@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useReturnCount } from '@/ui/hooks/useReturnCount';
-import { useRuntime } from '@/ui/hooks/useRuntime';
+import { useReturnCount } from './useReturnCount';
+import { useRuntime } from './useRuntime';
 
 /** Reads now and when the stored trips change. In the background it waits for the app's return. */
 export function useHistoryEffect(read: () => Promise<void>): void {
