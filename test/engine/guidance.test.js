@@ -17,6 +17,15 @@ describe('the warnings', () => {
     expect(kinds).toEqual(['approach', 'entry', 'exit']);
   });
 
+  test.each([
+    ['wait for proof while there is road to make it up', 3000, []],
+    ['come at once near the exit', 9300, ['watch']],
+  ])('for 300 m at 5 km/h over %s', (_, fromM, said) => {
+    const { kinds } = play(legs(-1500, [fromM, 130], [fromM + 300, 135], [10_200, 130]));
+
+    expect(kinds).toEqual(['approach', 'entry', ...said, 'exit']);
+  });
+
   test('come before the exit to a pass that ends barely over', () => {
     const { kinds, viewAt } = play(fixesOf({ speedKmh: 130.6 }));
 

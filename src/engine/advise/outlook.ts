@@ -21,8 +21,10 @@ const SLOWEST_SHARE = 2 / 3;
 const OVER_KMH = { begins: 30, ends: 35 };
 /** An average this far above the limit still rounds to it. */
 const ROUNDING_KMH = 0.45;
-/** Noise lifts the top speed of a steady drive by less than this. */
-const SPEED_NOISE_KMH = 4;
+/** By less than this, noise lifts two readings in a row, and bends and slopes a steady drive's top speed. */
+const STEADY_KMH = { now: 3, top: 7 };
+/** With less time left than this, a warning that waits for more proof comes too late to obey. */
+const LAST_CHANCE_S = 25;
 
 interface Margins {
   /** Road to add to what is left. */
@@ -81,10 +83,12 @@ export function judge(previous: Status, pass: Pass, terms: Terms): Status {
 
 /** The less the speeds speak of speeding, the more the positions have to prove it. */
 function benefitOfDoubtM({ mark, speeds }: Pass, terms: Terms): number {
-  // In its first seconds a pass has no top speed yet.
-  const topMps = speeds.topMps ?? Math.min(...speeds.recentMps) - mark.doubtM / REACTION_S;
-  const excessKmh = toKmh(topMps) - terms.limitKmh;
-  if (excessKmh > SPEED_NOISE_KMH) return 0;
+  const nowMps = Math.min(...speeds.recentMps) - mark.doubtM / REACTION_S;
+  const isLastChance = terms.lengthM - mark.distanceM < LAST_CHANCE_S * nowMps;
+  if (isLastChance && toKmh(nowMps) - terms.limitKmh > STEADY_KMH.now) return 0;
+
+  const excessKmh = toKmh(speeds.topMps ?? nowMps) - terms.limitKmh;
+  if (excessKmh > STEADY_KMH.top) return 0;
   const errorM = excessKmh > 0 ? ALONG_ERROR_M.usual : ALONG_ERROR_M.worst;
   return Math.max(errorM, roundingM(mark.distanceM, terms));
 }
