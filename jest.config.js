@@ -60,6 +60,9 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Each phone test loads the whole app anew. Left to grow to a gigabyte, a worker can need more
+  // than the half second that Jest gives it to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       displayName: 'node',
