@@ -1,6 +1,6 @@
 import type { Move } from '../believe/belief';
 import type { Reading } from '../believe/run';
-import type { Line } from '../geometry/line';
+import type { Line, LinePosition } from '../geometry/line';
 import { angleBetween, distanceBetween } from '../geometry/plane';
 import { clamp, lerp } from '../math';
 import { CRAWL_MPS, SIDEWAYS_ERROR_M } from '../physics';
@@ -17,6 +17,8 @@ export interface Spot extends Pick<Reading, 'at' | 'doubtM' | 'speedMps' | 'isSp
 export const MAX_GAP_S = 60;
 /** Over this much of a main road, a bend takes it only a few metres from the straight way. */
 const STRAIGHT_M = 100;
+/** At 140 km/h. A car that is found further from a zone could have come by any road. */
+const MINUTE_OF_ROAD_M = 2300;
 
 export const isUnseen = ({ from, to }: Move): boolean => secondsBetween(from.at, to.at) > MAX_GAP_S;
 
@@ -46,10 +48,10 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
     const offsetM = lerp(inner.offsetM, outer.offsetM, innerM / (innerM + outerM));
     if (Math.abs(offsetM) > radiusM || !headsAlong(move, line.bearingAt(alongM))) return null;
   } else {
-    // Beyond its camera a road may bend any way, but seldom by more than 60°.
+    if (asideOf(inner, line) > CORRIDOR_M || asideOf(outer, line) > radiusM) return null;
+    // One end at least must be seen on the road, or both could be on another beside it.
     const bendM = Math.max(0, Math.abs(outer.offsetM) - radiusM);
-    if (inner.distanceM > CORRIDOR_M || bendM > (inner.distanceM <= radiusM ? 2 * outerM : 0))
-      return null;
+    if (bendM > 0 && asideOf(inner, line) > radiusM) return null;
     outerM = Math.hypot(outerM, bendM);
   }
 
@@ -62,6 +64,10 @@ export function findCrossing(line: Line, camera: 'entry' | 'exit', move: Move): 
     isSpeedMeasured: false,
   };
 }
+
+/** The offset that no bend explains. Beyond its cameras a road seldom turns by more than 60°. */
+const asideOf = ({ alongM, offsetM }: LinePosition, { lengthM }: Line): number =>
+  Math.abs(offsetM) - 2 * clamp(Math.max(-alongM, alongM - lengthM), 0, MINUTE_OF_ROAD_M);
 
 /** Either end will do, since one stray fix turns a heading. At a crawl, drift turns it too. */
 const headsAlong = ({ from, to }: Move, bearingDeg: number): boolean =>
