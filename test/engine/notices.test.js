@@ -49,6 +49,12 @@ describe('blindness is spoken', () => {
   });
 });
 
+test('a sparse log that ends on its first fix after a gap over the exit is not silent', () => {
+  const sparse = fixesOf({ speedKmh: 108, toM: 12_100 }).filter((_, second) => second % 30 === 0);
+
+  expect(play(sparse.toSpliced(-3, 2)).kinds.at(-1)).toBe('blind');
+});
+
 test('a jammer that outlasts all patience does not end the blindness', () => {
   const fixes = fixesOf({ speedKmh: 108, fromM: -9000 }).map((fix, second) =>
     second > 20 ? { ...fix, lon: fix.lon + 9 } : fix,

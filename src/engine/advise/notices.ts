@@ -97,8 +97,9 @@ export function noticeBlindness(
 ): Noticed {
   const isNearZone =
     place.visit !== null || (surroundings?.ahead?.distanceM ?? Infinity) <= APPROACH_M;
-  // Fixes that have just come back get their chance to be believed.
-  const areBack = belief.rival && ageOf(belief.rival) < PATIENCE_S.gap;
+  // Fixes that have just come back get their chance to be believed, if they come often enough.
+  const { rival } = belief;
+  const areBack = rival && Math.max(ageOf(rival), rival.stepS) < PATIENCE_S.gap;
   const waitedMs = blindForMs - (areBack ? PATIENCE_S.jump * SECOND_MS : 0);
   const isDue =
     (hasMissedCamera && waitedMs >= BLIND_MS.atCamera) ||
