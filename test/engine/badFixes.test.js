@@ -140,6 +140,19 @@ test('timestamps that jitter, with no speed, bring no warning and no wild top sp
   expect(trips[0].maxKmh).toBeLessThan(135);
 });
 
+test('three jittery fixes after a tunnel give no wild speed', () => {
+  const fixes = without(steady(), 4000, 5000).map((fix, index) => ({
+    ...fix,
+    at: fix.at + [600, 0, -500][index % 3],
+    speedMps: null,
+  }));
+  const speeds = play(fixes).views.flatMap(({ alongM, speedKmh }) =>
+    alongM > 5000 ? speedKmh : [],
+  );
+
+  expect(speeds.filter((speedKmh) => Math.abs(speedKmh - 126) > 15)).toEqual([]);
+});
+
 test('five noisy fixes a second, with no speed, do not add up to a warning', () => {
   const [journey, { normal }] = [simulate({ zones: [ZONE], speedKmh: 127 }), createRandom(2)];
   const fixes = Array.from({ length: 1700 }, (_, index) => ({

@@ -232,7 +232,7 @@ describe('a gap in the fixes', () => {
     expect({ trips, last: kinds.at(-1) }).toEqual({ trips: [], last: 'left' });
   });
 
-  test.each([2100, 2400])('that swallows a whole zone, up to %d m, is spoken', (toM) => {
+  test.each([1950, 2100, 2400])('that swallows a whole zone, up to %d m, is spoken', (toM) => {
     const zones = [straightZone('short', 0, 2000)];
 
     expect(play(without(fixesOf({ zones, speedKmh: 108 }), -100, toM), zones).kinds).toEqual([

@@ -122,14 +122,15 @@ const followsLate = (rival: Run, fix: CleanFix, run: Run | null): boolean =>
   (!run || ageOf(run) === 0 || canReach(run, rival.first));
 
 /** The stranger a rival is, the longer it must last. */
-function patienceFor({ first, courseDeg }: Run, run: Run | null): number {
+function patienceFor({ first, last, courseDeg, odometer }: Run, run: Run | null): number {
   if (!run || !isInCoverage(run.last)) return PATIENCE_S.gap;
-  const isStop = courseDeg === null && isAtSpeed(run);
+  const isStop = courseDeg === null && !last.speedMps && isAtSpeed(run);
   if (canReach(run, first)) {
     // A position from the middle of a tunnel lies well short of where the car's speed took it.
     const expectedM = leastSpeedOf(run) * secondsBetween(run.last.at, first.at);
     const mayBeStale = distanceBetween(run.last, first) < STALE_SHARE * expectedM;
-    return isStop ? PATIENCE_S.stop : PATIENCE_S[mayBeStale ? 'jump' : 'gap'];
+    const isSpeedUnsure = odometer.vv > CRAWL_MPS ** 2;
+    return isStop ? PATIENCE_S.stop : PATIENCE_S[mayBeStale || isSpeedUnsure ? 'jump' : 'gap'];
   }
   if (!isInCoverage(first)) return PATIENCE_S.most;
 
@@ -175,7 +176,8 @@ function takeOver(
 ): Believed {
   const to = readingOf(rival, clockMs);
   const { lat, lon, at } = rival.first;
-  const via = { ...to, lat, lon, at: at - clockMs };
+  // A run's first fix has not been smoothed, which about doubles its doubt.
+  const via = { ...to, lat, lon, at: at - clockMs, doubtM: 2 * to.doubtM };
   return {
     belief: { run: { ...rival, first }, reading: to, rival: null, clockMs },
     moves: [

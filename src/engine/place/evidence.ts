@@ -21,7 +21,7 @@ export interface Evidence {
 /** On a motorway the line follows one carriageway, and the other lies up to 23 m from it. */
 export const BAND_M = { motorway: 30, other: 20 } as const;
 /** Real side roads keep beside a camera for three fixes, but not for this far. */
-const ENTRY_M = 90;
+export const ENTRY_M = 90;
 /** Old roads brush a motorway for less than this. */
 const RAMP_M = 500;
 /** So that it takes three fixes, however far apart they are. */

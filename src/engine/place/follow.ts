@@ -3,6 +3,7 @@
 import { findCrossing, findEntry, isUnseen, reachOf, type Spot } from './crossing';
 import {
   BAND_M,
+  ENTRY_M,
   evidenceFrom,
   findRoad,
   FROM_ENTRY,
@@ -50,7 +51,7 @@ export function follow(before: Place, move: Move, zones: ZoneIndex): Placed {
   const camera = findEntry(zones, move);
   if (camera && !isUnseen(move))
     return after(events, enter(camera.course, camera.spot, false, move, zones));
-  if (camera && events.length === 0 && isPastExit(camera.course, move.to)) {
+  if (camera && events.length === 0 && toExitM(camera.course, move.to) < ENTRY_M) {
     return { place: NOWHERE, events: [{ kind: 'exitUnseen', course: camera.course }] };
   }
 
@@ -74,7 +75,7 @@ function stayOrLeave(place: Place, move: Move, zones: ZoneIndex): Placed {
 
   const course = visit && zones.withKey(visit.zoneKey);
   if (course) return carryOn({ entry, visit, course }, move, zones);
-  if (!entered || !isPastExit(entered, move.to)) {
+  if (!entered || toExitM(entered, move.to) >= 0) {
     return { place: { entry, visit: null }, events: [] };
   }
   // It is past the exit, and may have come back to the line within this one move.
@@ -82,8 +83,7 @@ function stayOrLeave(place: Place, move: Move, zones: ZoneIndex): Placed {
   return passEnd({ entry, visit: back, course: entered }, move, zones);
 }
 
-const isPastExit = ({ line }: Course, car: Reading): boolean =>
-  line.locate(car).alongM > line.lengthM;
+const toExitM = ({ line }: Course, car: Reading): number => line.lengthM - line.locate(car).alongM;
 
 const join = ({ entry }: Place, { key }: Course, alongM: number, move: Move): Visit => ({
   zoneKey: key,
