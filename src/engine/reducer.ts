@@ -28,7 +28,7 @@ import { measure, termsOf } from './measure/pass';
 import { tripOf } from './measure/trip';
 import { estimate } from './place/estimate';
 import { follow } from './place/follow';
-import { isConfirmed, isTimed, type Placed, type RoadEvent } from './place/place';
+import { isConfirmed, isMeasured, type Placed, type RoadEvent } from './place/place';
 import { survey } from './place/surroundings';
 import { newContext, type SessionContext } from './session/context';
 import {
@@ -167,7 +167,7 @@ function adviseSpeed(draft: Draft): void {
   const { context, zones } = draft;
   const { place, pass, options } = context;
   const course = zones.withKey(place.visit?.zoneKey);
-  if (!course || !pass || !isTimed(place) || !isConfirmed(place)) return;
+  if (!course || !pass || !isMeasured(place)) return;
 
   const { guidance, alert } = guide(context.guidance, pass, termsOf(course, options.vehicleClass));
   context.guidance = guidance;

@@ -3,7 +3,7 @@
 import { PATIENCE_S, type Belief } from '../believe/belief';
 import { ageOf } from '../believe/run';
 import { CRAWL_MPS } from '../physics';
-import { isConfirmed, isTimed, type Place, type RoadEvent } from '../place/place';
+import { isMeasured, type Place, type RoadEvent } from '../place/place';
 import { APPROACH_M, type Surroundings } from '../place/surroundings';
 import type { AlertContent } from '../types';
 import { MINUTE_MS, SECOND_MS } from '../units';
@@ -76,7 +76,7 @@ export function noticeSight(scene: Scene): Noticed {
   const speedMps = belief.reading?.speedMps ?? 0;
   const ahead = surroundings?.ahead;
 
-  const canMeasure = !place.visit || (isTimed(place) && isConfirmed(place));
+  const canMeasure = !place.visit || isMeasured(place);
   if (told.isBlind && canMeasure && mayMeetZone(belief)) {
     return { told: { ...told, isBlind: false }, alert: { kind: 'resumed' } };
   }

@@ -1,6 +1,7 @@
 /** A poor fix times no camera. It keeps the figures moving, and shows what is being missed. */
 
 import { MAX_GAP_S } from './crossing';
+import { isBetweenCameras } from './evidence';
 import { endVisit, isConfirmed, isTimed, type Place, type Placed } from './place';
 import type { Surroundings } from './surroundings';
 import type { Belief } from '../believe/belief';
@@ -33,7 +34,7 @@ export function estimate(
         ({ course: { key } }) =>
           !surroundings || key === surroundings.ahead?.zoneKey || key === visit?.zoneKey,
       )
-      .some(({ course: { line }, position: { alongM } }) => alongM > 0 && alongM < line.lengthM);
+      .some(isBetweenCameras);
     return { place, events: [], hasMissedCamera };
   }
 

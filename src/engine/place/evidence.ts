@@ -38,14 +38,16 @@ export function evidenceFrom(alongM: number, move: Move, isExpected: boolean): E
 
 const bandOf = ({ facts }: Course): number => BAND_M[isMotorway(facts.road) ? 'motorway' : 'other'];
 
+export const isBetweenCameras = ({ course, position }: Sighting): boolean =>
+  position.alongM > 0 && position.alongM < course.line.lengthM;
+
 /** The zone on whose road the car seems to be, somewhere between its cameras. */
 export const findRoad = (zones: ZoneIndex, reading: Reading): Sighting | undefined =>
   zones
     .linesAround(reading, BAND_M.motorway)
+    .filter(isBetweenCameras)
     .find(
       ({ course, position }) =>
-        position.alongM > 0 &&
-        position.alongM < course.line.lengthM &&
         position.distanceM <= bandOf(course) &&
         turnFrom(course, position, reading) <= ALONG_ROAD_DEG,
     );

@@ -14,6 +14,7 @@ import {
 import {
   endVisit,
   isConfirmed,
+  isMeasured,
   isTimed,
   NOWHERE,
   type Place,
@@ -46,7 +47,7 @@ export function follow(before: Place, move: Move, zones: ZoneIndex): Placed {
   const stay = stayOrLeave(before, move, zones);
   const { place, events } = stay;
   const hasEntered = events.some(({ kind }) => kind === 'entered');
-  if (hasEntered || (isTimed(place) && isConfirmed(place))) return stay;
+  if (hasEntered || isMeasured(place)) return stay;
 
   const camera = findEntry(zones, move);
   if (camera && !isUnseen(move))

@@ -44,6 +44,8 @@ export const isTimed = ({ entry, visit }: Place): boolean =>
 
 export const isConfirmed = ({ visit }: Place): boolean => visit?.evidence === null;
 
+export const isMeasured = (place: Place): boolean => isTimed(place) && isConfirmed(place);
+
 /** Ends the visit with no result. The entry is remembered, unless it was made on a side road. */
 export function endVisit(place: Place, course: Course, kind: 'left' | 'exitUnseen'): Placed {
   const { entry, visit } = place;

@@ -3,7 +3,7 @@
 import type { SessionContext } from './context';
 import type { Move } from '../believe/belief';
 import { distanceBetween } from '../geometry/plane';
-import { isConfirmed, isTimed } from '../place/place';
+import { isMeasured } from '../place/place';
 import { APPROACH_M, NEARBY_M } from '../place/surroundings';
 import type { GpsIntervalS } from '../types';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, secondsBetween, toMps, type Timestamp } from '../units';
@@ -59,7 +59,7 @@ export function gpsIntervalOf(context: SessionContext): GpsIntervalS {
   const isRemote = !place.visit && !place.entry && (surroundings?.nearestM ?? 0) > NEARBY_M;
   const restingS = isRemote ? 30 : 5;
   const isParked = stillForMs >= PARKED_MS && !isMoving(context);
-  if (isParked && !(isTimed(place) && isConfirmed(place))) return restingS;
+  if (isParked && !isMeasured(place)) return restingS;
 
   // A car whose place is in doubt could be about to pass a camera.
   const isLost = !belief.run || belief.rival !== null || freshForMs(context) === 0;
